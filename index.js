@@ -1,9 +1,15 @@
-/**
- * @format
- */
-
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import App from './App';
+import { App } from './App';
 import { name as appName } from './app.json';
+import { createNativeServices } from './src/services/device/native';
 
-AppRegistry.registerComponent(appName, () => App);
+// Inlined at bundle time. babel.config.js rejects a release bundle that has no HTTPS URL.
+const apiUrl = process.env.TILLWELL_API_URL || 'http://localhost:3000';
+const services = createNativeServices();
+
+function Root() {
+  return <App services={services} apiUrl={apiUrl} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

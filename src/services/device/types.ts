@@ -98,12 +98,12 @@ export interface Files {
   pickCsvFile(maxSizeBytes: number): Promise<PickFileResult>;
   /** Writes the response to the cache directory. Rejects with `DownloadError`. */
   downloadFile(request: DownloadRequest): Promise<LocalFile>;
-  /** Deletes every downloaded file. */
+  /** Deletes every downloaded file and captured view. */
   clearDownloads(): Promise<void>;
 }
 
 export interface CrashReporter {
-  /** Reports a non-fatal error. `error.message` must not contain personal data. */
+  /** Reports a non-fatal error by name and stack; `error.message` is not sent. */
   recordError(error: Error): void;
   setBusinessId(businessId: string | null): void;
 }

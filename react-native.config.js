@@ -1,0 +1,11 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
+const hasIosFirebaseConfig = existsSync(path.join(__dirname, 'ios/GoogleService-Info.plist'));
+
+module.exports = {
+  // Crashlytics' symbol upload phase fails the Xcode build if the configuration file is absent.
+  dependencies: hasIosFirebaseConfig
+    ? {}
+    : { '@react-native-firebase/crashlytics': { platforms: { ios: { scriptPhases: [] } } } },
+};
