@@ -16,6 +16,9 @@ module.exports = mergeConfig(defaultConfig, {
   // Babel inlines TILLWELL_API_URL, so cached transforms are valid for one value only.
   cacheVersion: `api-url:${process.env.TILLWELL_API_URL ?? ''}`,
   resolver: {
-    blockList: [defaultConfig.resolver.blockList, IGNORED_DIRECTORIES.map(createDirectoryPattern)].flat(),
+    blockList: [
+      defaultConfig.resolver.blockList,
+      IGNORED_DIRECTORIES.map(createDirectoryPattern),
+    ].flat(),
   },
 });
