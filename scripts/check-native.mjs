@@ -11,9 +11,9 @@ const OUTPUT_DIRECTORY = 'build/codegen';
 const config = JSON.parse(execFileSync('npx', ['react-native', 'config'], { encoding: 'utf8' }));
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
-const nativePackages = Object.keys(dependencies).filter((name) =>
-  readdirSync(`node_modules/${name}`).some((fileName) => fileName.endsWith('.podspec')),
-);
+const nativePackages = Object.keys(dependencies)
+  .filter((name) => name !== 'react-native')
+  .filter((name) => readdirSync(`node_modules/${name}`).some((file) => file.endsWith('.podspec')));
 
 for (const platform of ['android', 'ios']) {
   assert(config.project[platform], `No ${platform} project was found`);
