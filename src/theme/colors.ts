@@ -20,9 +20,23 @@ export const lightColors = {
   infoTint: '#dbeafe',
   purple: '#6d28d9',
   purpleTint: '#ede9fe',
+  onDanger: '#ffffff',
+  brandMuted: '#bfe6cb',
+  muted: '#e8eeea',
+  inactive: '#7d8c84',
+  selectedSegment: '#ffffff',
+  inverse: '#111813',
+  onInverse: '#ffffff',
+  accentOnInverse: '#13ec5b',
+  scrim: '#0c110e80',
+  shadow: '#11181314',
+  qrForeground: '#111813',
+  qrBackground: '#ffffff',
+  transparent: '#00000000',
 };
 
 export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
 
 export const darkColors: Colors = {
   brand: '#3ddc7f',
@@ -46,4 +60,31 @@ export const darkColors: Colors = {
   infoTint: '#14264a',
   purple: '#c9b5ff',
   purpleTint: '#2a1d4d',
+  onDanger: '#111813',
+  brandMuted: '#24553a',
+  muted: '#232e27',
+  inactive: '#6f7f76',
+  selectedSegment: '#36453c',
+  inverse: '#2f3d35',
+  onInverse: '#ffffff',
+  accentOnInverse: '#13ec5b',
+  scrim: '#000000a6',
+  shadow: '#00000040',
+  qrForeground: '#111813',
+  qrBackground: '#ffffff',
+  transparent: '#00000000',
 };
+
+/** Pairs of a foreground and its tinted background. Each pair has a contrast of at least 4.5. */
+export const tones = {
+  brand: { foreground: 'onBrandTint', background: 'brandTint' },
+  info: { foreground: 'info', background: 'infoTint' },
+  purple: { foreground: 'purple', background: 'purpleTint' },
+  warning: { foreground: 'warning', background: 'warningTint' },
+  danger: { foreground: 'danger', background: 'dangerTint' },
+  neutral: { foreground: 'textSubtle', background: 'field' },
+  solid: { foreground: 'onBrand', background: 'brand' },
+  inverse: { foreground: 'onInverse', background: 'inverse' },
+} as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
+
+export type Tone = keyof typeof tones;

@@ -1,0 +1,10 @@
+export { AmountField, LargeAmountField } from './AmountField';
+export { CodeEntry } from './CodeEntry';
+export { DateField, DateRangeInput, DateRangeModal, TimeField } from './DateField';
+export { Field, FieldError, PickerField } from './Field';
+export { FormError } from './FormError';
+export { Select } from './Select';
+export { CountryField, CurrencyField, SegmentedField, SelectField, SwitchField } from './SelectField';
+export { StepperField } from './StepperField';
+export { EmailField, Input, PasswordField, PhoneField, TextField } from './TextField';
+export { useFormField } from './useFormField';

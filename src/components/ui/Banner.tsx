@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, tones, useTheme, type Tone } from '../../theme';
+import type { IconName } from '../../types/icons';
+import { TextButton, type Action } from './Button';
+import { Icon } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  icon: IconName;
+  title?: string;
+  message?: string;
+  tone?: Tone;
+  /** Makes the whole banner a button. Mutually exclusive with `action`. */
+  onPress?: () => void;
+  action?: Action;
+}
+
+export function Banner({ icon, title, message, tone = 'warning', onPress, action }: BannerProps): ReactNode {
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container
+      {...(onPress ? { onPress } : { role: tone === 'danger' ? 'alert' : 'status', 'aria-live': 'polite' })}
+      style={[styles.banner, action && styles.bannerWithAction, { backgroundColor: colors[background] }]}
+    >
+      <Icon name={icon} color={foreground} />
+      <Stack flex={1} gap="none" align="flex-start">
+        {title && (
+          <Text variant="strong" color={foreground}>
+            {title}
+          </Text>
+        )}
+        {message && (
+          <Text variant="secondary" color={foreground}>
+            {message}
+          </Text>
+        )}
+        {action && <TextButton {...action} color={foreground} />}
+      </Stack>
+      {onPress && <Icon name="chevron-right" color={foreground} />}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md, borderRadius: radii.button },
+  bannerWithAction: { alignItems: 'flex-start', paddingBottom: spacing.xxs },
+});

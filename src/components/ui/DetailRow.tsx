@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type ColorName } from '../../theme';
+import type { IconName } from '../../types/icons';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface DetailRowProps {
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  /** Enlarges the value, for a total. */
+  isEmphasized?: boolean;
+  icon?: IconName;
+  /** Shows the value as a link. */
+  onPress?: () => void;
+}
+
+/** A label and its value, for a `Card` or a footer. */
+export function DetailRow({ label, value, valueColor, isEmphasized, icon, onPress }: DetailRowProps): ReactNode {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container {...(onPress && { onPress })} style={[styles.row, onPress && styles.pressable]}>
+      <Text color="textSubtle" style={styles.label}>
+        {label}
+      </Text>
+      <Text variant={isEmphasized ? 'figure' : 'strong'} color={valueColor ?? (onPress && !icon ? 'brand' : 'text')} align="right" isTabular={isEmphasized} style={styles.value}>
+        {value}
+      </Text>
+      {icon && <Icon name={icon} size={16} color="brand" />}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // Extends the touch target to 44 points without changing the spacing of the rows.
+  pressable: { paddingVertical: spacing.md, marginVertical: -spacing.md },
+  label: { maxWidth: '55%' },
+  value: { flex: 1 },
+});

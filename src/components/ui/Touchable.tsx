@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button role and a visible pressed state. */
+export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress?.()}
+      style={({ pressed }) => [style, pressed && { opacity: 0.6 }]}
+      {...pressableProps}
+    />
+  );
+}
