@@ -1,45 +1,53 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { ConfirmProvider } from './src/components/common/ConfirmProvider';
+import { ToastProvider } from './src/components/common/ToastProvider';
+import { DeviceServicesContext } from './src/hooks/useDeviceServices';
+import { SessionNavigation } from './src/navigation/SessionNavigation';
+import { monitorConnectivity } from './src/services/api/connectivity';
+import type { DeviceServices } from './src/services/device/types';
+import { createPersistOptions } from './src/services/query/persistence';
+import { createQueryClient } from './src/services/query/queryClient';
+import { connectApiClient, createStore } from './src/store';
+import { restoreSession } from './src/store/session';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
-  return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
-  );
+interface AppProps {
+  services: DeviceServices;
+  /** The server's origin, without `/v1`. */
+  apiUrl: string;
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
+export default function App({ services, apiUrl }: AppProps): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(createPersistOptions);
+  const [store] = useState(() => createStore({ services, queryClient }));
+
+  // No query runs before these effects, because the persisted cache is restored asynchronously.
+  useEffect(() => connectApiClient(store, apiUrl), [store, apiUrl]);
+  useEffect(() => monitorConnectivity(apiUrl), [apiUrl]);
+  useEffect(() => void store.dispatch(restoreSession()), [store]);
 
   return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <DeviceServicesContext value={services}>
+            <StoreProvider store={store}>
+              <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+                <ToastProvider>
+                  <ConfirmProvider>
+                    <SessionNavigation />
+                  </ConfirmProvider>
+                </ToastProvider>
+              </PersistQueryClientProvider>
+            </StoreProvider>
+          </DeviceServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;

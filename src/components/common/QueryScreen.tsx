@@ -1,0 +1,47 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { DetailSkeleton } from '../ui';
+import { isAccessLost, RefetchErrorBanner, useRefetchOnFocus } from './queryStatus';
+import { Screen } from './Screen';
+import type { ScreenFrameProps } from './ScreenFrame';
+import { NoDataState } from './States';
+
+interface QueryScreenProps<Data> extends ScreenFrameProps {
+  query: UseQueryResult<Data>;
+  skeleton?: ReactNode;
+  renderActions?: (data: Data) => ReactNode;
+  renderFooter?: (data: Data) => ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** A screen for one query, with its loading, error, offline and no-permission states. */
+export function QueryScreen<Data>({ query, skeleton = <DetailSkeleton />, renderActions, renderFooter, children, ...frameProps }: QueryScreenProps<Data>): ReactNode {
+  useRefetchOnFocus(query, query.isEnabled);
+  const data = isAccessLost(query) ? undefined : query.data;
+  if (data === undefined) {
+    return (
+      <Screen {...frameProps} onRefresh={query.refetch}>
+        <NoDataState query={query} skeleton={skeleton} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen actions={renderActions?.(data)} footer={renderFooter?.(data)} updatedAt={query.dataUpdatedAt} onRefresh={query.refetch} {...frameProps}>
+      <RefetchErrorBanner query={query} />
+      {children(data)}
+    </Screen>
+  );
+}
+
+/** Loads the record that an edit form starts from. `children` renders the `FormScreen`. */
+export function QueryGate<Data>({ title, query, children }: Pick<QueryScreenProps<Data>, 'title' | 'query' | 'children'>): ReactNode {
+  // A form copies its default values once, so it waits for the refetch of a cached record.
+  const isRefreshing = query.isFetching && !query.isFetchedAfterMount;
+  return query.data === undefined || isRefreshing ? (
+    <Screen title={title}>
+      <NoDataState query={query} skeleton={<DetailSkeleton />} />
+    </Screen>
+  ) : (
+    children(query.data)
+  );
+}

@@ -1,0 +1,4 @@
+import type { RouteTarget } from '../types/routes';
+
+/** The screen that shows a record, by the `subject.type` of a notification or a money request. */
+export const SUBJECT_ROUTES: Partial<Record<string, (id: string) => RouteTarget>> = {};

@@ -1,0 +1,35 @@
+import { createContext, useContext } from 'react';
+import type { CurrentUser, MemberBusiness, Permission } from '../services/api';
+import { useRequiredContext } from './useRequiredContext';
+
+export interface Account {
+  user: CurrentUser;
+  businesses: MemberBusiness[];
+  /** The active business. Undefined for a user who belongs to none. */
+  business: MemberBusiness | undefined;
+}
+
+/** Null while signed out. */
+export const AccountContext = createContext<Account | null>(null);
+
+export function useAccount(): Account {
+  return useRequiredContext(AccountContext, 'AccountContext');
+}
+
+export function useBusiness(): MemberBusiness {
+  const { business } = useAccount();
+  if (!business) throw new Error('useBusiness requires a route whose access is "member"');
+  return business;
+}
+
+interface Permissions {
+  /** True for `undefined`, which stands for "no permission required". */
+  hasPermission: (permission: Permission | undefined) => boolean;
+  filterPermitted: <Item extends { permission?: Permission }>(items: readonly Item[]) => Item[];
+}
+
+export function usePermissions(): Permissions {
+  const granted = useContext(AccountContext)?.business?.permissions ?? [];
+  const hasPermission: Permissions['hasPermission'] = (permission) => permission === undefined || granted.includes(permission);
+  return { hasPermission, filterPermitted: (items) => items.filter((item) => hasPermission(item.permission)) };
+}

@@ -1,0 +1,11 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+function getIsOnline(): boolean {
+  return onlineManager.isOnline();
+}
+
+/** False without a network, and while the server is unreachable. */
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, getIsOnline);
+}

@@ -1,0 +1,62 @@
+import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { lazy, Suspense, type ComponentType, type ReactNode } from 'react';
+import { NoPermissionState, Screen } from '../components/common';
+import { isBottomBarRoute } from '../constants/entries';
+import { usePermissions } from '../hooks';
+import type { RouteAccess, RouteDefinition } from './RouteTable';
+import { routes } from './routes';
+
+export type SessionAccess = Exclude<RouteAccess, 'signedIn'>;
+
+const INITIAL_ROUTE_NAMES = { signedOut: 'Welcome', noBusiness: 'NoBusiness', member: 'Home' };
+
+const Stack = createNativeStackNavigator();
+
+// RouteTable has checked each screen's props against its route's parameters.
+const definitions = Object.entries(routes) as [string, RouteDefinition<object>][];
+
+function createRouteComponent({ load, permission }: RouteDefinition<object>): ComponentType {
+  const LazyScreen = lazy(load);
+  return function RouteComponent(props): ReactNode {
+    const { hasPermission } = usePermissions();
+    if (!hasPermission(permission)) {
+      return (
+        <Screen title="No access">
+          <NoPermissionState />
+        </Screen>
+      );
+    }
+    return (
+      <Suspense>
+        <LazyScreen {...props} />
+      </Suspense>
+    );
+  };
+}
+
+const screens = definitions.map(([name, definition]) => ({
+  name,
+  access: definition.access ?? 'member',
+  component: createRouteComponent(definition),
+}));
+
+export const linking: LinkingOptions<ParamListBase> = {
+  prefixes: ['tillwell://'],
+  config: {
+    initialRouteName: INITIAL_ROUTE_NAMES.member,
+    screens: Object.fromEntries(definitions.flatMap(([name, { path }]) => (path === undefined ? [] : [[name, path]]))),
+  },
+};
+
+export function RootStack({ sessionAccess }: { sessionAccess: SessionAccess }): ReactNode {
+  return (
+    <Stack.Navigator initialRouteName={INITIAL_ROUTE_NAMES[sessionAccess]} screenOptions={{ headerShown: false }}>
+      {screens
+        .filter(({ access }) => (access === 'signedIn' ? sessionAccess !== 'signedOut' : access === sessionAccess))
+        .map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ animation: isBottomBarRoute(name) ? 'none' : 'default' }} />
+        ))}
+    </Stack.Navigator>
+  );
+}

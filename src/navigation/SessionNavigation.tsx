@@ -1,0 +1,48 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StartupScreen } from '../components/common/StartupScreen';
+import { MoneyActionProvider } from '../components/money/MoneyActionProvider';
+import { PinPromptProvider } from '../components/money/PinPromptProvider';
+import { AccountContext } from '../hooks/useAccount';
+import { useStartup } from '../hooks/useStartup';
+import { useTheme } from '../theme';
+import { linking, RootStack } from './RootStack';
+
+const HOME_STATE = { routes: [{ name: 'Home' }] };
+
+/** Remounts all navigation state when the user or the active business changes. */
+export function SessionNavigation(): ReactNode {
+  const { scheme, colors } = useTheme();
+  const startup = useStartup();
+  // The link that launched the app applies to the first business only.
+  const [hasOpenedBusiness, setHasOpenedBusiness] = useState(false);
+
+  if (startup.status !== 'ready') {
+    return <StartupScreen startup={startup} />;
+  }
+  const { account } = startup;
+  const business = account?.business;
+  return (
+    <AccountContext value={account}>
+      <NavigationContainer
+        key={`${account?.user.id}:${business?.id}`}
+        linking={linking}
+        initialState={hasOpenedBusiness ? HOME_STATE : undefined}
+        onReady={() => business && setHasOpenedBusiness(true)}
+        documentTitle={{ enabled: false }}
+        theme={{ ...DefaultTheme, dark: scheme === 'dark', colors: { ...DefaultTheme.colors, background: colors.canvas } }}
+      >
+        {business ? (
+          <PinPromptProvider>
+            <RootStack sessionAccess="member" />
+          </PinPromptProvider>
+        ) : (
+          <BottomSheetModalProvider>
+            <RootStack sessionAccess={account ? 'noBusiness' : 'signedOut'} />
+          </BottomSheetModalProvider>
+        )}
+      </NavigationContainer>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,4 @@
+import type { InvoicesRoutes } from '../../types/routes/invoices';
+import type { RouteTable } from '../RouteTable';
+
+export const invoicesRoutes: RouteTable<InvoicesRoutes> = {};

@@ -1,0 +1,4 @@
+import type { ReportsRoutes } from '../../types/routes/reports';
+import type { RouteTable } from '../RouteTable';
+
+export const reportsRoutes: RouteTable<ReportsRoutes> = {};

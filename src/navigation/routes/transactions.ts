@@ -1,0 +1,4 @@
+import type { TransactionsRoutes } from '../../types/routes/transactions';
+import type { RouteTable } from '../RouteTable';
+
+export const transactionsRoutes: RouteTable<TransactionsRoutes> = {};

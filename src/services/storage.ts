@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+export interface StoredValue<Value> {
+  read(): Promise<Value | null>;
+  write(value: Value): Promise<void>;
+  remove(): Promise<void>;
+}
+
+/** A JSON value in unencrypted device storage. Secrets belong in `SecureStorage`. */
+export function createStoredValue<Value>(key: string): StoredValue<Value> {
+  return {
+    async read() {
+      const json = await AsyncStorage.getItem(key);
+      return json === null ? null : (JSON.parse(json) as Value);
+    },
+    write: (value) => AsyncStorage.setItem(key, JSON.stringify(value)),
+    remove: () => AsyncStorage.removeItem(key),
+  };
+}

@@ -1,0 +1,5 @@
+export type AuthRoutes = {
+  Welcome: undefined;
+  SignIn: undefined;
+  NoBusiness: undefined;
+};

@@ -1,0 +1,1 @@
+export type CustomersRoutes = Record<never, never>;

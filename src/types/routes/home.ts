@@ -1,0 +1,4 @@
+export type HomeRoutes = {
+  Home: undefined;
+  Menu: undefined;
+};

@@ -1,0 +1,1 @@
+export type InStoreRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type InvoicesRoutes = Record<never, never>;

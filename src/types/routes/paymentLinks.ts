@@ -1,0 +1,1 @@
+export type PaymentLinksRoutes = Record<never, never>;

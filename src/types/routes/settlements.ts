@@ -1,0 +1,1 @@
+export type SettlementsRoutes = Record<never, never>;

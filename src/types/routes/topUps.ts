@@ -1,0 +1,1 @@
+export type TopUpsRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type TransactionsRoutes = Record<never, never>;
