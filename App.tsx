@@ -7,6 +7,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ConfirmProvider } from './src/components/common/ConfirmProvider';
 import { ToastProvider } from './src/components/common/ToastProvider';
 import { DeviceServicesContext } from './src/hooks/useDeviceServices';
+import { RootStack } from './src/navigation/RootStack';
 import { SessionNavigation } from './src/navigation/SessionNavigation';
 import { monitorConnectivity } from './src/services/api/connectivity';
 import type { DeviceServices } from './src/services/device/types';
@@ -21,7 +22,11 @@ interface AppProps {
   apiUrl: string;
 }
 
-export default function App({ services, apiUrl }: AppProps): ReactNode {
+export function AppProviders({
+  services,
+  apiUrl,
+  children,
+}: AppProps & { children: ReactNode }): ReactNode {
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(createPersistOptions);
   const [store] = useState(() => createStore({ services, queryClient }));
@@ -39,9 +44,7 @@ export default function App({ services, apiUrl }: AppProps): ReactNode {
             <StoreProvider store={store}>
               <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
                 <ToastProvider>
-                  <ConfirmProvider>
-                    <SessionNavigation />
-                  </ConfirmProvider>
+                  <ConfirmProvider>{children}</ConfirmProvider>
                 </ToastProvider>
               </PersistQueryClientProvider>
             </StoreProvider>
@@ -49,5 +52,13 @@ export default function App({ services, apiUrl }: AppProps): ReactNode {
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+export function App(props: AppProps): ReactNode {
+  return (
+    <AppProviders {...props}>
+      <SessionNavigation Navigator={RootStack} />
+    </AppProviders>
   );
 }

@@ -1,3 +1,31 @@
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'rn-swipe-button',
+  'uuid',
+  'standard-navigation',
+  'color[^/]*',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/dev/jest/setup.ts'],
+  transform: {
+    // Jest runs CommonJS, so the import() of a lazy screen becomes a require().
+    '^.+\\.(js|ts|tsx)$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
+    '^.+\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  // The first render of a test file transforms every module that it reaches.
+  testTimeout: 120_000,
+  fakeTimers: { enableGlobally: true },
 };

@@ -1,5 +1,10 @@
 export { useAccount, useBusiness, usePermissions } from './useAccount';
-export { useApiMutation, useBusinessMutation, useRefreshQueries, type ApiMutation } from './useApiMutation';
+export {
+  useApiMutation,
+  useBusinessMutation,
+  useRefreshQueries,
+  type ApiMutation,
+} from './useApiMutation';
 export { useAppNavigation, useOpenRoute, useOpenSubject } from './useAppNavigation';
 export { useConfirm } from './useConfirm';
 export { useCopyText } from './useCopyText';
@@ -11,7 +16,14 @@ export { useIsOnline } from './useIsOnline';
 export { useMoneyAction, type MoneyAction } from './useMoneyAction';
 export { usePinPrompt } from './usePinPrompt';
 export { useMoneyFormatter, useReference, type FormatMoney } from './useReference';
-export { useBusinessKey, useBusinessList, useBusinessQuery, useUserList, useUserQuery, type ListQuery } from './useScopedQuery';
+export {
+  useBusinessKey,
+  useBusinessList,
+  useBusinessQuery,
+  useUserList,
+  useUserQuery,
+  type ListQuery,
+} from './useScopedQuery';
 export { useDebouncedValue, useSearch } from './useSearch';
 export { useSession } from './useSession';
 export { useShareDownload, useShareReceipt } from './useShareFile';

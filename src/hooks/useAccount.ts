@@ -30,6 +30,10 @@ interface Permissions {
 
 export function usePermissions(): Permissions {
   const granted = useContext(AccountContext)?.business?.permissions ?? [];
-  const hasPermission: Permissions['hasPermission'] = (permission) => permission === undefined || granted.includes(permission);
-  return { hasPermission, filterPermitted: (items) => items.filter((item) => hasPermission(item.permission)) };
+  const hasPermission: Permissions['hasPermission'] = (permission) =>
+    permission === undefined || granted.includes(permission);
+  return {
+    hasPermission,
+    filterPermitted: (items) => items.filter((item) => hasPermission(item.permission)),
+  };
 }

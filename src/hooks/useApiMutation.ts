@@ -24,7 +24,10 @@ export function useRefreshQueries(): () => Promise<void> {
  * A write outside a business. It is never retried or queued, and it refreshes the cached queries.
  * Repeating a call whose input is still in flight sends no second request.
  */
-export function useApiMutation<Data, Input = void>(request: (input: Input) => ApiCall<Data>, mutationKey?: QueryKey): ApiMutation<Input, Data> {
+export function useApiMutation<Data, Input = void>(
+  request: (input: Input) => ApiCall<Data>,
+  mutationKey?: QueryKey,
+): ApiMutation<Input, Data> {
   const refreshQueries = useRefreshQueries();
   const showToast = useToast();
   const [requestsByInput] = useState(() => new Map<string, Promise<Data>>());
@@ -37,7 +40,9 @@ export function useApiMutation<Data, Input = void>(request: (input: Input) => Ap
 
   function mutateAsync(input: Input): Promise<Data> {
     const inputHash = hashKey([input]);
-    const pendingRequest = requestsByInput.get(inputHash) ?? mutation.mutateAsync(input).finally(() => requestsByInput.delete(inputHash));
+    const pendingRequest =
+      requestsByInput.get(inputHash) ??
+      mutation.mutateAsync(input).finally(() => requestsByInput.delete(inputHash));
     requestsByInput.set(inputHash, pendingRequest);
     return pendingRequest;
   }
@@ -51,7 +56,9 @@ export function useApiMutation<Data, Input = void>(request: (input: Input) => Ap
 }
 
 /** `useApiMutation` in the active business. Requests that move money use `useMoneyAction`. */
-export function useBusinessMutation<Data, Input = void>(request: (businessId: string, input: Input) => ApiCall<Data>): ApiMutation<Input, Data> {
+export function useBusinessMutation<Data, Input = void>(
+  request: (businessId: string, input: Input) => ApiCall<Data>,
+): ApiMutation<Input, Data> {
   const businessId = useBusiness().id;
   return useApiMutation((input: Input) => request(businessId, input), useBusinessKey());
 }

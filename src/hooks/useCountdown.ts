@@ -10,5 +10,7 @@ function subscribeToClock(onTick: () => void): () => void {
 
 /** Returns the whole seconds until `deadline`, or 0 if it has passed or is null. */
 export function useCountdown(deadline: Instant | null | undefined): number {
-  return useSyncExternalStore(subscribeToClock, () => (deadline ? Math.max(0, Math.ceil((new Date(deadline).getTime() - Date.now()) / 1000)) : 0));
+  return useSyncExternalStore(subscribeToClock, () =>
+    deadline ? Math.max(0, Math.ceil((new Date(deadline).getTime() - Date.now()) / 1000)) : 0,
+  );
 }

@@ -1,5 +1,11 @@
 import { useContext } from 'react';
-import { formatDate, formatRelativeDate, getDeviceTimeZone, toLocalDateTime, type Instant } from '../utils/dates';
+import {
+  formatDate,
+  formatRelativeDate,
+  getDeviceTimeZone,
+  toLocalDateTime,
+  type Instant,
+} from '../utils/dates';
 import { AccountContext } from './useAccount';
 
 interface Dates {
@@ -18,13 +24,15 @@ interface Dates {
 function createDates(timeZone: string): Dates {
   const today = toLocalDateTime(Date.now(), timeZone).date;
   const formatTime: Dates['formatTime'] = (instant) => toLocalDateTime(instant, timeZone).time;
-  const formatDay: Dates['formatDay'] = (instant) => formatRelativeDate(toLocalDateTime(instant, timeZone).date, today);
+  const formatDay: Dates['formatDay'] = (instant) =>
+    formatRelativeDate(toLocalDateTime(instant, timeZone).date, today);
   return {
     today,
     formatTime,
     formatDay,
     formatDayAndTime: (instant) => `${formatDay(instant)} ${formatTime(instant)}`,
-    formatDateAndTime: (instant) => `${formatDate(toLocalDateTime(instant, timeZone).date)}, ${formatTime(instant)}`,
+    formatDateAndTime: (instant) =>
+      `${formatDate(toLocalDateTime(instant, timeZone).date)}, ${formatTime(instant)}`,
   };
 }
 

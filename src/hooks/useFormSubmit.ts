@@ -10,12 +10,17 @@ function isFieldValue(value: unknown): boolean {
   return value === null || (value !== undefined && typeof value !== 'object');
 }
 
-function showSubmitError<Values extends FieldValues>(form: UseFormReturn<Values>, error: unknown, fieldAliases: FieldAliases<Values>): void {
+function showSubmitError<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  error: unknown,
+  fieldAliases: FieldAliases<Values>,
+): void {
   const fieldErrors = error instanceof ApiError ? error.fieldErrors : [];
   const formMessages = fieldErrors.length === 0 ? [getErrorMessage(error)] : [];
   fieldErrors.forEach(({ field, message }, index) => {
     const name = fieldAliases[field] ?? (field as Path<Values>);
-    if (isFieldValue(get(form.getValues(), name))) form.setError(name, { message }, { shouldFocus: index === 0 });
+    if (isFieldValue(get(form.getValues(), name)))
+      form.setError(name, { message }, { shouldFocus: index === 0 });
     else formMessages.push(message);
   });
   if (formMessages.length > 0) form.setError('root', { message: formMessages.join('\n') });
@@ -25,7 +30,11 @@ function showSubmitError<Values extends FieldValues>(form: UseFormReturn<Values>
  * Returns a handler that validates `form` and calls `onValid`, once at a time. If `onValid` rejects,
  * the server's field errors appear at their fields, and any other message in `FormError`.
  */
-export function useFormSubmit<Values extends FieldValues>(form: UseFormReturn<Values>, onValid: (values: Values) => unknown, fieldAliases: FieldAliases<Values> = {}): () => Promise<void> {
+export function useFormSubmit<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  onValid: (values: Values) => unknown,
+  fieldAliases: FieldAliases<Values> = {},
+): () => Promise<void> {
   const { crashReporter } = useDeviceServices();
   const isSubmittingRef = useRef(false);
 
@@ -43,8 +52,10 @@ export function useFormSubmit<Values extends FieldValues>(form: UseFormReturn<Va
     isSubmittingRef.current = true;
     // A server error on a value without a mounted field would otherwise block every later submit.
     form.clearErrors();
-    await form.handleSubmit(submitValues)().finally(() => {
-      isSubmittingRef.current = false;
-    });
+    await form
+      .handleSubmit(submitValues)()
+      .finally(() => {
+        isSubmittingRef.current = false;
+      });
   };
 }

@@ -35,9 +35,14 @@ export function useReference(): Reference {
 }
 
 /** With `isSigned`, a positive amount gets a plus sign. A negative one always has a minus sign. */
-export type FormatMoney = (amountMinor: number, currencyCode: string, options?: { isSigned?: boolean }) => string;
+export type FormatMoney = (
+  amountMinor: number,
+  currencyCode: string,
+  options?: { isSigned?: boolean },
+) => string;
 
 export function useMoneyFormatter(): FormatMoney {
   const { getCurrency } = useReference();
-  return (amountMinor, currencyCode, { isSigned = false } = {}) => (isSigned && amountMinor > 0 ? '+' : '') + formatMoney(amountMinor, getCurrency(currencyCode));
+  return (amountMinor, currencyCode, { isSigned = false } = {}) =>
+    (isSigned && amountMinor > 0 ? '+' : '') + formatMoney(amountMinor, getCurrency(currencyCode));
 }

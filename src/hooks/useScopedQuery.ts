@@ -1,4 +1,13 @@
-import { keepPreviousData, useInfiniteQuery, useQuery, type InfiniteData, type QueryKey, type UseInfiniteQueryResult, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { ApiCall, CursorPage } from '../services/api';
 import { getBusinessKey, getUserKey } from '../services/query/queryKeys';
 import { useAccount, useBusiness } from './useAccount';
@@ -25,22 +34,44 @@ export function useBusinessKey(key?: QueryKey): QueryKey {
 }
 
 /** A cached read of the signed-in user's own data. `key` must hold every input of `request`. */
-export function useUserQuery<Data>(key: QueryKey, request: () => ApiCall<Data>, options?: QueryOptions<NoInfer<Data>>): UseQueryResult<Data> {
+export function useUserQuery<Data>(
+  key: QueryKey,
+  request: () => ApiCall<Data>,
+  options?: QueryOptions<NoInfer<Data>>,
+): UseQueryResult<Data> {
   const queryKey = getUserKey(useAccount().user.id, key);
   return useQuery({ ...options, queryKey, queryFn: async () => (await request()).data });
 }
 
 /** A cached read in the active business. `key` must hold every other input of `request`. */
-export function useBusinessQuery<Data>(key: QueryKey, request: (businessId: string) => ApiCall<Data>, options?: QueryOptions<NoInfer<Data>>): UseQueryResult<Data> {
+export function useBusinessQuery<Data>(
+  key: QueryKey,
+  request: (businessId: string) => ApiCall<Data>,
+  options?: QueryOptions<NoInfer<Data>>,
+): UseQueryResult<Data> {
   const businessId = useBusiness().id;
-  return useQuery({ ...options, queryKey: useBusinessKey(key), queryFn: async () => (await request(businessId)).data });
+  return useQuery({
+    ...options,
+    queryKey: useBusinessKey(key),
+    queryFn: async () => (await request(businessId)).data,
+  });
 }
 
-function flattenPages<Page extends CursorPage<unknown>>({ pages }: InfiniteData<Page>): ListData<Page> {
-  return { items: pages.flatMap((page) => page.items), firstPage: pages[0], pageCount: pages.length };
+function flattenPages<Page extends CursorPage<unknown>>({
+  pages,
+}: InfiniteData<Page>): ListData<Page> {
+  return {
+    items: pages.flatMap((page) => page.items),
+    firstPage: pages[0],
+    pageCount: pages.length,
+  };
 }
 
-function useCursorList<Page extends CursorPage<unknown>>(queryKey: QueryKey, request: (cursor: string | undefined) => ApiCall<Page>, options?: ListOptions): ListQuery<Page> {
+function useCursorList<Page extends CursorPage<unknown>>(
+  queryKey: QueryKey,
+  request: (cursor: string | undefined) => ApiCall<Page>,
+  options?: ListOptions,
+): ListQuery<Page> {
   return useInfiniteQuery<Page, Error, ListData<Page>, QueryKey, string | null>({
     ...options,
     queryKey,
@@ -54,12 +85,24 @@ function useCursorList<Page extends CursorPage<unknown>>(queryKey: QueryKey, req
 }
 
 /** A paginated read of the signed-in user's own data, for `ListScreen`. */
-export function useUserList<Page extends CursorPage<unknown>>(key: QueryKey, request: (cursor: string | undefined) => ApiCall<Page>, options?: ListOptions): ListQuery<Page> {
+export function useUserList<Page extends CursorPage<unknown>>(
+  key: QueryKey,
+  request: (cursor: string | undefined) => ApiCall<Page>,
+  options?: ListOptions,
+): ListQuery<Page> {
   return useCursorList(getUserKey(useAccount().user.id, ['list', ...key]), request, options);
 }
 
 /** A paginated read in the active business, for `ListScreen`. */
-export function useBusinessList<Page extends CursorPage<unknown>>(key: QueryKey, request: (businessId: string, cursor: string | undefined) => ApiCall<Page>, options?: ListOptions): ListQuery<Page> {
+export function useBusinessList<Page extends CursorPage<unknown>>(
+  key: QueryKey,
+  request: (businessId: string, cursor: string | undefined) => ApiCall<Page>,
+  options?: ListOptions,
+): ListQuery<Page> {
   const businessId = useBusiness().id;
-  return useCursorList(useBusinessKey(['list', ...key]), (cursor) => request(businessId, cursor), options);
+  return useCursorList(
+    useBusinessKey(['list', ...key]),
+    (cursor) => request(businessId, cursor),
+    options,
+  );
 }

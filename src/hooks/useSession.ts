@@ -18,7 +18,12 @@ export function useSession(): SessionActions {
     startSession: (token) => dispatch(startSession(token)),
     switchBusiness: (businessId) => dispatch(selectBusiness(businessId)),
     async confirmSignOut() {
-      const isConfirmed = await confirm({ title: 'Sign out?', message: 'Your saved balances and lists will be removed from this phone.', confirmLabel: 'Sign out', isDestructive: true });
+      const isConfirmed = await confirm({
+        title: 'Sign out?',
+        message: 'Your saved balances and lists will be removed from this phone.',
+        confirmLabel: 'Sign out',
+        isDestructive: true,
+      });
       if (isConfirmed) await dispatch(revokeSession());
     },
   };

@@ -13,7 +13,10 @@ interface FileShare<Input> {
   isPending: boolean;
 }
 
-function useShareFile<Input>(createFile: (input: Input) => Promise<LocalFile>, failureMessage: string): FileShare<Input> {
+function useShareFile<Input>(
+  createFile: (input: Input) => Promise<LocalFile>,
+  failureMessage: string,
+): FileShare<Input> {
   const { share } = useDeviceServices();
   const showToast = useToast();
   const { mutate, isPending } = useMutation({
@@ -24,10 +27,18 @@ function useShareFile<Input>(createFile: (input: Input) => Promise<LocalFile>, f
 }
 
 /** Shares the view that receives `ref`, normally a `Receipt`, as an image. */
-export function useShareReceipt(fileName = 'receipt.png'): FileShare<void> & { ref: RefObject<View | null> } {
+export function useShareReceipt(
+  fileName = 'receipt.png',
+): FileShare<void> & { ref: RefObject<View | null> } {
   const { viewCapture } = useDeviceServices();
   const ref = useRef<View>(null);
-  return { ref, ...useShareFile<void>(() => viewCapture.captureView(ref, fileName), 'We couldn’t share the receipt. Try again.') };
+  return {
+    ref,
+    ...useShareFile<void>(
+      () => viewCapture.captureView(ref, fileName),
+      'We couldn’t share the receipt. Try again.',
+    ),
+  };
 }
 
 interface BusinessDownload {
@@ -44,7 +55,12 @@ export function useShareDownload(): FileShare<BusinessDownload> {
   const businessId = useBusiness().id;
   const sessionToken = useAppSelector((state) => state.session.credentials?.token ?? '');
   return useShareFile(
-    ({ path, query, ...file }) => files.downloadFile({ ...file, sessionToken, url: client.buildUrl({ url: `/v1/businesses/${businessId}/${path}`, query }) }),
+    ({ path, query, ...file }) =>
+      files.downloadFile({
+        ...file,
+        sessionToken,
+        url: client.buildUrl({ url: `/v1/businesses/${businessId}/${path}`, query }),
+      }),
     'We couldn’t get the file. Check your connection and try again.',
   );
 }

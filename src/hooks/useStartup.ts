@@ -17,7 +17,10 @@ function useAccountEffects(account: Account | null): void {
   const queryClient = useQueryClient();
   const { crashReporter } = useDeviceServices();
 
-  useEffect(() => crashReporter.setBusinessId(account?.business?.id ?? null), [crashReporter, account]);
+  useEffect(
+    () => crashReporter.setBusinessId(account?.business?.id ?? null),
+    [crashReporter, account],
+  );
 
   // Evicts the cached data of each business that the user no longer belongs to.
   useEffect(() => {
@@ -35,7 +38,9 @@ function useAccountEffects(account: Account | null): void {
 export function useStartup(): Startup {
   const { splash } = useDeviceServices();
   const showToast = useToast();
-  const { status, credentials, selectedBusinessId, endReason } = useAppSelector((state) => state.session);
+  const { status, credentials, selectedBusinessId, endReason } = useAppSelector(
+    (state) => state.session,
+  );
   const isRestoring = useIsRestoring() || status === 'restoring';
   const referenceQuery = useQuery(referenceQueryOptions);
   const meQuery = useQuery({
@@ -45,7 +50,13 @@ export function useStartup(): Startup {
 
   const me = meQuery.data;
   const account = useMemo(
-    () => (me ? { ...me, business: me.businesses.find(({ id }) => id === selectedBusinessId) ?? me.businesses[0] } : null),
+    () =>
+      me
+        ? {
+            ...me,
+            business: me.businesses.find(({ id }) => id === selectedBusinessId) ?? me.businesses[0],
+          }
+        : null,
     [me, selectedBusinessId],
   );
   useAccountEffects(account);
@@ -59,7 +70,8 @@ export function useStartup(): Startup {
   }, [endReason, showToast]);
 
   if (isRestoring) return { status: 'restoring' };
-  if (status === 'signedOut' || (account && referenceQuery.data)) return { status: 'ready', account };
+  if (status === 'signedOut' || (account && referenceQuery.data))
+    return { status: 'ready', account };
   return {
     status: 'loading',
     error: meQuery.error ?? referenceQuery.error,

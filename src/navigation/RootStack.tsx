@@ -7,7 +7,9 @@ import { usePermissions } from '../hooks';
 import type { RouteAccess, RouteDefinition } from './RouteTable';
 import { routes } from './routes';
 
-export type SessionAccess = Exclude<RouteAccess, 'signedIn'>;
+export interface RootStackProps {
+  sessionAccess: Exclude<RouteAccess, 'signedIn'>;
+}
 
 const INITIAL_ROUTE_NAMES = { signedOut: 'Welcome', noBusiness: 'NoBusiness', member: 'Home' };
 
@@ -45,17 +47,29 @@ export const linking: LinkingOptions<ParamListBase> = {
   prefixes: ['tillwell://'],
   config: {
     initialRouteName: INITIAL_ROUTE_NAMES.member,
-    screens: Object.fromEntries(definitions.flatMap(([name, { path }]) => (path === undefined ? [] : [[name, path]]))),
+    screens: Object.fromEntries(
+      definitions.flatMap(([name, { path }]) => (path === undefined ? [] : [[name, path]])),
+    ),
   },
 };
 
-export function RootStack({ sessionAccess }: { sessionAccess: SessionAccess }): ReactNode {
+export function RootStack({ sessionAccess }: RootStackProps): ReactNode {
   return (
-    <Stack.Navigator initialRouteName={INITIAL_ROUTE_NAMES[sessionAccess]} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      initialRouteName={INITIAL_ROUTE_NAMES[sessionAccess]}
+      screenOptions={{ headerShown: false }}
+    >
       {screens
-        .filter(({ access }) => (access === 'signedIn' ? sessionAccess !== 'signedOut' : access === sessionAccess))
+        .filter(({ access }) =>
+          access === 'signedIn' ? sessionAccess !== 'signedOut' : access === sessionAccess,
+        )
         .map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component} options={{ animation: isBottomBarRoute(name) ? 'none' : 'default' }} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ animation: isBottomBarRoute(name) ? 'none' : 'default' }}
+          />
         ))}
     </Stack.Navigator>
   );

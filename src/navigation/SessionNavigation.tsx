@@ -1,18 +1,21 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { StartupScreen } from '../components/common/StartupScreen';
-import { MoneyActionProvider } from '../components/money/MoneyActionProvider';
-import { PinPromptProvider } from '../components/money/PinPromptProvider';
+import { MoneyProvider } from '../components/money/MoneyProvider';
 import { AccountContext } from '../hooks/useAccount';
 import { useStartup } from '../hooks/useStartup';
 import { useTheme } from '../theme';
-import { linking, RootStack } from './RootStack';
+import { linking, type RootStackProps } from './RootStack';
 
 const HOME_STATE = { routes: [{ name: 'Home' }] };
 
 /** Remounts all navigation state when the user or the active business changes. */
-export function SessionNavigation(): ReactNode {
+export function SessionNavigation({
+  Navigator,
+}: {
+  Navigator: ComponentType<RootStackProps>;
+}): ReactNode {
   const { scheme, colors } = useTheme();
   const startup = useStartup();
   // The link that launched the app applies to the first business only.
@@ -31,15 +34,19 @@ export function SessionNavigation(): ReactNode {
         initialState={hasOpenedBusiness ? HOME_STATE : undefined}
         onReady={() => business && setHasOpenedBusiness(true)}
         documentTitle={{ enabled: false }}
-        theme={{ ...DefaultTheme, dark: scheme === 'dark', colors: { ...DefaultTheme.colors, background: colors.canvas } }}
+        theme={{
+          ...DefaultTheme,
+          dark: scheme === 'dark',
+          colors: { ...DefaultTheme.colors, background: colors.canvas },
+        }}
       >
         {business ? (
-          <PinPromptProvider>
-            <RootStack sessionAccess="member" />
-          </PinPromptProvider>
+          <MoneyProvider>
+            <Navigator sessionAccess="member" />
+          </MoneyProvider>
         ) : (
           <BottomSheetModalProvider>
-            <RootStack sessionAccess={account ? 'noBusiness' : 'signedOut'} />
+            <Navigator sessionAccess={account ? 'noBusiness' : 'signedOut'} />
           </BottomSheetModalProvider>
         )}
       </NavigationContainer>

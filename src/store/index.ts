@@ -1,4 +1,10 @@
-import { combineSlices, configureStore, type Store, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { configureApiClient } from '../services/api/httpClient';
 import { endSession, sessionSlice } from './session';
@@ -16,7 +22,8 @@ export const useAppSelector = useSelector.withTypes<RootState>();
 export function createStore(dependencies: ThunkDependencies): AppStore {
   return configureStore({
     reducer: rootReducer,
-    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument: dependencies } }),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument: dependencies } }),
     devTools: false,
   });
 }

@@ -19,16 +19,30 @@ interface SessionState {
   endReason: string | null;
 }
 
-const initialState: SessionState = { status: 'restoring', credentials: null, selectedBusinessId: null, endReason: null };
+const initialState: SessionState = {
+  status: 'restoring',
+  credentials: null,
+  selectedBusinessId: null,
+  endReason: null,
+};
 
-const storedSession = createStoredValue<{ userId: string; selectedBusinessId: string | null }>('session');
+const storedSession = createStoredValue<{ userId: string; selectedBusinessId: string | null }>(
+  'session',
+);
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionStarted: (_state, { payload }: PayloadAction<Pick<SessionState, 'credentials' | 'selectedBusinessId'>>): SessionState => ({ ...initialState, ...payload, status: 'signedIn' }),
-    sessionEnded: (_state, { payload }: PayloadAction<string | null>): SessionState => ({ ...initialState, status: 'signedOut', endReason: payload }),
+    sessionStarted: (
+      _state,
+      { payload }: PayloadAction<Pick<SessionState, 'credentials' | 'selectedBusinessId'>>,
+    ): SessionState => ({ ...initialState, ...payload, status: 'signedIn' }),
+    sessionEnded: (_state, { payload }: PayloadAction<string | null>): SessionState => ({
+      ...initialState,
+      status: 'signedOut',
+      endReason: payload,
+    }),
     businessSelected(state, { payload }: PayloadAction<string>) {
       state.selectedBusinessId = payload;
     },
@@ -45,8 +59,18 @@ function createBearerHeaders(token: string): Record<string, string> {
 export function restoreSession(): AppThunk {
   return async (dispatch, _getState, { services }) => {
     try {
-      const [token, stored] = await Promise.all([services.secureStorage.getSessionToken(), storedSession.read()]);
-      dispatch(token && stored ? sessionStarted({ credentials: { userId: stored.userId, token }, selectedBusinessId: stored.selectedBusinessId }) : sessionEnded(null));
+      const [token, stored] = await Promise.all([
+        services.secureStorage.getSessionToken(),
+        storedSession.read(),
+      ]);
+      dispatch(
+        token && stored
+          ? sessionStarted({
+              credentials: { userId: stored.userId, token },
+              selectedBusinessId: stored.selectedBusinessId,
+            })
+          : sessionEnded(null),
+      );
     } catch (error) {
       services.crashReporter.recordError(error as Error);
       dispatch(sessionEnded(null));

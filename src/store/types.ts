@@ -8,4 +8,9 @@ export interface ThunkDependencies {
   queryClient: QueryClient;
 }
 
-export type AppThunk<Result = void> = ThunkAction<Promise<Result>, RootState, ThunkDependencies, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Promise<Result>,
+  RootState,
+  ThunkDependencies,
+  UnknownAction
+>;

@@ -23,7 +23,13 @@ export const typography = {
   secondary: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
   tab: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 14 },
-  label: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 16, letterSpacing: 0.8, textTransform: 'uppercase' },
+  label: {
+    fontFamily: fonts.bold,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+  },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { useColorScheme, type StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
 export type ColorScheme = 'light' | 'dark';
@@ -26,7 +26,10 @@ export function useTheme(): Theme {
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const stylesByScheme = { light: buildStyles(lightColors), dark: buildStyles(darkColors) };
+  const stylesByScheme = {
+    light: StyleSheet.create(buildStyles(lightColors)),
+    dark: StyleSheet.create(buildStyles(darkColors)),
+  };
   return function useStyles() {
     return stylesByScheme[useTheme().scheme];
   };

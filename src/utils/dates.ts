@@ -19,7 +19,15 @@ const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     formattersByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit', hour12: false });
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hour12: false,
+    });
   formattersByTimeZone.set(timeZone, formatter);
   return formatter;
 }
@@ -33,8 +41,13 @@ export function getDeviceTimeZone(): string {
 }
 
 /** Returns the wall-clock date and time of `instant` in `timeZone`. */
-export function toLocalDateTime(instant: Instant, timeZone: string): { date: string; time: string } {
-  const [month, day, year, hour, minute] = getFormatter(timeZone).format(new Date(instant)).split(/\D+/);
+export function toLocalDateTime(
+  instant: Instant,
+  timeZone: string,
+): { date: string; time: string } {
+  const [month, day, year, hour, minute] = getFormatter(timeZone)
+    .format(new Date(instant))
+    .split(/\D+/);
   // With hour12: false, some engines print the hour after midnight as 24.
   return { date: `${year}-${month}-${day}`, time: `${padTwoDigits(Number(hour) % 24)}:${minute}` };
 }
@@ -75,7 +88,10 @@ export function formatDate(date: string): string {
 export function formatRelativeDate(date: string, today: string): string {
   const isSameYear = date.slice(0, 4) === today.slice(0, 4);
   const weekday = WEEKDAY_NAMES[new Date(date).getUTCDay()];
-  return RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ?? (isSameYear ? `${weekday} ${formatDayAndMonth(date)}` : formatDate(date));
+  return (
+    RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ??
+    (isSameYear ? `${weekday} ${formatDayAndMonth(date)}` : formatDate(date))
+  );
 }
 
 export function formatDateRange({ from, to }: DateRange): string {

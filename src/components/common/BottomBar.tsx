@@ -19,17 +19,28 @@ export function BottomBar(): ReactNode {
   function switchTo({ route }: Entry): void {
     if (route === currentRouteName) return;
     navigation.dispatch((state) => {
-      const routes = [...state.routes.slice(0, 1), ...(route === 'Home' ? [] : [{ name: route }])];
+      const routes = [
+        { name: 'Home', key: state.routes[0]?.key },
+        ...(route === 'Home' ? [] : [{ name: route }]),
+      ];
       return CommonActions.reset({ index: routes.length - 1, routes });
     });
   }
 
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
+    <View
+      role="navigation"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
+    >
       {entries.map((entry) => {
         if (entry.isRaised) {
           return (
-            <Touchable key={entry.route} aria-label={entry.label} onPress={() => openRoute(entry.route)} style={styles.raised}>
+            <Touchable
+              key={entry.route}
+              aria-label={entry.label}
+              onPress={() => openRoute(entry.route)}
+              style={styles.raised}
+            >
               <Icon name={entry.icon} size={26} color="accentOnInverse" />
             </Touchable>
           );
@@ -37,9 +48,21 @@ export function BottomBar(): ReactNode {
         const isCurrent = entry.route === currentRouteName;
         const color = isCurrent ? 'brand' : 'textSubtle';
         return (
-          <Touchable key={entry.route} aria-label={entry.label} accessibilityState={{ selected: isCurrent }} onPress={() => switchTo(entry)} style={styles.item}>
+          <Touchable
+            key={entry.route}
+            aria-label={entry.label}
+            accessibilityState={{ selected: isCurrent }}
+            onPress={() => switchTo(entry)}
+            style={styles.item}
+          >
             <Icon name={entry.icon} size={24} color={color} />
-            <Text variant="tab" color={color} numberOfLines={1} allowFontScaling={false} style={styles.label}>
+            <Text
+              variant="tab"
+              color={color}
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={styles.label}
+            >
               {entry.label}
             </Text>
           </Touchable>
@@ -50,8 +73,29 @@ export function BottomBar(): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.outline, backgroundColor: colors.card },
-  item: { flex: 1, alignItems: 'center', gap: spacing.xxs, minHeight: sizes.field, paddingTop: spacing.sm },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  item: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    minHeight: sizes.field,
+    paddingTop: spacing.sm,
+  },
   label: { letterSpacing: -0.3 },
-  raised: { width: sizes.roundButton, height: sizes.roundButton, marginTop: -spacing.lg, marginHorizontal: -spacing.xs, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round, backgroundColor: colors.inverse, boxShadow: `0 4px 12px ${colors.shadow}` },
+  raised: {
+    width: sizes.roundButton,
+    height: sizes.roundButton,
+    marginTop: -spacing.lg,
+    marginHorizontal: -spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.inverse,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
+  },
 }));

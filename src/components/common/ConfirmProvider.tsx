@@ -8,10 +8,24 @@ interface ConfirmDialogProps extends ConfirmOptions {
   onAnswer: (isConfirmed: boolean) => void;
 }
 
-function ConfirmDialog({ title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, onAnswer }: ConfirmDialogProps): ReactNode {
+function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  onAnswer,
+}: ConfirmDialogProps): ReactNode {
   const styles = useStyles();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={() => onAnswer(false)}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={() => onAnswer(false)}
+    >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centred}>
         <View style={styles.dialog}>
           <Stack gap="sm">
@@ -22,7 +36,11 @@ function ConfirmDialog({ title, message, confirmLabel, cancelLabel = 'Cancel', i
           </Stack>
           <ButtonRow>
             <Button variant="neutral" label={cancelLabel} onPress={() => onAnswer(false)} />
-            <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} onPress={() => onAnswer(true)} />
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={() => onAnswer(true)}
+            />
           </ButtonRow>
         </View>
       </ScrollView>
@@ -56,5 +74,10 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
 const useStyles = createStyles((colors) => ({
   scrim: { backgroundColor: colors.scrim },
   centred: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
-  dialog: { gap: spacing.xl, padding: spacing.xl, borderRadius: radii.sheet, backgroundColor: colors.card },
+  dialog: {
+    gap: spacing.xl,
+    padding: spacing.xl,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
 }));

@@ -10,7 +10,13 @@ interface FilterSheetProps<Filters> extends Pick<SheetProps, 'isOpen' | 'onClose
   children: (draft: Filters, updateDraft: (changes: Partial<Filters>) => void) => ReactNode;
 }
 
-function FilterForm<Filters>({ value, defaultValue, onApply, onClose, children }: FilterSheetProps<Filters>): ReactNode {
+function FilterForm<Filters>({
+  value,
+  defaultValue,
+  onApply,
+  onClose,
+  children,
+}: FilterSheetProps<Filters>): ReactNode {
   const [draft, setDraft] = useState(value);
   function applyFilters(filters: Filters): void {
     onApply(filters);

@@ -18,14 +18,26 @@ interface FormScreenProps<Values extends FieldValues> extends ScreenProps {
  * Asks before the user leaves an edited form. Navigating away inside `useFormSubmit` does not ask;
  * a form that stays open after saving calls `form.reset(values)`.
  */
-export function FormScreen<Values extends FieldValues>({ form, submit, confirmsDiscard = true, footer, ...screenProps }: FormScreenProps<Values>): ReactNode {
+export function FormScreen<Values extends FieldValues>({
+  form,
+  submit,
+  confirmsDiscard = true,
+  footer,
+  ...screenProps
+}: FormScreenProps<Values>): ReactNode {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const isFocused = useIsFocused();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
 
   usePreventRemove(confirmsDiscard && isFocused && isDirty && !isSubmitting, async ({ data }) => {
-    const isConfirmed = await confirm({ title: 'Discard your changes?', message: 'What you entered hasn’t been saved.', confirmLabel: 'Discard', cancelLabel: 'Keep editing', isDestructive: true });
+    const isConfirmed = await confirm({
+      title: 'Discard your changes?',
+      message: 'What you entered hasn’t been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
     if (isConfirmed) navigation.dispatch(data.action);
   });
 

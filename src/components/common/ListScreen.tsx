@@ -40,17 +40,33 @@ function ListFooter({ query }: Pick<ListScreenProps<unknown>, 'query'>): ReactNo
       ) : query.isFetching ? (
         <Spinner />
       ) : (
-        <TextButton label={query.isFetchNextPageError ? 'We couldn’t load more. Try again' : 'Show more'} onPress={query.fetchNextPage} />
+        <TextButton
+          label={query.isFetchNextPageError ? 'We couldn’t load more. Try again' : 'Show more'}
+          onPress={query.fetchNextPage}
+        />
       )}
     </View>
   );
 }
 
 /** A paginated list with pull to refresh and its loading, empty, error and offline states. */
-export function ListScreen<Item extends { id: string }>({ query, items, renderRow, getSectionTitle, empty, isFiltered, onClearFilters, children, ...frameProps }: ListScreenProps<Item>): ReactNode {
+export function ListScreen<Item extends { id: string }>({
+  query,
+  items,
+  renderRow,
+  getSectionTitle,
+  empty,
+  isFiltered,
+  onClearFilters,
+  children,
+  ...frameProps
+}: ListScreenProps<Item>): ReactNode {
   const styles = useStyles();
   const refreshControl = useRefreshControl(query.refetch);
-  useRefetchOnFocus(query, query.isEnabled && (query.data?.pageCount ?? 0) <= MAX_PAGE_COUNT_FOR_FOCUS_REFETCH);
+  useRefetchOnFocus(
+    query,
+    query.isEnabled && (query.data?.pageCount ?? 0) <= MAX_PAGE_COUNT_FOR_FOCUS_REFETCH,
+  );
 
   // Placeholder data is the result of the previous filter.
   const isUnavailable = query.isPlaceholderData || isAccessLost(query);
@@ -58,7 +74,8 @@ export function ListScreen<Item extends { id: string }>({ query, items, renderRo
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     const title = getSectionTitle?.(item);
-    const isSameSection = (other: Item | undefined): boolean => other !== undefined && getSectionTitle?.(other) === title;
+    const isSameSection = (other: Item | undefined): boolean =>
+      other !== undefined && getSectionTitle?.(other) === title;
     const isFirst = !isSameSection(rows[index - 1]);
     const isLast = !isSameSection(rows[index + 1]);
     return (
@@ -77,12 +94,14 @@ export function ListScreen<Item extends { id: string }>({ query, items, renderRo
   }
 
   function renderPlaceholder(): ReactElement {
-    if (isUnavailable || !query.data) return <NoDataState query={query} skeleton={<ListSkeleton />} />;
+    if (isUnavailable || !query.data)
+      return <NoDataState query={query} skeleton={<ListSkeleton />} />;
     return isFiltered ? <NoResultsState onClear={onClearFilters} /> : <EmptyState {...empty} />;
   }
 
   function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) void query.fetchNextPage();
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
+      void query.fetchNextPage();
   }
 
   return (
@@ -116,8 +135,22 @@ const useStyles = createStyles((colors) => ({
   header: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   sectionTitle: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   sectionEnd: { paddingBottom: spacing.md },
-  cell: { paddingHorizontal: spacing.md, borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.outline, backgroundColor: colors.card },
-  firstCell: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  lastCell: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  cell: {
+    paddingHorizontal: spacing.md,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  firstCell: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastCell: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
   footer: { alignItems: 'center' },
 }));

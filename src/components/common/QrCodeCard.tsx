@@ -15,11 +15,20 @@ interface CopyFieldProps {
   displayText?: string;
 }
 
-export function CopyField({ label, value, displayText = value.replace(/^https?:\/\//, '') }: CopyFieldProps): ReactNode {
+export function CopyField({
+  label,
+  value,
+  displayText = value.replace(/^https?:\/\//, ''),
+}: CopyFieldProps): ReactNode {
   const styles = useStyles();
   const copyText = useCopyText();
   return (
-    <Touchable aria-label={`Copy ${label.toLowerCase()}`} accessibilityHint={displayText} onPress={() => copyText(value, label)} style={styles.copyField}>
+    <Touchable
+      aria-label={`Copy ${label.toLowerCase()}`}
+      accessibilityHint={displayText}
+      onPress={() => copyText(value, label)}
+      style={styles.copyField}
+    >
       <Text numberOfLines={1} ellipsizeMode="middle" style={styles.copyText}>
         {displayText}
       </Text>
@@ -29,14 +38,22 @@ export function CopyField({ label, value, displayText = value.replace(/^https?:\
 }
 
 /** `children` appear above the code. The code is dark on white in both themes, for scanners. */
-export function QrCodeCard({ children, ...copyProps }: CopyFieldProps & { children?: ReactNode }): ReactNode {
+export function QrCodeCard({
+  children,
+  ...copyProps
+}: CopyFieldProps & { children?: ReactNode }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <Card style={styles.card}>
       {children}
       <View accessible role="img" aria-label="QR code" style={styles.quietZone}>
-        <QRCode value={copyProps.value} size={QR_CODE_SIZE} color={colors.qrForeground} backgroundColor={colors.qrBackground} />
+        <QRCode
+          value={copyProps.value}
+          size={QR_CODE_SIZE}
+          color={colors.qrForeground}
+          backgroundColor={colors.qrBackground}
+        />
       </View>
       <CopyField {...copyProps} />
     </Card>
@@ -45,7 +62,21 @@ export function QrCodeCard({ children, ...copyProps }: CopyFieldProps & { childr
 
 const useStyles = createStyles((colors) => ({
   card: { gap: spacing.sm },
-  quietZone: { alignSelf: 'center', marginBottom: spacing.xs, padding: spacing.md, borderRadius: radii.button, backgroundColor: colors.qrBackground },
-  copyField: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: sizes.field, paddingHorizontal: spacing.md, borderRadius: radii.field, backgroundColor: colors.field },
+  quietZone: {
+    alignSelf: 'center',
+    marginBottom: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.qrBackground,
+  },
+  copyField: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.field,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.field,
+    backgroundColor: colors.field,
+  },
   copyText: { flex: 1 },
 }));

@@ -15,7 +15,14 @@ interface QueryScreenProps<Data> extends ScreenFrameProps {
 }
 
 /** A screen for one query, with its loading, error, offline and no-permission states. */
-export function QueryScreen<Data>({ query, skeleton = <DetailSkeleton />, renderActions, renderFooter, children, ...frameProps }: QueryScreenProps<Data>): ReactNode {
+export function QueryScreen<Data>({
+  query,
+  skeleton = <DetailSkeleton />,
+  renderActions,
+  renderFooter,
+  children,
+  ...frameProps
+}: QueryScreenProps<Data>): ReactNode {
   useRefetchOnFocus(query, query.isEnabled);
   const data = isAccessLost(query) ? undefined : query.data;
   if (data === undefined) {
@@ -26,7 +33,13 @@ export function QueryScreen<Data>({ query, skeleton = <DetailSkeleton />, render
     );
   }
   return (
-    <Screen actions={renderActions?.(data)} footer={renderFooter?.(data)} updatedAt={query.dataUpdatedAt} onRefresh={query.refetch} {...frameProps}>
+    <Screen
+      actions={renderActions?.(data)}
+      footer={renderFooter?.(data)}
+      updatedAt={query.dataUpdatedAt}
+      onRefresh={query.refetch}
+      {...frameProps}
+    >
       <RefetchErrorBanner query={query} />
       {children(data)}
     </Screen>
@@ -34,7 +47,11 @@ export function QueryScreen<Data>({ query, skeleton = <DetailSkeleton />, render
 }
 
 /** Loads the record that an edit form starts from. `children` renders the `FormScreen`. */
-export function QueryGate<Data>({ title, query, children }: Pick<QueryScreenProps<Data>, 'title' | 'query' | 'children'>): ReactNode {
+export function QueryGate<Data>({
+  title,
+  query,
+  children,
+}: Pick<QueryScreenProps<Data>, 'title' | 'query' | 'children'>): ReactNode {
   // A form copies its default values once, so it waits for the refetch of a cached record.
   const isRefreshing = query.isFetching && !query.isFetchedAfterMount;
   return query.data === undefined || isRefreshing ? (

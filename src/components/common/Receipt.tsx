@@ -18,7 +18,16 @@ interface ReceiptProps {
   children?: ReactNode;
 }
 
-export function Receipt({ ref, icon, tone, title, amount, subtitle, status, children }: ReceiptProps): ReactNode {
+export function Receipt({
+  ref,
+  icon,
+  tone,
+  title,
+  amount,
+  subtitle,
+  status,
+  children,
+}: ReceiptProps): ReactNode {
   const styles = useStyles();
   return (
     <View ref={ref} collapsable={false} style={styles.receipt}>
@@ -46,7 +55,14 @@ export function Receipt({ ref, icon, tone, title, amount, subtitle, status, chil
 
 const useStyles = createStyles((colors) => ({
   // The padding gives the captured image a margin; the negative margins cancel it on screen.
-  receipt: { gap: spacing.md, padding: spacing.lg, paddingVertical: spacing.md, marginHorizontal: -spacing.lg, marginVertical: -spacing.md, backgroundColor: colors.canvas },
+  receipt: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingVertical: spacing.md,
+    marginHorizontal: -spacing.lg,
+    marginVertical: -spacing.md,
+    backgroundColor: colors.canvas,
+  },
   heading: { paddingBottom: spacing.xs },
   summary: { alignSelf: 'stretch' },
 }));

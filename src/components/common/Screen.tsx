@@ -17,7 +17,12 @@ export function Screen({ onRefresh, children, ...frameProps }: ScreenProps): Rea
   return (
     <ScreenFrame {...frameProps}>
       {({ paddingBottom, footerHeight }) => (
-        <KeyboardAwareScrollView bottomOffset={footerHeight + spacing.xxl} keyboardShouldPersistTaps="handled" refreshControl={refreshControl} contentContainerStyle={[styles.content, { paddingBottom }]}>
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + spacing.xxl}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={[styles.content, { paddingBottom }]}
+        >
           {children}
         </KeyboardAwareScrollView>
       )}

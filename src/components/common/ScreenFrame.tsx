@@ -35,15 +35,33 @@ export interface ContentInsets {
   footerHeight: number;
 }
 
-function TitleBar({ title, actions, backIcon = 'chevron-left', onBack, hasBackButton }: ScreenFrameProps & { hasBackButton: boolean }): ReactNode {
+function TitleBar({
+  title,
+  actions,
+  backIcon = 'chevron-left',
+  onBack,
+  hasBackButton,
+}: ScreenFrameProps & { hasBackButton: boolean }): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   return (
     <Row gap="none" style={[styles.titleBar, !hasBackButton && styles.titleBarWithoutBack]}>
-      {hasBackButton && <IconButton icon={backIcon === 'close' ? 'close' : 'arrow-back-ios-new'} label={backIcon === 'close' ? 'Close' : 'Back'} onPress={onBack ?? navigation.goBack} />}
+      {hasBackButton && (
+        <IconButton
+          icon={backIcon === 'close' ? 'close' : 'arrow-back-ios-new'}
+          label={backIcon === 'close' ? 'Close' : 'Back'}
+          onPress={onBack ?? navigation.goBack}
+        />
+      )}
       <View style={styles.fill}>
         {title && (
-          <Text variant="title" color="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="title"
+            color="heading"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </Text>
         )}
@@ -56,7 +74,9 @@ function TitleBar({ title, actions, backIcon = 'chevron-left', onBack, hasBackBu
 function OfflineBanner({ offlineMessage, updatedAt }: ScreenFrameProps): ReactNode {
   const styles = useStyles();
   const { formatDayAndTime } = useDates();
-  const lastUpdated = updatedAt ? `Last updated ${formatDayAndTime(updatedAt).replace(/^(Today|Yesterday)/, (day) => `${day.toLowerCase()} at`)}` : undefined;
+  const lastUpdated = updatedAt
+    ? `Last updated ${formatDayAndTime(updatedAt).replace(/^(Today|Yesterday)/, (day) => `${day.toLowerCase()} at`)}`
+    : undefined;
   const message = [offlineMessage, lastUpdated].filter(Boolean).join('\n');
   return (
     <View style={styles.offlineBanner}>
@@ -66,7 +86,9 @@ function OfflineBanner({ offlineMessage, updatedAt }: ScreenFrameProps): ReactNo
 }
 
 /** Everything around a screen's scrolling content. `Screen` and `ListScreen` build on it. */
-export function ScreenFrame(props: ScreenFrameProps & { children: (insets: ContentInsets) => ReactNode }): ReactNode {
+export function ScreenFrame(
+  props: ScreenFrameProps & { children: (insets: ContentInsets) => ReactNode },
+): ReactNode {
   const { header, footer, addAction, background = 'canvas', onBack, children } = props;
   const styles = useStyles();
   const { scheme, colors } = useTheme();
@@ -83,10 +105,17 @@ export function ScreenFrame(props: ScreenFrameProps & { children: (insets: Conte
   return (
     <View style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors[background] }]}>
       {isFocused && <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />}
-      {header === undefined ? <TitleBar {...props} hasBackButton={Boolean(onBack) || (!hasBottomBar && !isFirstRoute)} /> : header && <View style={styles.customHeader}>{header}</View>}
+      {header === undefined ? (
+        <TitleBar {...props} hasBackButton={Boolean(onBack) || (!hasBottomBar && !isFirstRoute)} />
+      ) : (
+        header && <View style={styles.customHeader}>{header}</View>
+      )}
       {!isOnline && <OfflineBanner {...props} />}
       <View style={styles.fill}>
-        {children({ paddingBottom: spacing.xl + bottomInset + addButtonSpace, footerHeight: footer ? footerHeight - insets.bottom : 0 })}
+        {children({
+          paddingBottom: spacing.xl + bottomInset + addButtonSpace,
+          footerHeight: footer ? footerHeight - insets.bottom : 0,
+        })}
         {addAction && (
           <View style={[styles.addButton, { bottom: spacing.lg + bottomInset }]}>
             <IconButton variant="floating" icon="add" {...addAction} />
@@ -95,7 +124,10 @@ export function ScreenFrame(props: ScreenFrameProps & { children: (insets: Conte
       </View>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)} style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+          >
             {footer}
           </View>
         </KeyboardStickyView>
@@ -112,5 +144,12 @@ const useStyles = createStyles((colors) => ({
   customHeader: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   offlineBanner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   addButton: { position: 'absolute', right: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.outline, backgroundColor: colors.card },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+    backgroundColor: colors.card,
+  },
 }));

@@ -26,5 +26,10 @@ export function StartupScreen({ startup }: { startup: Startup }): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  screen: { flex: 1, justifyContent: 'center', padding: spacing.lg, backgroundColor: colors.canvas },
+  screen: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: spacing.lg,
+    backgroundColor: colors.canvas,
+  },
 }));

@@ -15,7 +15,13 @@ export interface EmptyStateProps {
   tone?: Tone;
 }
 
-export function EmptyState({ icon, title, message, action, tone = 'brand' }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  tone = 'brand',
+}: EmptyStateProps): ReactNode {
   return (
     <Stack align="center" justify="center" gap="lg" style={styles.state}>
       <IconTile icon={icon} tone={tone} size={60} isRound />
@@ -33,19 +39,49 @@ export function EmptyState({ icon, title, message, action, tone = 'brand' }: Emp
 }
 
 export function NoResultsState({ onClear }: { onClear?: () => void }): ReactNode {
-  return <EmptyState icon="search-off" tone="info" title="Nothing matches" message="Try another search or fewer filters." action={onClear && { label: 'Show all', onPress: onClear }} />;
+  return (
+    <EmptyState
+      icon="search-off"
+      tone="info"
+      title="Nothing matches"
+      message="Try another search or fewer filters."
+      action={onClear && { label: 'Show all', onPress: onClear }}
+    />
+  );
 }
 
-export function NoPermissionState({ message = 'Ask an owner or admin to change your role.' }: { message?: string }): ReactNode {
-  return <EmptyState icon="lock" tone="warning" title="Your role can’t open this" message={message} />;
+export function NoPermissionState({
+  message = 'Ask an owner or admin to change your role.',
+}: {
+  message?: string;
+}): ReactNode {
+  return (
+    <EmptyState icon="lock" tone="warning" title="Your role can’t open this" message={message} />
+  );
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const status = error instanceof ApiError ? error.status : null;
   const message = getErrorMessage(error);
   if (status === 403) return <NoPermissionState message={message} />;
-  if (status === 404) return <EmptyState icon="search-off" tone="info" title="This isn’t here any more" message={message} />;
-  return <EmptyState icon="error-outline" tone="danger" title="We couldn’t load this" message={message} action={{ label: 'Try again', icon: 'refresh', onPress: onRetry }} />;
+  if (status === 404)
+    return (
+      <EmptyState
+        icon="search-off"
+        tone="info"
+        title="This isn’t here any more"
+        message={message}
+      />
+    );
+  return (
+    <EmptyState
+      icon="error-outline"
+      tone="danger"
+      title="We couldn’t load this"
+      message={message}
+      action={{ label: 'Try again', icon: 'refresh', onPress: onRetry }}
+    />
+  );
 }
 
 interface NoDataStateProps {
@@ -56,9 +92,20 @@ interface NoDataStateProps {
 /** What a query without data shows: the offline state, its error, or `skeleton`. */
 export function NoDataState({ query, skeleton }: NoDataStateProps): ReactNode {
   if (!useIsOnline()) {
-    return <EmptyState icon="cloud-off" tone="info" title="Not saved on this phone" message="This will load by itself when you’re back online." />;
+    return (
+      <EmptyState
+        icon="cloud-off"
+        tone="info"
+        title="Not saved on this phone"
+        message="This will load by itself when you’re back online."
+      />
+    );
   }
-  return query.error ? <ErrorState error={query.error} onRetry={() => query.refetch()} /> : skeleton;
+  return query.error ? (
+    <ErrorState error={query.error} onRetry={() => query.refetch()} />
+  ) : (
+    skeleton
+  );
 }
 
 const styles = StyleSheet.create({

@@ -14,7 +14,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<{ message: string; kind: ToastKind } | null>(null);
-  const showToast = useCallback<ShowToast>((message, kind = 'success') => setToast({ message, kind }), []);
+  const showToast = useCallback<ShowToast>(
+    (message, kind = 'success') => setToast({ message, kind }),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) return;
@@ -39,6 +42,18 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 }
 
 const useStyles = createStyles((colors) => ({
-  toast: { position: 'absolute', left: spacing.lg, right: spacing.lg, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md, borderRadius: radii.button, backgroundColor: colors.inverse, boxShadow: `0 8px 24px ${colors.shadow}`, pointerEvents: 'none' },
+  toast: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.inverse,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
+    pointerEvents: 'none',
+  },
   message: { flex: 1 },
 }));

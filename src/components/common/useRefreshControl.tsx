@@ -4,7 +4,9 @@ import { useIsOnline } from '../../hooks';
 import { useTheme } from '../../theme';
 
 /** The indicator follows the user's pull only, not background refetches. */
-export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefined): ReactElement<RefreshControlProps> | undefined {
+export function useRefreshControl(
+  onRefresh: (() => Promise<unknown>) | undefined,
+): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);

@@ -61,13 +61,25 @@ export function CodeEntry({ email, onSubmit, onResend }: CodeEntryProps): ReactN
         onFilled={(code) => runRequest(() => onSubmit(code))}
         textInputProps={{ accessibilityLabel: 'Code' }}
         textProps={{ maxFontSizeMultiplier: 1.4 }}
-        theme={{ containerStyle: styles.boxes, pinCodeContainerStyle: error ? { ...styles.box, ...styles.invalidBox } : styles.box, pinCodeTextStyle: styles.digit }}
+        theme={{
+          containerStyle: styles.boxes,
+          pinCodeContainerStyle: error ? { ...styles.box, ...styles.invalidBox } : styles.box,
+          pinCodeTextStyle: styles.digit,
+        }}
       />
       <FieldError message={error} align="center" />
       {isPending ? (
         <Spinner />
       ) : (
-        <TextButton label={secondsUntilResend > 0 ? `Send a new code in ${formatCountdown(secondsUntilResend)}` : 'Send a new code'} disabled={secondsUntilResend > 0} onPress={() => runRequest(resendCode)} />
+        <TextButton
+          label={
+            secondsUntilResend > 0
+              ? `Send a new code in ${formatCountdown(secondsUntilResend)}`
+              : 'Send a new code'
+          }
+          disabled={secondsUntilResend > 0}
+          onPress={() => runRequest(resendCode)}
+        />
       )}
     </Stack>
   );
@@ -75,7 +87,14 @@ export function CodeEntry({ email, onSubmit, onResend }: CodeEntryProps): ReactN
 
 const useStyles = createStyles((colors) => ({
   boxes: { gap: spacing.sm },
-  box: { flex: 1, height: 56, borderRadius: radii.field, borderWidth: 1.5, borderColor: colors.outline, backgroundColor: colors.field },
+  box: {
+    flex: 1,
+    height: 56,
+    borderRadius: radii.field,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    backgroundColor: colors.field,
+  },
   invalidBox: { borderColor: colors.danger },
   digit: { ...typography.title, color: colors.text },
 }));

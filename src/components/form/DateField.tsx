@@ -25,21 +25,57 @@ function toValidRange({ minDate, maxDate }: DateBounds): { startDate?: Date; end
   return { startDate: toCalendarDate(minDate), endDate: toCalendarDate(maxDate) };
 }
 
-const CALENDAR_PROPS = { visible: true, locale: PICKER_LOCALE, startWeekOnMonday: true, inputEnabled: false, saveLabel: 'Done' };
+const CALENDAR_PROPS = {
+  visible: true,
+  locale: PICKER_LOCALE,
+  startWeekOnMonday: true,
+  saveLabel: 'Done',
+};
 
 /** The form value is `YYYY-MM-DD`, or '' for none. An optional date can be cleared. */
-export function DateField<Values extends FieldValues>({ control, name, required, validate, minDate, maxDate, placeholder = 'Choose', ...fieldProps }: FormFieldProps<Values, string> & DateBounds & { placeholder?: string }): ReactNode {
-  const { value, error, onChange } = useFormField<Values, string>({ control, name, required, validate });
+export function DateField<Values extends FieldValues>({
+  control,
+  name,
+  required,
+  validate,
+  minDate,
+  maxDate,
+  placeholder = 'Choose',
+  ...fieldProps
+}: FormFieldProps<Values, string> & DateBounds & { placeholder?: string }): ReactNode {
+  const { value, error, onChange } = useFormField<Values, string>({
+    control,
+    name,
+    required,
+    validate,
+  });
   const [isOpen, setIsOpen] = useState(false);
   function selectDate({ date }: { date: Date | undefined }): void {
     if (date) onChange(fromCalendarDate(date));
     setIsOpen(false);
   }
   return (
-    <PickerField icon="event" {...fieldProps} error={error} valueText={value ? formatDate(value) : undefined} placeholder={placeholder} onPress={() => setIsOpen(true)} onClear={required ? undefined : () => onChange('')}>
+    <PickerField
+      icon="event"
+      {...fieldProps}
+      error={error}
+      valueText={value ? formatDate(value) : undefined}
+      placeholder={placeholder}
+      onPress={() => setIsOpen(true)}
+      onClear={required ? undefined : () => onChange('')}
+    >
       {isOpen && (
         <PickerTheme>
-          <DatePickerModal {...CALENDAR_PROPS} mode="single" label={fieldProps.label} date={toCalendarDate(value)} validRange={toValidRange({ minDate, maxDate })} onChange={selectDate} onConfirm={selectDate} onDismiss={() => setIsOpen(false)} />
+          <DatePickerModal
+            {...CALENDAR_PROPS}
+            mode="single"
+            label={fieldProps.label}
+            date={toCalendarDate(value)}
+            validRange={toValidRange({ minDate, maxDate })}
+            onChange={selectDate}
+            onConfirm={selectDate}
+            onDismiss={() => setIsOpen(false)}
+          />
         </PickerTheme>
       )}
     </PickerField>
@@ -47,12 +83,30 @@ export function DateField<Values extends FieldValues>({ control, name, required,
 }
 
 /** The form value is `HH:mm`, or '' for none. */
-export function TimeField<Values extends FieldValues>({ control, name, required, validate, ...fieldProps }: FormFieldProps<Values, string>): ReactNode {
-  const { value, error, onChange } = useFormField<Values, string>({ control, name, required, validate });
+export function TimeField<Values extends FieldValues>({
+  control,
+  name,
+  required,
+  validate,
+  ...fieldProps
+}: FormFieldProps<Values, string>): ReactNode {
+  const { value, error, onChange } = useFormField<Values, string>({
+    control,
+    name,
+    required,
+    validate,
+  });
   const [isOpen, setIsOpen] = useState(false);
   const [hours, minutes] = value ? value.split(':').map(Number) : [];
   return (
-    <PickerField icon="schedule" {...fieldProps} error={error} valueText={value || undefined} placeholder="Choose" onPress={() => setIsOpen(true)}>
+    <PickerField
+      icon="schedule"
+      {...fieldProps}
+      error={error}
+      valueText={value || undefined}
+      placeholder="Choose"
+      onPress={() => setIsOpen(true)}
+    >
       {isOpen && (
         <PickerTheme>
           <TimePickerModal
@@ -82,7 +136,12 @@ interface DateRangeModalProps extends DateBounds {
 }
 
 /** Open while mounted. Choosing one day gives a range of that day. */
-export function DateRangeModal({ value, onChange, onClose, ...bounds }: DateRangeModalProps): ReactNode {
+export function DateRangeModal({
+  value,
+  onChange,
+  onClose,
+  ...bounds
+}: DateRangeModalProps): ReactNode {
   return (
     <PickerTheme>
       <DatePickerModal
@@ -93,7 +152,11 @@ export function DateRangeModal({ value, onChange, onClose, ...bounds }: DateRang
         validRange={toValidRange(bounds)}
         onDismiss={onClose}
         onConfirm={({ startDate, endDate }) => {
-          if (startDate) onChange({ from: fromCalendarDate(startDate), to: fromCalendarDate(endDate ?? startDate) });
+          if (startDate)
+            onChange({
+              from: fromCalendarDate(startDate),
+              to: fromCalendarDate(endDate ?? startDate),
+            });
           onClose();
         }}
       />
@@ -107,11 +170,32 @@ interface DateRangeInputProps extends FieldProps, DateBounds {
 }
 
 /** A controlled field, for filter sheets. */
-export function DateRangeInput({ value, onChange, minDate, maxDate, ...fieldProps }: DateRangeInputProps): ReactNode {
+export function DateRangeInput({
+  value,
+  onChange,
+  minDate,
+  maxDate,
+  ...fieldProps
+}: DateRangeInputProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <PickerField icon="date-range" {...fieldProps} valueText={value ? formatDateRange(value) : undefined} placeholder="Any date" onPress={() => setIsOpen(true)} onClear={() => onChange(null)}>
-      {isOpen && <DateRangeModal value={value} minDate={minDate} maxDate={maxDate} onChange={onChange} onClose={() => setIsOpen(false)} />}
+    <PickerField
+      icon="date-range"
+      {...fieldProps}
+      valueText={value ? formatDateRange(value) : undefined}
+      placeholder="Any date"
+      onPress={() => setIsOpen(true)}
+      onClear={() => onChange(null)}
+    >
+      {isOpen && (
+        <DateRangeModal
+          value={value}
+          minDate={minDate}
+          maxDate={maxDate}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </PickerField>
   );
 }

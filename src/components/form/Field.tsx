@@ -13,7 +13,10 @@ export interface FieldProps {
 }
 
 /** Props of a field bound to react-hook-form, whose value at `name` has the type `Value`. */
-export interface FormFieldProps<Values extends FieldValues, Value> extends Omit<FieldProps, 'error'> {
+export interface FormFieldProps<Values extends FieldValues, Value> extends Omit<
+  FieldProps,
+  'error'
+> {
   control: Control<Values>;
   name: FieldPathByValue<Values, Value>;
   /** The message for an empty value. Without it the field is optional. */
@@ -33,7 +36,12 @@ export function FieldError({ message, align }: { message?: string; align?: 'cent
 }
 
 /** A label above a control, with its error or hint below. */
-export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  hint,
+  error,
+  children,
+}: FieldProps & { children: ReactNode }): ReactNode {
   const styles = useFieldStyles();
   return (
     <Stack gap="xs" style={styles.field}>
@@ -57,20 +65,44 @@ interface PickerFieldProps extends FieldProps {
 }
 
 /** A field that opens a picker. */
-export function PickerField({ valueText, placeholder, trailingIcon, onPress, onClear, children, ...fieldProps }: PickerFieldProps): ReactNode {
+export function PickerField({
+  valueText,
+  placeholder,
+  trailingIcon,
+  onPress,
+  onClear,
+  children,
+  ...fieldProps
+}: PickerFieldProps): ReactNode {
   const styles = useFieldStyles();
   const { label, icon, error, disabled } = fieldProps;
   return (
     <Field {...fieldProps}>
-      <Row gap="none" style={[styles.box, Boolean(error) && styles.invalid, disabled && styles.disabled]}>
-        <Touchable aria-label={`${label}, ${valueText ?? placeholder}`} disabled={disabled} onPress={onPress} style={styles.picker}>
+      <Row
+        gap="none"
+        style={[styles.box, Boolean(error) && styles.invalid, disabled && styles.disabled]}
+      >
+        <Touchable
+          aria-label={`${label}, ${valueText ?? placeholder}`}
+          disabled={disabled}
+          onPress={onPress}
+          style={styles.picker}
+        >
           {icon && <Icon name={icon} size={20} color="textSubtle" />}
           <Text variant="input" color={valueText ? 'text' : 'textSubtle'} style={styles.pickerText}>
             {valueText ?? placeholder}
           </Text>
           {trailingIcon && <Icon name={trailingIcon} color="textSubtle" />}
         </Touchable>
-        {onClear && valueText && <IconButton icon="close" label={`Clear ${label}`} color="textSubtle" disabled={disabled} onPress={onClear} />}
+        {onClear && valueText && (
+          <IconButton
+            icon="close"
+            label={`Clear ${label}`}
+            color="textSubtle"
+            disabled={disabled}
+            onPress={onClear}
+          />
+        )}
         {children}
       </Row>
     </Field>
@@ -80,13 +112,36 @@ export function PickerField({ valueText, placeholder, trailingIcon, onPress, onC
 export const useFieldStyles = createStyles((colors) => ({
   field: { marginTop: spacing.xs },
   label: { marginBottom: spacing.xxs },
-  box: { minHeight: sizes.field, paddingLeft: spacing.md, borderRadius: radii.field, borderWidth: 1.5, borderColor: colors.field, backgroundColor: colors.field },
+  box: {
+    minHeight: sizes.field,
+    paddingLeft: spacing.md,
+    borderRadius: radii.field,
+    borderWidth: 1.5,
+    borderColor: colors.field,
+    backgroundColor: colors.field,
+  },
   focused: { borderColor: colors.brand },
   invalid: { borderColor: colors.danger },
   disabled: { opacity: 0.5 },
-  input: { flex: 1, minWidth: 0, paddingVertical: spacing.md, paddingLeft: 0, paddingRight: spacing.md, fontFamily: fonts.medium, fontSize: typography.input.fontSize, color: colors.text },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: spacing.md,
+    paddingLeft: 0,
+    paddingRight: spacing.md,
+    fontFamily: fonts.medium,
+    fontSize: typography.input.fontSize,
+    color: colors.text,
+  },
   multilineInput: { minHeight: 88, textAlignVertical: 'top' },
   multilineIcon: { alignSelf: 'flex-start', marginTop: spacing.md },
-  picker: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md, paddingRight: spacing.sm },
+  picker: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingRight: spacing.sm,
+  },
   pickerText: { flex: 1 },
 }));

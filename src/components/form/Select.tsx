@@ -26,11 +26,20 @@ function NoMatches(): ReactNode {
   );
 }
 
-function OptionsModal<Value extends string>({ label, options, value, onChange, onClose }: ChoiceProps<Value> & { onClose: () => void }): ReactNode {
+function OptionsModal<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  onClose,
+}: ChoiceProps<Value> & { onClose: () => void }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const items = useMemo(() => options.map((option) => ({ label: option.label, value: option.value })), [options]);
+  const items = useMemo(
+    () => options.map((option) => ({ label: option.label, value: option.value })),
+    [options],
+  );
   return (
     <DropDownPicker<string>
       open
@@ -46,7 +55,10 @@ function OptionsModal<Value extends string>({ label, options, value, onChange, o
       modalTitleStyle={styles.title}
       modalAnimationType="slide"
       modalProps={{ 'aria-label': label }}
-      modalContentContainerStyle={[styles.modal, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      modalContentContainerStyle={[
+        styles.modal,
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
       searchable={options.length >= MIN_SEARCHABLE_OPTION_COUNT}
       searchWithRegionalAccents
       searchPlaceholder={`Search ${label.toLowerCase()}`}
@@ -54,7 +66,12 @@ function OptionsModal<Value extends string>({ label, options, value, onChange, o
       searchContainerStyle={styles.header}
       searchTextInputStyle={styles.searchInput}
       searchTextInputProps={{ role: 'searchbox', 'aria-label': 'Search', autoCorrect: false }}
-      flatListProps={{ keyboardShouldPersistTaps: 'handled', automaticallyAdjustKeyboardInsets: true, initialNumToRender: 20, contentContainerStyle: styles.list }}
+      flatListProps={{
+        keyboardShouldPersistTaps: 'handled',
+        automaticallyAdjustKeyboardInsets: true,
+        initialNumToRender: 20,
+        contentContainerStyle: styles.list,
+      }}
       CloseIconComponent={CloseIcon}
       ListEmptyComponent={NoMatches}
       renderListItem={({ value: itemValue }) => {
@@ -86,7 +103,14 @@ export interface SelectOptions {
 }
 
 /** A controlled picker, searchable when the list is long. Forms use `SelectField`. */
-export function Select<Value extends string>({ options, value, onChange, placeholder = 'Choose', valueText, ...fieldProps }: ChoiceProps<Value> & FieldProps & SelectOptions): ReactNode {
+export function Select<Value extends string>({
+  options,
+  value,
+  onChange,
+  placeholder = 'Choose',
+  valueText,
+  ...fieldProps
+}: ChoiceProps<Value> & FieldProps & SelectOptions): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <PickerField
@@ -99,7 +123,15 @@ export function Select<Value extends string>({ options, value, onChange, placeho
         setIsOpen(true);
       }}
     >
-      {isOpen && <OptionsModal label={fieldProps.label} options={options} value={value} onChange={onChange} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <OptionsModal
+          label={fieldProps.label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </PickerField>
   );
 }
@@ -110,8 +142,22 @@ const useStyles = createStyles((colors) => ({
   modal: { flex: 1, backgroundColor: colors.card },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, borderBottomColor: colors.outline },
   title: { ...typography.title, color: colors.heading },
-  searchInput: { minWidth: 0, minHeight: sizes.field, borderWidth: 0, borderRadius: radii.field, fontFamily: fonts.medium, fontSize: typography.input.fontSize, color: colors.text, backgroundColor: colors.field },
-  close: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  searchInput: {
+    minWidth: 0,
+    minHeight: sizes.field,
+    borderWidth: 0,
+    borderRadius: radii.field,
+    fontFamily: fonts.medium,
+    fontSize: typography.input.fontSize,
+    color: colors.text,
+    backgroundColor: colors.field,
+  },
+  close: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   list: { padding: spacing.sm },
   noMatches: { padding: spacing.xl },
 }));

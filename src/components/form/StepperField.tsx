@@ -5,17 +5,30 @@ import type { FormFieldProps } from './Field';
 import { Input } from './TextField';
 import { useFormField } from './useFormField';
 
-interface StepperFieldProps<Values extends FieldValues> extends Omit<FormFieldProps<Values, number>, 'required'> {
+interface StepperFieldProps<Values extends FieldValues> extends Omit<
+  FormFieldProps<Values, number>,
+  'required'
+> {
   min?: number;
   max: number;
 }
 
 /** A whole number that can be typed or stepped. The form value is 0 while the text is empty. */
-export function StepperField<Values extends FieldValues>({ control, name, validate, min = 1, max, ...fieldProps }: StepperFieldProps<Values>): ReactNode {
+export function StepperField<Values extends FieldValues>({
+  control,
+  name,
+  validate,
+  min = 1,
+  max,
+  ...fieldProps
+}: StepperFieldProps<Values>): ReactNode {
   const { value, error, onChange, onBlur, registerInput } = useFormField<Values, number>({
     control,
     name,
-    validate: (count, values) => (count < min || count > max ? `Enter a whole number from ${min} to ${max}.` : validate?.(count, values)),
+    validate: (count, values) =>
+      count < min || count > max
+        ? `Enter a whole number from ${min} to ${max}.`
+        : validate?.(count, values),
   });
   const { label, disabled } = fieldProps;
   return (
@@ -32,8 +45,18 @@ export function StepperField<Values extends FieldValues>({ control, name, valida
       onBlur={onBlur}
       trailing={
         <Row gap="none">
-          <IconButton icon="remove" label={`Decrease ${label}`} disabled={disabled || value <= min} onPress={() => onChange(value - 1)} />
-          <IconButton icon="add" label={`Increase ${label}`} disabled={disabled || value >= max} onPress={() => onChange(value + 1)} />
+          <IconButton
+            icon="remove"
+            label={`Decrease ${label}`}
+            disabled={disabled || value <= min}
+            onPress={() => onChange(value - 1)}
+          />
+          <IconButton
+            icon="add"
+            label={`Increase ${label}`}
+            disabled={disabled || value >= max}
+            onPress={() => onChange(value + 1)}
+          />
         </Row>
       }
     />

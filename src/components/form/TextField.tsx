@@ -15,16 +15,40 @@ interface InputOptions extends TextInputProps {
 }
 
 /** A controlled text field. Forms use `TextField`. */
-export function Input({ label, icon, hint, error, disabled, leading, trailing, onSubmit, onBlur, ...inputProps }: FieldProps & InputOptions & { ref?: Ref<TextInput> }): ReactNode {
+export function Input({
+  label,
+  icon,
+  hint,
+  error,
+  disabled,
+  leading,
+  trailing,
+  onSubmit,
+  onBlur,
+  ...inputProps
+}: FieldProps & InputOptions & { ref?: Ref<TextInput> }): ReactNode {
   const styles = useFieldStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const returnKeyProps: TextInputProps = onSubmit
     ? { returnKeyType: 'done', onSubmitEditing: () => onSubmit() }
-    : { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => KeyboardController.setFocusTo('next') };
+    : {
+        returnKeyType: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+      };
   return (
     <Field label={label} hint={hint} error={error}>
-      <Row gap="sm" style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid, disabled && styles.disabled]} aria-disabled={disabled}>
+      <Row
+        gap="sm"
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          disabled && styles.disabled,
+        ]}
+        aria-disabled={disabled}
+      >
         {icon && (
           <View style={inputProps.multiline && styles.multilineIcon}>
             <Icon name={icon} size={20} color="textSubtle" />
@@ -54,14 +78,43 @@ export function Input({ label, icon, hint, error, disabled, leading, trailing, o
 
 type TextFieldProps<Values extends FieldValues> = FormFieldProps<Values, string> & InputOptions;
 
-export function TextField<Values extends FieldValues>({ control, name, required, validate, ...inputProps }: TextFieldProps<Values>): ReactNode {
-  const { value, error, onChange, onBlur, registerInput } = useFormField<Values, string>({ control, name, required, validate });
-  return <Input ref={registerInput} value={value} error={error} onChangeText={onChange} onBlur={onBlur} {...inputProps} />;
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  required,
+  validate,
+  ...inputProps
+}: TextFieldProps<Values>): ReactNode {
+  const { value, error, onChange, onBlur, registerInput } = useFormField<Values, string>({
+    control,
+    name,
+    required,
+    validate,
+  });
+  return (
+    <Input
+      ref={registerInput}
+      value={value}
+      error={error}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      {...inputProps}
+    />
+  );
 }
 
 /** The server validates the address, so its message is the only one for a malformed email. */
 export function EmailField<Values extends FieldValues>(props: TextFieldProps<Values>): ReactNode {
-  return <TextField icon="mail" inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} {...props} />;
+  return (
+    <TextField
+      icon="mail"
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
 }
 
 export function PhoneField<Values extends FieldValues>(props: TextFieldProps<Values>): ReactNode {
@@ -69,7 +122,9 @@ export function PhoneField<Values extends FieldValues>(props: TextFieldProps<Val
 }
 
 /** Pass `autoComplete="new-password"` where the user chooses a password. */
-export function PasswordField<Values extends FieldValues>(props: TextFieldProps<Values>): ReactNode {
+export function PasswordField<Values extends FieldValues>(
+  props: TextFieldProps<Values>,
+): ReactNode {
   const [isRevealed, setIsRevealed] = useState(false);
   return (
     <TextField
@@ -78,7 +133,14 @@ export function PasswordField<Values extends FieldValues>(props: TextFieldProps<
       autoComplete="current-password"
       autoCapitalize="none"
       autoCorrect={false}
-      trailing={<IconButton icon={isRevealed ? 'visibility-off' : 'visibility'} label={isRevealed ? 'Hide characters' : 'Show characters'} color="textSubtle" onPress={() => setIsRevealed(!isRevealed)} />}
+      trailing={
+        <IconButton
+          icon={isRevealed ? 'visibility-off' : 'visibility'}
+          label={isRevealed ? 'Hide characters' : 'Show characters'}
+          color="textSubtle"
+          onPress={() => setIsRevealed(!isRevealed)}
+        />
+      }
       {...props}
     />
   );

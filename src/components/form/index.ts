@@ -4,7 +4,13 @@ export { DateField, DateRangeInput, DateRangeModal, TimeField } from './DateFiel
 export { Field, FieldError, PickerField } from './Field';
 export { FormError } from './FormError';
 export { Select } from './Select';
-export { CountryField, CurrencyField, SegmentedField, SelectField, SwitchField } from './SelectField';
+export {
+  CountryField,
+  CurrencyField,
+  SegmentedField,
+  SelectField,
+  SwitchField,
+} from './SelectField';
 export { StepperField } from './StepperField';
 export { EmailField, Input, PasswordField, PhoneField, TextField } from './TextField';
 export { useFormField } from './useFormField';

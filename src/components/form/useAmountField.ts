@@ -1,12 +1,21 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useReference } from '../../hooks/useReference';
-import { formatDecimal, formatMoney, parseAmount } from '../../utils/money';
+import {
+  formatDecimal,
+  formatMoney,
+  formatMoneyParts,
+  parseAmount,
+  type MoneyParts,
+} from '../../utils/money';
 import type { FormFieldProps } from './Field';
 import { useFormField } from './useFormField';
 
 /** The form value is in minor units. It is 0 while the text is empty or invalid. */
-export interface AmountFieldProps<Values extends FieldValues> extends FormFieldProps<Values, number> {
+export interface AmountFieldProps<Values extends FieldValues> extends FormFieldProps<
+  Values,
+  number
+> {
   /** ISO 4217 code. When it changes, the typed text is parsed again. */
   currency: string;
   autoFocus?: boolean;
@@ -17,6 +26,7 @@ interface AmountFieldBinding {
   error: string | undefined;
   /** The formatted amount that the text was parsed as. */
   formattedAmount: string | undefined;
+  amountParts: MoneyParts | undefined;
   inputProps: {
     ref: (input: unknown) => void;
     value: string;
@@ -27,7 +37,13 @@ interface AmountFieldBinding {
   };
 }
 
-export function useAmountField<Values extends FieldValues>({ control, name, required, validate, currency: currencyCode }: AmountFieldProps<Values>): AmountFieldBinding {
+export function useAmountField<Values extends FieldValues>({
+  control,
+  name,
+  required,
+  validate,
+  currency: currencyCode,
+}: AmountFieldProps<Values>): AmountFieldBinding {
   const currency = useReference().getCurrency(currencyCode);
   const [text, setText] = useState('');
   const parsed = parseAmount(text, currency);
@@ -60,6 +76,7 @@ export function useAmountField<Values extends FieldValues>({ control, name, requ
     symbol: currency.symbol,
     error: error ?? (isBlank || parsed.isValid || !/\d/.test(text) ? undefined : parsed.message),
     formattedAmount: parsed.isValid ? formatMoney(typedMinor, currency) : undefined,
+    amountParts: parsed.isValid ? formatMoneyParts(typedMinor, currency) : undefined,
     inputProps: {
       ref: registerInput,
       value: text,

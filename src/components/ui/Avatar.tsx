@@ -20,7 +20,14 @@ function Tile({ tone, size, isRound, children }: TileProps): ReactNode {
   return (
     <View
       aria-hidden
-      style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center', borderRadius: isRound ? radii.round : radii.button, backgroundColor: colors[tones[tone].background] }}
+      style={{
+        width: size,
+        height: size,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: isRound ? radii.round : radii.button,
+        backgroundColor: colors[tones[tone].background],
+      }}
     >
       {children}
     </View>
@@ -42,7 +49,11 @@ interface AvatarProps {
 export function Avatar({ name, tone = getNameTone(name), size = 44 }: AvatarProps): ReactNode {
   return (
     <Tile tone={tone} size={size} isRound>
-      <Text variant={size > 56 ? 'title' : 'strong'} color={tones[tone].foreground} allowFontScaling={false}>
+      <Text
+        variant={size > 56 ? 'title' : 'strong'}
+        color={tones[tone].foreground}
+        allowFontScaling={false}
+      >
         {getInitials(name)}
       </Text>
     </Tile>
@@ -56,7 +67,12 @@ interface IconTileProps {
   isRound?: boolean;
 }
 
-export function IconTile({ icon, tone = 'brand', size = 44, isRound = false }: IconTileProps): ReactNode {
+export function IconTile({
+  icon,
+  tone = 'brand',
+  size = 44,
+  isRound = false,
+}: IconTileProps): ReactNode {
   return (
     <Tile tone={tone} size={size} isRound={isRound}>
       <Icon name={icon} size={size / 2} color={tones[tone].foreground} />

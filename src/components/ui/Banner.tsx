@@ -18,14 +18,27 @@ interface BannerProps {
   action?: Action;
 }
 
-export function Banner({ icon, title, message, tone = 'warning', onPress, action }: BannerProps): ReactNode {
+export function Banner({
+  icon,
+  title,
+  message,
+  tone = 'warning',
+  onPress,
+  action,
+}: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   const Container = onPress ? Touchable : View;
   return (
     <Container
-      {...(onPress ? { onPress } : { role: tone === 'danger' ? 'alert' : 'status', 'aria-live': 'polite' })}
-      style={[styles.banner, action && styles.bannerWithAction, { backgroundColor: colors[background] }]}
+      {...(onPress
+        ? { onPress }
+        : { role: tone === 'danger' ? 'alert' : 'status', 'aria-live': 'polite' })}
+      style={[
+        styles.banner,
+        action && styles.bannerWithAction,
+        { backgroundColor: colors[background] },
+      ]}
     >
       <Icon name={icon} color={foreground} />
       <Stack flex={1} gap="none" align="flex-start">
@@ -47,6 +60,12 @@ export function Banner({ icon, title, message, tone = 'warning', onPress, action
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md, borderRadius: radii.button },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.button,
+  },
   bannerWithAction: { alignItems: 'flex-start', paddingBottom: spacing.xxs },
 });

@@ -34,7 +34,15 @@ interface ButtonProps extends Action {
   disabled?: boolean;
 }
 
-export function Button({ label, onPress, icon, variant = 'primary', size = 'regular', isLoading = false, disabled = false }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'primary',
+  size = 'regular',
+  isLoading = false,
+  disabled = false,
+}: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { background, foreground } = disabled ? DISABLED_COLORS : VARIANTS[variant];
   const minHeight = size === 'small' ? sizes.touchTarget : sizes.button;
@@ -46,8 +54,17 @@ export function Button({ label, onPress, icon, variant = 'primary', size = 'regu
       onPress={onPress}
       style={[styles.button, { minHeight, backgroundColor: colors[background] }]}
     >
-      {isLoading ? <Spinner color={foreground} /> : icon && <Icon name={icon} size={20} color={foreground} />}
-      <Text variant={size === 'small' ? 'strong' : 'button'} color={foreground} align="center" style={styles.label}>
+      {isLoading ? (
+        <Spinner color={foreground} />
+      ) : (
+        icon && <Icon name={icon} size={20} color={foreground} />
+      )}
+      <Text
+        variant={size === 'small' ? 'strong' : 'button'}
+        color={foreground}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -61,10 +78,22 @@ interface TextButtonProps extends Action {
   disabled?: boolean;
 }
 
-export function TextButton({ label, onPress, icon, color = 'onBrandTint', accessibilityLabel = label, disabled }: TextButtonProps): ReactNode {
+export function TextButton({
+  label,
+  onPress,
+  icon,
+  color = 'onBrandTint',
+  accessibilityLabel = label,
+  disabled,
+}: TextButtonProps): ReactNode {
   const foreground = disabled ? 'textSubtle' : color;
   return (
-    <Touchable aria-label={accessibilityLabel} disabled={disabled} onPress={onPress} style={styles.textButton}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.textButton}
+    >
       {icon && <Icon name={icon} size={20} color={foreground} />}
       <Text variant="strong" color={foreground} style={styles.label}>
         {label}
@@ -83,8 +112,23 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.button },
-  textButton: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm, minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+  },
+  textButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+  },
   label: { flexShrink: 1 },
   row: { flexWrap: 'wrap' },
   rowItem: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },

@@ -21,7 +21,14 @@ export function Card({ children, title, tone, onPress, style }: CardProps): Reac
   const Container = onPress ? Touchable : View;
   const tint = tone && colors[tones[tone].background];
   return (
-    <Container {...(onPress && { onPress })} style={[styles.card, tint ? { backgroundColor: tint, borderColor: tint } : styles.raised, style]}>
+    <Container
+      {...(onPress && { onPress })}
+      style={[
+        styles.card,
+        tint ? { backgroundColor: tint, borderColor: tint } : styles.raised,
+        style,
+      ]}
+    >
       {title && (
         <Text variant="label" role="heading">
           {title}
@@ -56,14 +63,26 @@ export function Divider({ isDashed = false }: { isDashed?: boolean }): ReactNode
   // iOS does not draw a dashed border on a single edge.
   return (
     <Svg height={2} width="100%" aria-hidden>
-      <Line x1={0} y1={1} x2="100%" y2={1} stroke={colors.outline} strokeWidth={1.5} strokeDasharray="4 3" />
+      <Line
+        x1={0}
+        y1={1}
+        x2="100%"
+        y2={1}
+        stroke={colors.outline}
+        strokeWidth={1.5}
+        strokeDasharray="4 3"
+      />
     </Svg>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card, borderWidth: 1 },
-  raised: { backgroundColor: colors.card, borderColor: colors.outline, boxShadow: `0 1px 2px ${colors.shadow}` },
+  raised: {
+    backgroundColor: colors.card,
+    borderColor: colors.outline,
+    boxShadow: `0 1px 2px ${colors.shadow}`,
+  },
   list: { gap: 0, paddingVertical: 0, paddingHorizontal: spacing.md },
   divider: { height: 1, backgroundColor: colors.outline },
 }));

@@ -18,7 +18,13 @@ interface CounterpartyCardProps {
 }
 
 /** The tinted card of a form's customer or recipient. */
-export function CounterpartyCard({ title, name, description, isVerified, onChange }: CounterpartyCardProps): ReactNode {
+export function CounterpartyCard({
+  title,
+  name,
+  description,
+  isVerified,
+  onChange,
+}: CounterpartyCardProps): ReactNode {
   return (
     <Card tone="brand" title={title} style={styles.card}>
       <Row>

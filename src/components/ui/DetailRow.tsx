@@ -18,14 +18,27 @@ interface DetailRowProps {
 }
 
 /** A label and its value, for a `Card` or a footer. */
-export function DetailRow({ label, value, valueColor, isEmphasized, icon, onPress }: DetailRowProps): ReactNode {
+export function DetailRow({
+  label,
+  value,
+  valueColor,
+  isEmphasized,
+  icon,
+  onPress,
+}: DetailRowProps): ReactNode {
   const Container = onPress ? Touchable : View;
   return (
     <Container {...(onPress && { onPress })} style={[styles.row, onPress && styles.pressable]}>
       <Text color="textSubtle" style={styles.label}>
         {label}
       </Text>
-      <Text variant={isEmphasized ? 'figure' : 'strong'} color={valueColor ?? (onPress && !icon ? 'brand' : 'text')} align="right" isTabular={isEmphasized} style={styles.value}>
+      <Text
+        variant={isEmphasized ? 'figure' : 'strong'}
+        color={valueColor ?? (onPress && !icon ? 'brand' : 'text')}
+        align="right"
+        isTabular={isEmphasized}
+        style={styles.value}
+      >
         {value}
       </Text>
       {icon && <Icon name={icon} size={16} color="brand" />}

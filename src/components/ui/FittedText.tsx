@@ -31,15 +31,36 @@ interface FittedTextProps extends Pick<TextProps, 'color' | 'align'> {
 }
 
 /** One line that shrinks to the parent's width. Inside a `Row`, wrap it in `<Stack flex={1}>`. */
-export function FittedText({ text, suffix = '', variant, color, align }: FittedTextProps): ReactNode {
-  const { fontSize, onLayout } = useFittedFontSize(variant, text.length + suffix.length * SUFFIX_SCALE);
+export function FittedText({
+  text,
+  suffix = '',
+  variant,
+  color,
+  align,
+}: FittedTextProps): ReactNode {
+  const { fontSize, onLayout } = useFittedFontSize(
+    variant,
+    text.length + suffix.length * SUFFIX_SCALE,
+  );
   const lineHeight = Math.ceil(fontSize * 1.25);
   return (
     <View onLayout={onLayout} style={{ alignSelf: 'stretch' }}>
-      <Text variant={variant} color={color} align={align} numberOfLines={1} allowFontScaling={false} style={{ fontSize, lineHeight }}>
+      <Text
+        variant={variant}
+        color={color}
+        align={align}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight }}
+      >
         {text}
         {suffix && (
-          <Text variant={variant} color={color ?? 'textSubtle'} allowFontScaling={false} style={{ fontSize: fontSize * SUFFIX_SCALE, lineHeight, letterSpacing: 0 }}>
+          <Text
+            variant={variant}
+            color={color ?? 'textSubtle'}
+            allowFontScaling={false}
+            style={{ fontSize: fontSize * SUFFIX_SCALE, lineHeight, letterSpacing: 0 }}
+          >
             {suffix}
           </Text>
         )}

@@ -18,7 +18,15 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'plain', color, badgeCount = 0, disabled }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  color,
+  badgeCount = 0,
+  disabled,
+}: IconButtonProps): ReactNode {
   const styles = useStyles();
   const defaultColor = variant === 'filled' || variant === 'floating' ? 'onBrand' : 'text';
   return (
@@ -41,11 +49,43 @@ export function IconButton({ icon, label, onPress, variant = 'plain', color, bad
 }
 
 const useStyles = createStyles((colors) => ({
-  base: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  base: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   plain: {},
-  outlined: { borderRadius: radii.round, borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.card },
-  filled: { width: sizes.field, height: sizes.field, borderRadius: radii.button, backgroundColor: colors.brand },
-  floating: { width: sizes.roundButton, height: sizes.roundButton, borderRadius: radii.round, backgroundColor: colors.brand, boxShadow: `0 6px 16px ${colors.shadow}, 0 2px 4px ${colors.shadow}` },
+  outlined: {
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  filled: {
+    width: sizes.field,
+    height: sizes.field,
+    borderRadius: radii.button,
+    backgroundColor: colors.brand,
+  },
+  floating: {
+    width: sizes.roundButton,
+    height: sizes.roundButton,
+    borderRadius: radii.round,
+    backgroundColor: colors.brand,
+    boxShadow: `0 6px 16px ${colors.shadow}, 0 2px 4px ${colors.shadow}`,
+  },
   disabled: { opacity: 0.4 },
-  badge: { position: 'absolute', top: -spacing.xs, right: -spacing.xs, minWidth: 20, minHeight: 20, paddingHorizontal: spacing.xs, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round, backgroundColor: colors.danger },
+  badge: {
+    position: 'absolute',
+    top: -spacing.xs,
+    right: -spacing.xs,
+    minWidth: 20,
+    minHeight: 20,
+    paddingHorizontal: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.danger,
+  },
 }));

@@ -26,9 +26,25 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
-export function ListRow({ title, titleColor, subtitle, subtitleLineCount = 2, leading, value, valueColor, status, caption, trailing, onPress }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  subtitleLineCount = 2,
+  leading,
+  value,
+  valueColor,
+  status,
+  caption,
+  trailing,
+  onPress,
+}: ListRowProps): ReactNode {
   const Container = onPress ? Touchable : View;
-  const annotation = status ? <StatusBadge {...status} /> : caption && <Text variant="secondary">{caption}</Text>;
+  const annotation = status ? (
+    <StatusBadge {...status} />
+  ) : (
+    caption && <Text variant="secondary">{caption}</Text>
+  );
   const hasChevron = onPress && trailing === undefined && !value && !annotation;
   return (
     <Container {...(onPress && { onPress })} style={styles.row}>
@@ -60,6 +76,12 @@ export function ListRow({ title, titleColor, subtitle, subtitleLineCount = 2, le
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
+  },
   fill: { flex: 1 },
 });

@@ -5,10 +5,16 @@ import { useTheme } from '../../theme';
 export function Logo({ size = 40 }: { size?: number }): ReactNode {
   const { colors } = useTheme();
   return (
-    <Svg width={size} height={size} viewBox="0 0 48 48" aria-hidden>
-      <Rect width={48} height={48} rx={13} fill={colors.accent} />
-      <Path d="M20 11v18a7 7 0 0 0 7 7h3M13 20h14" stroke={colors.onAccent} strokeWidth={5.5} strokeLinecap="round" fill="none" />
-      <Circle cx={35} cy={20} r={3.2} fill={colors.onAccent} />
+    <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
+      <Rect width={100} height={100} rx={28} fill={colors.accent} />
+      <Path
+        d="M41.5 23v37a15 15 0 0 0 15 15h6M27.5 41.5h28"
+        stroke={colors.onAccent}
+        strokeWidth={11.5}
+        strokeLinecap="round"
+        fill="none"
+      />
+      <Circle cx={72} cy={41.5} r={6.75} fill={colors.onAccent} />
     </Svg>
   );
 }

@@ -14,7 +14,12 @@ interface MoneyProps {
 }
 
 /** A prominent amount. Rows and sentences take a string from `useMoneyFormatter` instead. */
-export function Money({ amountMinor, currency, variant = 'display', ...textProps }: MoneyProps): ReactNode {
+export function Money({
+  amountMinor,
+  currency,
+  variant = 'display',
+  ...textProps
+}: MoneyProps): ReactNode {
   const { getCurrency } = useReference();
   const { sign, symbol, integer, fraction } = formatMoneyParts(amountMinor, getCurrency(currency));
   const text = `${sign}${symbol}${integer}`;

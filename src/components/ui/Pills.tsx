@@ -10,14 +10,30 @@ interface PillsProps<Value> extends ChoiceProps<Value> {
   isWrapped?: boolean;
 }
 
-export function Pills<Value>({ label, options, value, onChange, isWrapped }: PillsProps<Value>): ReactNode {
+export function Pills<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  isWrapped,
+}: PillsProps<Value>): ReactNode {
   const styles = useStyles();
   const pills = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, isWrapped ? styles.wrapped : styles.inset]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, isWrapped ? styles.wrapped : styles.inset]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable key={option.label} role="radio" aria-checked={isSelected} onPress={() => onChange(option.value)} style={styles.target}>
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
             <View style={[styles.pill, isSelected && styles.selected]}>
               <Text variant="label" color={isSelected ? 'onBrand' : 'text'}>
                 {option.label}
@@ -31,7 +47,12 @@ export function Pills<Value>({ label, options, value, onChange, isWrapped }: Pil
   return isWrapped ? (
     pills
   ) : (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
       {pills}
     </ScrollView>
   );
@@ -43,6 +64,12 @@ const useStyles = createStyles((colors) => ({
   wrapped: { flexWrap: 'wrap' },
   inset: { paddingHorizontal: spacing.lg },
   target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
-  pill: { minHeight: 36, justifyContent: 'center', paddingHorizontal: spacing.lg, borderRadius: radii.round, backgroundColor: colors.muted },
+  pill: {
+    minHeight: 36,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.round,
+    backgroundColor: colors.muted,
+  },
   selected: { backgroundColor: colors.brand },
 }));

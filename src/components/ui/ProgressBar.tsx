@@ -15,7 +15,15 @@ export function ProgressBar({ label, value, max, color = 'brand' }: ProgressBarP
   const { colors } = useTheme();
   const percent = max > 0 ? Math.round(Math.min(1, Math.max(0, value / max)) * 100) : 0;
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
     </View>
   );

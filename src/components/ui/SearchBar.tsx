@@ -15,7 +15,13 @@ interface SearchBarProps {
   activeFilterCount?: number;
 }
 
-export function SearchBar({ value, onChangeText, placeholder, onFilterPress, activeFilterCount }: SearchBarProps): ReactNode {
+export function SearchBar({
+  value,
+  onChangeText,
+  placeholder,
+  onFilterPress,
+  activeFilterCount,
+}: SearchBarProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -35,14 +41,48 @@ export function SearchBar({ value, onChangeText, placeholder, onFilterPress, act
           returnKeyType="search"
           style={styles.input}
         />
-        {value !== '' && <IconButton icon="close" label="Clear search" color="textSubtle" onPress={() => onChangeText('')} />}
+        {value !== '' && (
+          <IconButton
+            icon="close"
+            label="Clear search"
+            color="textSubtle"
+            onPress={() => onChangeText('')}
+          />
+        )}
       </View>
-      {onFilterPress && <IconButton variant="filled" icon="tune" label="Filters" badgeCount={activeFilterCount} onPress={onFilterPress} />}
+      {onFilterPress && (
+        <IconButton
+          variant="filled"
+          icon="tune"
+          label="Filters"
+          badgeCount={activeFilterCount}
+          onPress={onFilterPress}
+        />
+      )}
     </Row>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  box: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: sizes.field, paddingLeft: spacing.md, borderRadius: radii.field, borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.card },
-  input: { flex: 1, minWidth: 0, alignSelf: 'stretch', padding: 0, fontFamily: fonts.medium, fontSize: typography.input.fontSize, color: colors.text },
+  box: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.field,
+    paddingLeft: spacing.md,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    padding: 0,
+    fontFamily: fonts.medium,
+    fontSize: typography.input.fontSize,
+    color: colors.text,
+  },
 }));

@@ -17,7 +17,11 @@ export function Section({ title, variant = 'label', action, children }: SectionP
   return (
     <Stack gap="sm" style={styles.section}>
       <Row style={action && styles.headerWithAction}>
-        <Text variant={variant === 'label' ? 'label' : 'section'} role="heading" style={styles.title}>
+        <Text
+          variant={variant === 'label' ? 'label' : 'section'}
+          role="heading"
+          style={styles.title}
+        >
           {title}
         </Text>
         {action && <TextButton {...action} />}

@@ -5,16 +5,32 @@ import type { ChoiceProps } from './choice';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable key={option.label} role="radio" aria-checked={isSelected} onPress={() => onChange(option.value)} style={styles.target}>
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="strong" color={isSelected ? 'text' : 'textSubtle'} align="center" maxFontSizeMultiplier={1.4}>
+              <Text
+                variant="strong"
+                color={isSelected ? 'text' : 'textSubtle'}
+                align="center"
+                maxFontSizeMultiplier={1.4}
+              >
                 {option.label}
               </Text>
             </View>
@@ -26,8 +42,19 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
 }
 
 const useStyles = createStyles((colors) => ({
-  track: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radii.button, backgroundColor: colors.muted },
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.button,
+    backgroundColor: colors.muted,
+  },
   target: { flex: 1, paddingVertical: spacing.xs },
-  segment: { flexGrow: 1, minHeight: 40, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.field },
+  segment: {
+    flexGrow: 1,
+    minHeight: 40,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.field,
+  },
   selected: { backgroundColor: colors.selectedSegment, boxShadow: `0 1px 3px ${colors.shadow}` },
 }));

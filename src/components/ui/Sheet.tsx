@@ -1,4 +1,10 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -29,10 +35,19 @@ function SheetHandle(): ReactNode {
  * A bottom sheet sized to its content. `children` are mounted only while it is open, in a portal
  * above the stack: they get the app's providers, but not `useRoute` or a context of the screen.
  */
-export function Sheet({ isOpen, onClose, title, titleAlign, isDismissible = true, children }: SheetProps): ReactNode {
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  titleAlign,
+  isDismissible = true,
+  children,
+}: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => (isOpen && keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardState((keyboard) =>
+    isOpen && keyboard.isVisible ? keyboard.height : 0,
+  );
   const modalRef = useRef<BottomSheetModal>(null);
   // BottomSheetModal ignores the next present() after a dismiss() of a sheet that is not presented.
   const isPresentedRef = useRef(false);
@@ -90,7 +105,15 @@ export function Sheet({ isOpen, onClose, title, titleAlign, isDismissible = true
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View role="dialog" aria-modal aria-label={title} style={[styles.content, { paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.lg }]}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[
+            styles.content,
+            { paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.lg },
+          ]}
+        >
           <Text variant="title" role="heading" align={titleAlign}>
             {title}
           </Text>
@@ -103,7 +126,18 @@ export function Sheet({ isOpen, onClose, title, titleAlign, isDismissible = true
 
 const useStyles = createStyles((colors) => ({
   backdrop: { backgroundColor: colors.scrim },
-  background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, backgroundColor: colors.card },
-  handle: { alignSelf: 'center', width: 40, height: 4, marginVertical: spacing.md, borderRadius: radii.round, backgroundColor: colors.outline },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: spacing.md,
+    borderRadius: radii.round,
+    backgroundColor: colors.outline,
+  },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

@@ -21,7 +21,13 @@ interface SlideToConfirmProps {
 }
 
 /** With a screen reader on, SwipeButton confirms on the standard activate action (a double tap). */
-export function SlideToConfirm({ label, onConfirm, offlineLabel = 'Reconnect to send', disabledReason, isLoading = false }: SlideToConfirmProps): ReactNode {
+export function SlideToConfirm({
+  label,
+  onConfirm,
+  offlineLabel = 'Reconnect to send',
+  disabledReason,
+  isLoading = false,
+}: SlideToConfirmProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
@@ -31,9 +37,20 @@ export function SlideToConfirm({ label, onConfirm, offlineLabel = 'Reconnect to 
   if (!isOnline || disabledReason || isLoading) {
     const reason = isOnline ? (disabledReason ?? label) : offlineLabel;
     return (
-      <View accessible role="button" aria-disabled aria-busy={isLoading} aria-label={reason} style={styles.disabledRail}>
+      <View
+        accessible
+        role="button"
+        aria-disabled
+        aria-busy={isLoading}
+        aria-label={reason}
+        style={styles.disabledRail}
+      >
         <View style={styles.disabledThumb}>
-          {isLoading ? <Spinner color="card" /> : <Icon name={isOnline ? 'arrow-forward' : 'cloud-off'} color="card" />}
+          {isLoading ? (
+            <Spinner color="card" />
+          ) : (
+            <Icon name={isOnline ? 'arrow-forward' : 'cloud-off'} color="card" />
+          )}
         </View>
         <Text variant="rowTitle" color="textSubtle" align="center" style={styles.disabledLabel}>
           {reason}
@@ -67,8 +84,27 @@ export function SlideToConfirm({ label, onConfirm, offlineLabel = 'Reconnect to 
 
 const useStyles = createStyles((colors) => ({
   rail: { margin: 0 },
-  title: { ...typography.rowTitle, color: colors.onBrandTint, paddingLeft: THUMB_SIZE, paddingRight: spacing.md, textAlign: 'center' },
-  disabledRail: { flexDirection: 'row', alignItems: 'center', padding: spacing.xxs, borderRadius: radii.round, backgroundColor: colors.muted },
-  disabledThumb: { width: THUMB_SIZE, height: THUMB_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round, backgroundColor: colors.inactive },
+  title: {
+    ...typography.rowTitle,
+    color: colors.onBrandTint,
+    paddingLeft: THUMB_SIZE,
+    paddingRight: spacing.md,
+    textAlign: 'center',
+  },
+  disabledRail: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.xxs,
+    borderRadius: radii.round,
+    backgroundColor: colors.muted,
+  },
+  disabledThumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.inactive,
+  },
   disabledLabel: { flex: 1, paddingHorizontal: spacing.md },
 }));

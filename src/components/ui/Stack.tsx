@@ -11,8 +11,20 @@ interface StackProps extends ViewProps {
 }
 
 /** Vertical layout with a gap from the spacing scale. */
-export function Stack({ gap = 'md', align, justify, flex, style, ...viewProps }: StackProps): ReactNode {
-  const layout = { gap: gap === 'none' ? 0 : spacing[gap], alignItems: align, justifyContent: justify, flex };
+export function Stack({
+  gap = 'md',
+  align,
+  justify,
+  flex,
+  style,
+  ...viewProps
+}: StackProps): ReactNode {
+  const layout = {
+    gap: gap === 'none' ? 0 : spacing[gap],
+    alignItems: align,
+    justifyContent: justify,
+    flex,
+  };
   return <View style={[layout, style]} {...viewProps} />;
 }
 

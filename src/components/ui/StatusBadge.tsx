@@ -22,7 +22,14 @@ export function StatusBadge({ label, tone }: Status): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: spacing.xxs, borderRadius: radii.round },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.round,
+  },
   dot: { width: 6, height: 6, borderRadius: radii.round },
   label: { letterSpacing: 0.3 },
 });

@@ -15,10 +15,25 @@ interface SwitchRowProps {
 }
 
 /** The whole row is the switch, so the label is part of the touch target. */
-export function SwitchRow({ label, description, leading, value, onChange, disabled }: SwitchRowProps): ReactNode {
+export function SwitchRow({
+  label,
+  description,
+  leading,
+  value,
+  onChange,
+  disabled,
+}: SwitchRowProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable role="switch" aria-label={label} accessibilityHint={description} aria-checked={value} disabled={disabled} onPress={() => onChange(!value)} style={styles.row}>
+    <Touchable
+      role="switch"
+      aria-label={label}
+      accessibilityHint={description}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       {leading}
       <Stack flex={1} gap="xxs">
         <Text variant="rowTitle">{label}</Text>
@@ -32,7 +47,13 @@ export function SwitchRow({ label, description, leading, value, onChange, disabl
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
+  },
   track: { width: 48, padding: 3, borderRadius: radii.round, backgroundColor: colors.inactive },
   checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.brand },
   disabled: { opacity: 0.4 },

@@ -11,7 +11,14 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-export function Text({ variant = 'body', color, align, isTabular, style, ...textProps }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  color,
+  align,
+  isTabular,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
   const { colors } = useTheme();
   const defaultColor = variant === 'secondary' || variant === 'label' ? 'textSubtle' : 'text';
   return (

@@ -14,4 +14,18 @@ import { topUpsRoutes } from './topUps';
 import { inStoreRoutes } from './inStore';
 import { reportsRoutes } from './reports';
 
-export const routes: RouteTable<Routes> = { ...authRoutes, ...homeRoutes, ...settingsRoutes, ...teamRoutes, ...customersRoutes, ...invoicesRoutes, ...paymentLinksRoutes, ...transactionsRoutes, ...settlementsRoutes, ...transfersRoutes, ...topUpsRoutes, ...inStoreRoutes, ...reportsRoutes,  };
+export const routes: RouteTable<Routes> = {
+  ...authRoutes,
+  ...homeRoutes,
+  ...settingsRoutes,
+  ...teamRoutes,
+  ...customersRoutes,
+  ...invoicesRoutes,
+  ...paymentLinksRoutes,
+  ...transactionsRoutes,
+  ...settlementsRoutes,
+  ...transfersRoutes,
+  ...topUpsRoutes,
+  ...inStoreRoutes,
+  ...reportsRoutes,
+};

@@ -6,7 +6,12 @@ export default function NoBusinessScreen(): ReactNode {
   const { confirmSignOut } = useSession();
   return (
     <Screen title="Your businesses" onRefresh={useRefreshQueries()}>
-      <EmptyState icon="storefront" title="You’re not in a business" message="Ask an owner or admin to invite you." action={{ label: 'Sign out', onPress: confirmSignOut }} />
+      <EmptyState
+        icon="storefront"
+        title="You’re not in a business"
+        message="Ask an owner or admin to invite you."
+        action={{ label: 'Sign out', onPress: confirmSignOut }}
+      />
     </Screen>
   );
 }

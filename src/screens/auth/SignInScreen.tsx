@@ -14,9 +14,20 @@ export default function SignInScreen(): ReactNode {
   });
 
   return (
-    <FormScreen title="Sign in" form={form} submit={{ label: 'Sign in', onPress: submit }} confirmsDiscard={false}>
+    <FormScreen
+      title="Sign in"
+      form={form}
+      submit={{ label: 'Sign in', onPress: submit }}
+      confirmsDiscard={false}
+    >
       <EmailField control={form.control} name="email" label="Email" required="Enter your email." />
-      <PasswordField control={form.control} name="password" label="Password" required="Enter your password." onSubmit={submit} />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        required="Enter your password."
+        onSubmit={submit}
+      />
     </FormScreen>
   );
 }

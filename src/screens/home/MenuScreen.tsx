@@ -62,5 +62,11 @@ export default function MenuScreen(): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: '33.33%', padding: spacing.xs },
-  tile: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
 });

@@ -18,7 +18,10 @@ export function QuickActions(): ReactNode {
   return (
     <Row align="stretch" style={styles.grid}>
       {requestEntries.length > 0 && (
-        <Card onPress={() => setIsRequestSheetOpen(true)} style={[styles.tile, styles.featuredTile]}>
+        <Card
+          onPress={() => setIsRequestSheetOpen(true)}
+          style={[styles.tile, styles.featuredTile]}
+        >
           <View style={styles.featuredIcon}>
             <Icon name="south-west" color="onInverse" />
           </View>
@@ -35,15 +38,38 @@ export function QuickActions(): ReactNode {
           </Text>
         </Card>
       ))}
-      <ActionSheet title="Request payment" isOpen={isRequestSheetOpen} onClose={() => setIsRequestSheetOpen(false)} actions={requestEntries.map((entry) => ({ ...entry, onPress: () => openRoute(entry.route) }))} />
+      <ActionSheet
+        title="Request payment"
+        isOpen={isRequestSheetOpen}
+        onClose={() => setIsRequestSheetOpen(false)}
+        actions={requestEntries.map((entry) => ({
+          ...entry,
+          onPress: () => openRoute(entry.route),
+        }))}
+      />
     </Row>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   grid: { flexWrap: 'wrap' },
-  tile: { flexGrow: 1, flexBasis: '40%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md, paddingRight: spacing.xs },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingRight: spacing.xs,
+  },
   featuredTile: { borderColor: colors.accent, backgroundColor: colors.accent },
-  featuredIcon: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round, backgroundColor: colors.onAccent },
+  featuredIcon: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.onAccent,
+  },
   label: { flex: 1 },
 }));

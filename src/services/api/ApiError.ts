@@ -24,7 +24,10 @@ export class ApiError extends Error {
   readonly meta: Record<string, unknown>;
 
   /** @param status The HTTP status, or null if no response arrived. */
-  constructor(readonly status: number | null, problem: ProblemDetails) {
+  constructor(
+    readonly status: number | null,
+    problem: ProblemDetails,
+  ) {
     super(problem.detail);
     this.name = 'ApiError';
     this.code = problem.code;
@@ -46,10 +49,19 @@ export function toApiError({ response, code }: AxiosError): ApiError {
     return new ApiError(response.status, response.data);
   }
   if (response && !GATEWAY_STATUSES.includes(response.status)) {
-    return new ApiError(response.status, { code: 'unexpected_response', detail: UNEXPECTED_ERROR_MESSAGE });
+    return new ApiError(response.status, {
+      code: 'unexpected_response',
+      detail: UNEXPECTED_ERROR_MESSAGE,
+    });
   }
-  const cause = code === AxiosError.ECONNABORTED ? 'Tillwell took too long to answer.' : 'We can’t reach Tillwell.';
-  return new ApiError(response?.status ?? null, { code: UNREACHABLE_CODE, detail: `${cause} Check your connection and try again.` });
+  const cause =
+    code === AxiosError.ECONNABORTED
+      ? 'Tillwell took too long to answer.'
+      : 'We can’t reach Tillwell.';
+  return new ApiError(response?.status ?? null, {
+    code: UNREACHABLE_CODE,
+    detail: `${cause} Check your connection and try again.`,
+  });
 }
 
 export function hasErrorCode(error: unknown, code: string): error is ApiError {

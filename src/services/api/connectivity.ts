@@ -39,7 +39,9 @@ export function monitorConnectivity(apiUrl: string): () => void {
     publishOnlineState();
     void probeServer(apiUrl);
   });
-  const appStateSubscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  const appStateSubscription = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
   const probeTimer = setInterval(() => probeServer(apiUrl), PROBE_INTERVAL_MS);
 
   return () => {

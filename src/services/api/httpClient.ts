@@ -18,7 +18,8 @@ export function configureApiClient({ apiUrl, getToken, onUnauthorized }: ApiClie
 
   instance.interceptors.request.use((request) => {
     const token = getToken();
-    if (token && !request.headers.has('Authorization')) request.headers.setAuthorization(`Bearer ${token}`);
+    if (token && !request.headers.has('Authorization'))
+      request.headers.setAuthorization(`Bearer ${token}`);
     return request;
   });
 

@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { InfiniteData } from '@tanstack/react-query';
-import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import { parseBusinessKey } from './queryKeys';
 
 /** Increase it when a response changes shape, so that a new build discards the old cache. */
@@ -24,7 +27,9 @@ function compactQuery(query: PersistedQuery): PersistedQuery {
     ...query,
     state: {
       ...query.state,
-      data: isInfiniteData(data) ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data,
+      data: isInfiniteData(data)
+        ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+        : data,
       status: 'success',
       error: null,
       fetchFailureReason: null,
@@ -54,7 +59,11 @@ export function serializeCache(client: PersistedClient): string {
 
 export function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
-    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: CACHE_STORAGE_KEY, serialize: serializeCache }),
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: CACHE_STORAGE_KEY,
+      serialize: serializeCache,
+    }),
     buster: CACHE_VERSION,
     maxAge: CACHE_MAX_AGE_MS,
     dehydrateOptions: {

@@ -13,15 +13,19 @@ export function createQueryClient(): QueryClient {
   }
 
   const queryClient = new QueryClient({
-    queryCache: new QueryCache({ onError: (error, query) => refreshMemberships(error, query.queryKey) }),
+    queryCache: new QueryCache({
+      onError: (error, query) => refreshMemberships(error, query.queryKey),
+    }),
     mutationCache: new MutationCache({
-      onError: (error, _input, _result, mutation) => refreshMemberships(error, mutation.options.mutationKey),
+      onError: (error, _input, _result, mutation) =>
+        refreshMemberships(error, mutation.options.mutationKey),
     }),
     defaultOptions: {
       queries: {
         gcTime: CACHE_MAX_AGE_MS,
         // An unreachable server puts the app offline, so this retry waits for the reconnection.
-        retry: (failureCount, error) => error instanceof ApiError && error.isUnreachable && failureCount < 1,
+        retry: (failureCount, error) =>
+          error instanceof ApiError && error.isUnreachable && failureCount < 1,
         retryDelay: 0,
       },
       // `always` fails at once while offline. The default would queue the request and replay it.

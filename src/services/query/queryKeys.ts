@@ -21,5 +21,7 @@ export const ALL_USERS_KEY = [USER_SCOPE];
 /** Returns the scope of a key from `getBusinessKey`, and null for any other key. */
 export function parseBusinessKey(key: QueryKey): { userId: string; businessId: string } | null {
   const [, userId, scope, businessId] = key;
-  return scope === BUSINESS_SCOPE ? { userId: String(userId), businessId: String(businessId) } : null;
+  return scope === BUSINESS_SCOPE
+    ? { userId: String(userId), businessId: String(businessId) }
+    : null;
 }

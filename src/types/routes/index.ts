@@ -14,14 +14,28 @@ import type { InStoreRoutes } from './inStore';
 import type { ReportsRoutes } from './reports';
 
 /** The parameters of every route, by route name. */
-export type Routes = AuthRoutes & HomeRoutes & SettingsRoutes & TeamRoutes & CustomersRoutes & InvoicesRoutes & PaymentLinksRoutes & TransactionsRoutes & SettlementsRoutes & TransfersRoutes & TopUpsRoutes & InStoreRoutes & ReportsRoutes;
+export type Routes = AuthRoutes &
+  HomeRoutes &
+  SettingsRoutes &
+  TeamRoutes &
+  CustomersRoutes &
+  InvoicesRoutes &
+  PaymentLinksRoutes &
+  TransactionsRoutes &
+  SettlementsRoutes &
+  TransfersRoutes &
+  TopUpsRoutes &
+  InStoreRoutes &
+  ReportsRoutes;
 
 export type RouteName = keyof Routes;
 
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<Routes, Name>;
 
 /** A route that can be opened by its name alone. */
-export type ParameterlessRouteName = { [Name in RouteName]: undefined extends Routes[Name] ? Name : never }[RouteName];
+export type ParameterlessRouteName = {
+  [Name in RouteName]: undefined extends Routes[Name] ? Name : never;
+}[RouteName];
 
 /** A route name with parameters of the matching type. */
 export type RouteTarget = { [Name in RouteName]: { name: Name; params: Routes[Name] } }[RouteName];

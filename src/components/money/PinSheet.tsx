@@ -1,0 +1,114 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import {
+  useAccount,
+  useApiMutation,
+  useCountdown,
+  useDeviceServices,
+  useFormSubmit,
+} from '../../hooks';
+import { hasErrorCode, setPin } from '../../services/api';
+import { getUserKey } from '../../services/query/queryKeys';
+import { formatCountdown } from '../../utils/dates';
+import { FormError } from '../form/FormError';
+import { Button, Sheet, Text } from '../ui';
+import { NewPinFields, type NewPinValues } from './NewPinFields';
+import { PinPad } from './PinPad';
+
+export interface PinPrompt {
+  summary: string;
+  submit: (pin: string) => Promise<void>;
+  /** Receives an error of `submit` that is not about the PIN. */
+  onError: (error: unknown) => void;
+  onCancel: () => void;
+}
+
+function FirstPinForm({ onSaved }: { onSaved: (pin: string) => void }): ReactNode {
+  const form = useForm<NewPinValues>({ defaultValues: { password: '', pin: '', repeatedPin: '' } });
+  const savePin = useApiMutation(({ password, pin }: NewPinValues) =>
+    setPin({ body: { password, pin } }),
+  );
+  const submit = useFormSubmit(form, async (values) => {
+    await savePin.mutateAsync(values);
+    onSaved(values.pin);
+  });
+  return (
+    <>
+      <NewPinFields control={form.control} />
+      <FormError control={form.control} />
+      <Button label="Save PIN and confirm" isLoading={savePin.isPending} onPress={submit} />
+    </>
+  );
+}
+
+export function PinSheet({ isOpen, prompt }: { isOpen: boolean; prompt: PinPrompt }): ReactNode {
+  const { user } = useAccount();
+  const { secureStorage } = useDeviceServices();
+  const [hasPin, setHasPin] = useState(user.hasPin);
+  const [isPending, setIsPending] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const [lockedUntil, setLockedUntil] = useState<string>();
+  const lockedSecondCount = useCountdown(lockedUntil);
+  const storedPinQuery = useQuery({
+    queryKey: getUserKey(user.id, ['hasStoredPin']),
+    queryFn: () => secureStorage.hasPin(user.id),
+    networkMode: 'always',
+    gcTime: 0,
+  });
+
+  async function submitPin(pin: string, isStoredPin = false): Promise<void> {
+    setHasPin(true);
+    setErrorMessage(undefined);
+    setIsPending(true);
+    try {
+      await prompt.submit(pin);
+    } catch (error) {
+      setIsPending(false);
+      if (hasErrorCode(error, 'pin_incorrect')) {
+        setErrorMessage(error.message);
+        // The PIN was changed on another device. The stored copy would use up the remaining tries.
+        if (isStoredPin) await secureStorage.clearPin(user.id).then(() => storedPinQuery.refetch());
+      } else if (hasErrorCode(error, 'pin_locked')) setLockedUntil(String(error.meta.lockedUntil));
+      else if (hasErrorCode(error, 'pin_not_set')) setHasPin(false);
+      else prompt.onError(error);
+    }
+  }
+
+  async function submitStoredPin(): Promise<void> {
+    setIsPending(true);
+    const pin = await secureStorage.getPin(user.id, prompt.summary);
+    if (pin === null) setIsPending(false);
+    else await submitPin(pin, true);
+  }
+
+  const isLocked = lockedSecondCount > 0;
+  return (
+    <Sheet
+      title={hasPin ? 'Enter your PIN' : 'Choose a PIN'}
+      titleAlign="center"
+      isOpen={isOpen}
+      isDismissible={!isPending}
+      onClose={prompt.onCancel}
+    >
+      <Text variant="secondary" align="center">
+        {prompt.summary}
+      </Text>
+      {hasPin ? (
+        <PinPad
+          onComplete={submitPin}
+          onBiometricPress={storedPinQuery.data ? submitStoredPin : undefined}
+          error={
+            isLocked
+              ? `Too many wrong tries. Try again in ${formatCountdown(lockedSecondCount)}.`
+              : errorMessage
+          }
+          isPending={isPending}
+          disabled={isLocked}
+        />
+      ) : (
+        <FirstPinForm onSaved={submitPin} />
+      )}
+    </Sheet>
+  );
+}
