@@ -1,0 +1,279 @@
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"invited_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "memberships_businessId_userId_unique" UNIQUE("business_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "roles" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid,
+	"name" text NOT NULL,
+	"permissions" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"device_name" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"category" text NOT NULL,
+	"action" text NOT NULL,
+	"summary" text NOT NULL,
+	"target_user_id" uuid,
+	"subject" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "one_time_codes" (
+	"email_digest" text NOT NULL,
+	"purpose" text NOT NULL,
+	"code_digest" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_time_codes_email_digest_purpose_pk" PRIMARY KEY("email_digest","purpose")
+);
+--> statement-breakpoint
+CREATE TABLE "businesses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"handle" text NOT NULL,
+	"country" text NOT NULL,
+	"base_currency" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"is_agent" boolean DEFAULT false NOT NULL,
+	"kyc_status" text DEFAULT 'pending' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "businesses_handle_unique" UNIQUE("handle")
+);
+--> statement-breakpoint
+CREATE TABLE "customers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"email" text,
+	"phone" text,
+	"country" text NOT NULL,
+	"search_text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"business_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text,
+	"subject" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_business_id_key_pk" PRIMARY KEY("business_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"source_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"line_index" smallint NOT NULL,
+	"transaction_id" uuid NOT NULL,
+	"business_id" uuid NOT NULL,
+	"account" text NOT NULL,
+	"currency" text NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"balance_after_minor" bigint,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_entries_posted_once" UNIQUE("source_id","kind","line_index")
+);
+--> statement-breakpoint
+CREATE TABLE "wallets" (
+	"business_id" uuid NOT NULL,
+	"currency" text NOT NULL,
+	"available_minor" bigint DEFAULT 0 NOT NULL,
+	"pending_minor" bigint DEFAULT 0 NOT NULL,
+	"reserved_minor" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "wallets_business_id_currency_pk" PRIMARY KEY("business_id","currency"),
+	CONSTRAINT "wallets_not_negative" CHECK ("wallets"."available_minor" >= 0 and "wallets"."pending_minor" >= 0 and "wallets"."reserved_minor" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "locations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"city" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"subject" jsonb,
+	"deduplication_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"payer_email" text,
+	"payer_key_hash" text,
+	"action" jsonb,
+	"provider_ref" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"next_poll_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "unsettled_items" (
+	"transaction_id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"currency" text NOT NULL,
+	"net_minor" bigint NOT NULL,
+	"is_held" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rail_operations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"transaction_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"call" jsonb NOT NULL,
+	"currency" text NOT NULL,
+	"from_available_minor" bigint NOT NULL,
+	"from_pending_minor" bigint NOT NULL,
+	"fee_minor" bigint NOT NULL,
+	"provider_ref" text,
+	"failure" jsonb,
+	"next_poll_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "daily_totals" (
+	"business_id" uuid NOT NULL,
+	"currency" text NOT NULL,
+	"business_date" date NOT NULL,
+	"type" text NOT NULL,
+	"source" text,
+	"method" text,
+	"location_id" uuid,
+	"transaction_count" integer NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"fee_minor" bigint NOT NULL,
+	CONSTRAINT "daily_totals_key" UNIQUE NULLS NOT DISTINCT("business_id","business_date","currency","type","source","method","location_id")
+);
+--> statement-breakpoint
+CREATE TABLE "transactions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"status" text NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"fee_minor" bigint DEFAULT 0 NOT NULL,
+	"currency" text NOT NULL,
+	"reference" text NOT NULL,
+	"counterparty_name" text NOT NULL,
+	"description" text NOT NULL,
+	"source" text,
+	"method" text,
+	"source_id" uuid,
+	"location_id" uuid,
+	"customer_id" uuid,
+	"requires_refund" boolean DEFAULT false NOT NULL,
+	"refunded_minor" bigint DEFAULT 0 NOT NULL,
+	"failure_code" text,
+	"failure_reason" text,
+	"search_text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"occurred_at" timestamp (3) with time zone NOT NULL,
+	"business_date" date NOT NULL,
+	"status_changed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text,
+	"phone" text,
+	"password_hash" text NOT NULL,
+	"pin_hash" text,
+	"pin_failure_count" integer DEFAULT 0 NOT NULL,
+	"pin_locked_until" timestamp (3) with time zone,
+	"muted_email_categories" text[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_role_id_roles_id_fk" FOREIGN KEY ("role_id") REFERENCES "public"."roles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roles" ADD CONSTRAINT "roles_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customers" ADD CONSTRAINT "customers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallets" ADD CONSTRAINT "wallets_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "locations" ADD CONSTRAINT "locations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_id_transactions_id_fk" FOREIGN KEY ("id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rail_operations" ADD CONSTRAINT "rail_operations_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transactions" ADD CONSTRAINT "transactions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "roles_business_id_index" ON "roles" USING btree ("business_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "audit_events_business_id_created_at_id_index" ON "audit_events" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_business_id_category_created_at_id_index" ON "audit_events" USING btree ("business_id","category","created_at","id");--> statement-breakpoint
+CREATE INDEX "customers_name_index" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "customers_search_index" ON "customers" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "ledger_entries_statement_index" ON "ledger_entries" USING btree ("business_id","currency","account","id") WHERE "ledger_entries"."balance_after_minor" is not null;--> statement-breakpoint
+CREATE INDEX "locations_business_id_index" ON "locations" USING btree ("business_id");--> statement-breakpoint
+CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("user_id","business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","business_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_user_id_deduplication_key_index" ON "notifications" USING btree ("user_id","deduplication_key") WHERE "notifications"."deduplication_key" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_provider_ref_index" ON "payments" USING btree ("provider_ref") WHERE "payments"."provider_ref" is not null;--> statement-breakpoint
+CREATE INDEX "payments_next_poll_at_index" ON "payments" USING btree ("next_poll_at") WHERE "payments"."next_poll_at" is not null;--> statement-breakpoint
+CREATE INDEX "unsettled_items_business_id_currency_created_at_index" ON "unsettled_items" USING btree ("business_id","currency","created_at");--> statement-breakpoint
+CREATE INDEX "rail_operations_transaction_id_index" ON "rail_operations" USING btree ("transaction_id");--> statement-breakpoint
+CREATE INDEX "rail_operations_next_poll_at_index" ON "rail_operations" USING btree ("next_poll_at") WHERE "rail_operations"."next_poll_at" is not null;--> statement-breakpoint
+CREATE INDEX "transactions_feed_index" ON "transactions" USING btree ("business_id","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "transactions_type_index" ON "transactions" USING btree ("business_id","type","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "transactions_status_index" ON "transactions" USING btree ("business_id","status","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "transactions_currency_index" ON "transactions" USING btree ("business_id","currency","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "transactions_location_index" ON "transactions" USING btree ("location_id","occurred_at","id") WHERE "transactions"."location_id" is not null;--> statement-breakpoint
+CREATE INDEX "transactions_customer_index" ON "transactions" USING btree ("customer_id","occurred_at","id") WHERE "transactions"."customer_id" is not null;--> statement-breakpoint
+CREATE INDEX "transactions_source_index" ON "transactions" USING btree ("source_id","occurred_at","id") WHERE "transactions"."source_id" is not null;--> statement-breakpoint
+CREATE FUNCTION reject_ledger_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+	RAISE EXCEPTION 'ledger_entries is append-only: % is not allowed', TG_OP;
+END
+$$;--> statement-breakpoint
+CREATE TRIGGER ledger_entries_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON "ledger_entries"
+	FOR EACH STATEMENT EXECUTE FUNCTION reject_ledger_change();

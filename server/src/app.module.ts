@@ -1,0 +1,36 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { AccessModule } from './access/access.module.js';
+import { AuthModule } from './auth/auth.module.js';
+import { BusinessesModule } from './businesses/businesses.module.js';
+import { CustomersModule } from './customers/customers.module.js';
+import { HealthModule } from './health/health.module.js';
+import { IdempotencyModule } from './idempotency/idempotency.module.js';
+import { PaymentsModule } from './payments/payments.module.js';
+import { PlatformModule, type Dependencies } from './platform.module.js';
+import { RailOperationsModule } from './rail-operations/rail-operations.module.js';
+import { ReferenceModule } from './reference/reference.module.js';
+import { TransactionsModule } from './transactions/transactions.module.js';
+import { UsersModule } from './users/users.module.js';
+import { WebhooksModule } from './webhooks/webhooks.module.js';
+
+@Module({
+  imports: [
+    AccessModule,
+    AuthModule,
+    BusinessesModule,
+    CustomersModule,
+    HealthModule,
+    IdempotencyModule,
+    PaymentsModule,
+    RailOperationsModule,
+    ReferenceModule,
+    TransactionsModule,
+    UsersModule,
+    WebhooksModule,
+  ],
+})
+export class AppModule {
+  static forRoot(dependencies: Dependencies): DynamicModule {
+    return { module: AppModule, imports: [PlatformModule.forRoot(dependencies)] };
+  }
+}

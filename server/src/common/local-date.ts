@@ -1,0 +1,35 @@
+import { TZDate } from '@date-fns/tz';
+
+// A local date is a `YYYY-MM-DD` string that is interpreted in a business's time zone.
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+export function getLocalDate(instant: Date, timeZone: string): string {
+  return new TZDate(instant, timeZone).toISOString().slice(0, 10);
+}
+
+export function addLocalDays(localDate: string, dayCount: number): string {
+  const shiftedTime = Date.parse(localDate) + dayCount * MILLISECONDS_PER_DAY;
+  return new Date(shiftedTime).toISOString().slice(0, 10);
+}
+
+/** Returns the instant at which clocks in `timeZone` show `hour`:`minute` on `localDate`. */
+export function getLocalInstant(localDate: string, timeZone: string, hour = 0, minute = 0): Date {
+  const day = new Date(localDate);
+  const zonedDate = new TZDate(
+    day.getUTCFullYear(),
+    day.getUTCMonth(),
+    day.getUTCDate(),
+    hour,
+    minute,
+    timeZone,
+  );
+  return new Date(zonedDate.getTime());
+}
+
+const localDateFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
+
+/** Formats `2027-01-25` as `25 Jan 2027`. */
+export function formatLocalDate(localDate: string): string {
+  return localDateFormat.format(new Date(localDate));
+}

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+export const SUBJECT_TYPES = [
+  'transaction',
+  'invoice',
+  'payment_link',
+  'settlement',
+  'settlement_account',
+  'transfer',
+  'schedule',
+  'top_up_batch',
+  'terminal',
+  'invitation',
+  'team',
+  'verification',
+] as const;
+export type SubjectType = (typeof SUBJECT_TYPES)[number];
+
+/** The record that a notification, audit event or idempotency key refers to. */
+export const subjectSchema = z
+  .object({ type: z.enum(SUBJECT_TYPES), id: z.uuid() })
+  .meta({ id: 'Subject' });
+export type Subject = z.output<typeof subjectSchema>;

@@ -1,0 +1,44 @@
+import { StandardSchemaSerializerInterceptor } from '@nestjs/common';
+import { NestFactory, Reflector } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { AppModule } from './app.module.js';
+import { ProblemFilter } from './common/problem.filter.js';
+import { ValidationPipe } from './common/validation.pipe.js';
+import type { Dependencies } from './platform.module.js';
+
+const MAX_BODY_BYTES = 256 * 1024;
+
+/** Builds the HTTP application. The caller starts it with `listen`. */
+export async function createApi(dependencies: Dependencies): Promise<NestFastifyApplication> {
+  const { config, logger } = dependencies;
+  const adapter = new FastifyAdapter({
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: config.TRUSTED_PROXIES,
+  });
+  adapter.getInstance().addHook('onResponse', (request, reply, done) => {
+    // The route pattern replaces the URL, which can contain pay tokens and search terms.
+    const route = `${request.method} ${request.routeOptions.url ?? '(unmatched)'}`;
+    const durationMs = Math.round(reply.elapsedTime);
+    logger.info({ route, status: reply.statusCode, durationMs }, 'Request completed');
+    done();
+  });
+
+  const app = await NestFactory.create<NestFastifyApplication>(
+    AppModule.forRoot(dependencies),
+    adapter,
+    {
+      rawBody: true,
+      logger: ['error', 'warn'],
+    },
+  );
+  app.useSecurityHeaders();
+  app.enableCors({
+    origin: config.CORS_ORIGINS,
+    methods: 'GET,POST,PUT,PATCH,DELETE',
+    maxAge: 600,
+  });
+  app.useGlobalPipes(new ValidationPipe());
+  app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
+  app.useGlobalFilters(new ProblemFilter(logger));
+  return app;
+}

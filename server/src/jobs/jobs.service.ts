@@ -1,0 +1,121 @@
+import { Inject, Injectable, type BeforeApplicationShutdown } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
+import {
+  Logger as WorkerLogger,
+  parseCronItems,
+  run,
+  runOnce,
+  type Runner,
+  type RunnerOptions,
+  type TaskList,
+} from 'graphile-worker';
+import { describeError, LOGGER, type Logger } from '../common/logger.js';
+import { Database, type Executor } from '../database/database.js';
+
+/** A queued job's name, typed by its JSON payload. */
+export interface JobDefinition<Payload> {
+  name: string;
+  payload?: Payload;
+}
+
+const WORKER_CONCURRENCY = 5;
+
+/**
+ * Two kinds of background work, both delivered at least once:
+ * - A job is enqueued in the caller's transaction and retried with backoff.
+ * - A periodic task runs every minute and finds its due rows by `Clock`. Timed money work is a
+ *   periodic task, because the queue keeps a killed worker's job locked for four hours.
+ */
+@Injectable()
+export class JobsService implements BeforeApplicationShutdown {
+  private readonly taskList: TaskList = {};
+  private readonly periodicTasks = new Map<string, () => Promise<void>>();
+  private runner: Runner | undefined;
+
+  constructor(
+    private readonly database: Database,
+    @Inject(LOGGER) private readonly logger: Logger,
+  ) {}
+
+  registerJob<Payload>(
+    job: JobDefinition<Payload>,
+    handle: (payload: Payload) => Promise<void>,
+  ): void {
+    this.taskList[job.name] = async (payload) => {
+      try {
+        await handle(payload as Payload);
+      } catch (error) {
+        this.logger.error({ err: error, job: job.name }, 'Job failed');
+        // The queue stores the thrown message, which must not contain personal data.
+        throw new Error(describeError(error).message);
+      }
+    };
+  }
+
+  /** `handle` may run on several workers at once, so it must lock or claim the rows it changes. */
+  registerPeriodicTask(name: string, handle: () => Promise<void>): void {
+    this.periodicTasks.set(name, handle);
+    this.registerJob({ name }, handle);
+  }
+
+  async enqueueJob<Payload>(
+    executor: Executor,
+    job: JobDefinition<Payload>,
+    payload: Payload,
+  ): Promise<void> {
+    await executor.execute(
+      sql`select 1 from graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json)`,
+    );
+  }
+
+  /** Processes `rows` in order for a periodic task. A failed row is logged and blocks no other. */
+  async processEach<Row extends { id: string }>(
+    rows: Row[],
+    processRow: (row: Row) => Promise<unknown>,
+  ): Promise<void> {
+    for (const row of rows) {
+      try {
+        await processRow(row);
+      } catch (error) {
+        this.logger.error({ err: error, rowId: row.id }, 'Periodic task failed for one row');
+      }
+    }
+  }
+
+  async startWorker(): Promise<void> {
+    const cronItems = [...this.periodicTasks.keys()].map((task) => ({
+      task,
+      match: '* * * * *',
+      options: { backfillPeriod: 0, maxAttempts: 1, jobKey: task },
+    }));
+    this.runner = await run({
+      ...this.getRunnerOptions(),
+      concurrency: WORKER_CONCURRENCY,
+      parsedCronItems: parseCronItems(cronItems),
+    });
+  }
+
+  /** Runs the queued jobs until none is due. */
+  async runQueuedJobs(): Promise<void> {
+    await runOnce(this.getRunnerOptions());
+  }
+
+  /** Runs each periodic task once, then the queued jobs. */
+  async runDueWork(): Promise<void> {
+    for (const handle of this.periodicTasks.values()) {
+      await handle();
+    }
+    await this.runQueuedJobs();
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    await this.runner?.stop();
+  }
+
+  private getRunnerOptions(): RunnerOptions {
+    const logger = new WorkerLogger(() => (level, message) => {
+      this.logger[level === 'error' ? 'error' : 'debug'](message);
+    });
+    return { pgPool: this.database.pool, taskList: this.taskList, noHandleSignals: true, logger };
+  }
+}

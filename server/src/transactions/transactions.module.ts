@@ -1,0 +1,5 @@
+import { Module } from '@nestjs/common';
+import { TransactionsService } from './transactions.service.js';
+
+@Module({ providers: [TransactionsService], exports: [TransactionsService] })
+export class TransactionsModule {}

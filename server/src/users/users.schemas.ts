@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { KYC_STATUSES } from '../businesses/businesses.tables.js';
+import { permissionSchema } from '../common/permissions.js';
+import { currencySchema, pinSchema } from '../common/schemas.js';
+
+export const newPasswordSchema = z
+  .string('Choose a password.')
+  .min(8, 'Use at least 8 characters.')
+  .max(128);
+
+export const currentPasswordSchema = z
+  .string('Enter your password.')
+  .min(1, 'Enter your password.')
+  .max(128);
+
+const userSchema = z
+  .object({
+    id: z.uuid(),
+    email: z.string(),
+    displayName: z.string().nullable(),
+    phone: z.string().nullable(),
+    hasPin: z.boolean(),
+  })
+  .meta({ id: 'User' });
+
+const memberBusinessSchema = z
+  .object({
+    id: z.uuid(),
+    name: z.string(),
+    handle: z.string(),
+    country: z.string(),
+    baseCurrency: currencySchema,
+    timeZone: z.string(),
+    isAgent: z.boolean(),
+    kycStatus: z.enum(KYC_STATUSES),
+    roleName: z.string(),
+    permissions: z.array(permissionSchema),
+  })
+  .meta({ id: 'MemberBusiness' });
+
+export const meSchema = z
+  .object({ user: userSchema, businesses: z.array(memberBusinessSchema) })
+  .meta({ id: 'Me' });
+export type Me = z.input<typeof meSchema>;
+
+export const setPinSchema = z.object({ password: currentPasswordSchema, pin: pinSchema });
+export type SetPin = z.output<typeof setPinSchema>;

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { createOwner, type TestMember } from './support/accounts.js';
+import { startTestServer } from './support/test-server.js';
+
+const server = await startTestServer();
+
+function createCustomer(member: TestMember, overrides = {}) {
+  return member.api.post('/customers', { name: 'Bello Interiors', country: 'NG', ...overrides });
+}
+
+async function listNames(member: TestMember, query = {}) {
+  const { body } = await member.api.get('/customers', query).expect(200);
+  return body.items.map((customer) => customer.name);
+}
+
+describe('creating a customer', () => {
+  it.each([
+    ['KE', '0110 000 123', '+254110000123'],
+    ['NG', '+234 (0) 911 000 0123', '+2349110000123'],
+  ])('stores the %s number %s as %s', async (country, phone, expectedPhone) => {
+    const { body } = await createCustomer(await createOwner(server), { country, phone }).expect(
+      200,
+    );
+
+    expect(body.phone).toBe(expectedPhone);
+  });
+
+  it('rejects a phone number with a missing digit', async () => {
+    const { body } = await createCustomer(await createOwner(server), {
+      phone: '0911 000 012',
+    }).expect(422);
+
+    expect(body.errors).toEqual([
+      { field: 'phone', message: 'That isn’t a valid phone number for Nigeria.' },
+    ]);
+  });
+
+  it('stores a blank email as null', async () => {
+    const { body } = await createCustomer(await createOwner(server), { email: ' ' }).expect(200);
+
+    expect(body.email).toBeNull();
+  });
+
+  it('creates one customer when a request with a client id is repeated', async () => {
+    const owner = await createOwner(server);
+    const id = randomUUID();
+
+    await createCustomer(owner, { id }).expect(200);
+    await createCustomer(owner, { id }).expect(200);
+
+    expect(await listNames(owner)).toHaveLength(1);
+  });
+});
+
+describe('listing customers', () => {
+  it.each([
+    ['olayinka', 'Ọláyínká Ṣóbọ̀wálé'],
+    ['OPOKU kwabena', 'Kwabena Ɔpɔku'],
+    ['%', '100% Cotton'],
+  ])('finds the search %s in %s', async (search, name) => {
+    const owner = await createOwner(server);
+    await createCustomer(owner, { name });
+    await createCustomer(owner, { name: 'Lagoon Hotel' });
+
+    expect(await listNames(owner, { search })).toEqual([name]);
+  });
+
+  it('continues alphabetically from the cursor', async () => {
+    const owner = await createOwner(server);
+    await Promise.all(['Chidi', 'amara', 'Bello'].map((name) => createCustomer(owner, { name })));
+
+    const { body: firstPage } = await owner.api.get('/customers', { limit: 2 });
+
+    expect(await listNames(owner, { cursor: firstPage.nextCursor })).toEqual(['Chidi']);
+  });
+});
+
+it('answers 404 for another business’s customer', async () => {
+  const { body: customer } = await createCustomer(await createOwner(server));
+  const otherOwner = await createOwner(server);
+
+  const response = await otherOwner.api.get(`/customers/${customer.id}`);
+
+  expect(response.status).toBe(404);
+});
