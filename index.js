@@ -1,4 +1,5 @@
 import 'react-native-get-random-values';
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
@@ -9,7 +10,7 @@ const apiUrl = process.env.TILLWELL_API_URL || 'http://localhost:3000';
 const services = createNativeServices();
 
 function Root() {
-  return <App services={services} apiUrl={apiUrl} />;
+  return createElement(App, { services, apiUrl });
 }
 
 AppRegistry.registerComponent(appName, () => Root);

@@ -6,6 +6,7 @@
     <title>Tillwell preview</title>
     <link rel="icon" href="../../src/assets/logo.svg" />
     <link rel="stylesheet" href="./preview.css" />
+    <link rel="stylesheet" href="./DeviceControls.css" />
   </head>
   <body>
     <div id="root"></div>

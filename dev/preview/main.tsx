@@ -2,6 +2,7 @@ import { createPortal } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { createFakeServices } from '../fakes';
+import { DeviceControls } from './DeviceControls';
 
 /** Defined by vite.config.mts. */
 declare const TILLWELL_API_URL: string;
@@ -29,7 +30,11 @@ function renderApp(): void {
   root.render(
     <>
       <App services={services} apiUrl={TILLWELL_API_URL} />
-      {controlsContainer && createPortal(null, controlsContainer)}
+      {controlsContainer &&
+        createPortal(
+          <DeviceControls controls={controls} apiUrl={TILLWELL_API_URL} />,
+          controlsContainer,
+        )}
     </>,
   );
 }
