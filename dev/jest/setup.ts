@@ -15,6 +15,12 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The bottom sheet looks up its scroll view's native handle, which the test renderer lacks.
+const { warn } = console;
+jest.spyOn(console, 'warn').mockImplementation((message, ...details) => {
+  if (!String(message).includes('scrollable node handle')) warn(message, ...details);
+});
+
 afterEach(() => AsyncStorage.clear());
 
 // In fake time: long enough for a reconnection probe and one retry.

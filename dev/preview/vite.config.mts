@@ -35,7 +35,8 @@ export default defineConfig(({ mode }) => {
       minify: false,
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: { moduleTypes },
+      // One file, as on a phone, so that a screen's first visit works offline.
+ rolldownOptions: { moduleTypes, output: { codeSplitting: false } },
     },
     server: { port, strictPort: true },
     preview: { port, strictPort: true },

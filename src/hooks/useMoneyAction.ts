@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { ApiError, type ApiCall } from '../services/api';
 import { useBusiness } from './useAccount';
 import { useIsOnline } from './useIsOnline';
@@ -14,9 +14,9 @@ interface MoneyRequestParts {
 
 export interface MoneyAction<Input, Data> {
   /**
-   * Asks for the PIN and sends the request once. Resolves to the response, even if that was lost and
-   * had to be recovered, or to null if there is nothing to show, as when the user closes the PIN
-   * sheet. Rejects only if no money moved.
+   * Asks for the PIN, sends the request once and resolves to its response. Rejects only if no money
+   * moved. Resolves to null if the caller has nothing to do: the user closed the PIN sheet, or the
+   * response was lost and the app has opened the request's subject (see `SUBJECT_ROUTES`) itself.
    *
    * @param summary What the user confirms, for example `₦2,500.00 to Accra Cotton Ltd`.
    */
@@ -37,14 +37,6 @@ export function useMoneyAction<Data, Input = void>(
     'MoneyRequestsContext',
   );
   const [pendingCount, setPendingCount] = useState(0);
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
 
   const checkingReason = unresolvedRequest && 'Checking your last request…';
   const blockedReason = checkingReason ?? (isOnline ? null : 'Reconnect to continue');
@@ -58,7 +50,7 @@ export function useMoneyAction<Data, Input = void>(
       requiresPin,
       send: async (key, pin) =>
         (await request({ businessId, pin, headers: { 'Idempotency-Key': key } }, input)).data,
-      isCallerMounted: () => isMountedRef.current,
+      
     }).finally(() => setPendingCount((count) => count - 1));
   }
 

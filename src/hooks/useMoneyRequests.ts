@@ -1,5 +1,7 @@
+import { StackActions } from '@react-navigation/native';
 import { createContext, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { ApiError, hasErrorCode } from '../services/api';
+import { SUBJECT_ROUTES } from '../constants/subjects';
+import { ApiError, hasErrorCode, type SubjectReference } from '../services/api';
 import {
   createPendingRequestStore,
   resolveOutcome,
@@ -10,7 +12,7 @@ import {
 } from '../services/moneyRequest';
 import { useAccount, useBusiness } from './useAccount';
 import { useRefreshQueries } from './useApiMutation';
-import { useOpenSubject } from './useAppNavigation';
+import { useAppNavigation, useOpenSubject } from './useAppNavigation';
 import type { PromptPin } from './usePinPrompt';
 import { useToast } from './useToast';
 
@@ -20,8 +22,6 @@ export interface MoneyRequest<Data> {
   summary: string;
   requiresPin: boolean;
   send: (key: string, pin: string) => Promise<Data>;
-  /** If false when an unanswered request resolves, the app opens the outcome itself. */
-  isCallerMounted: () => boolean;
 }
 
 export interface MoneyRequests {
@@ -37,6 +37,7 @@ export function useMoneyRequests(promptPin: PromptPin): MoneyRequests {
   const userId = useAccount().user.id;
   const businessId = useBusiness().id;
   const refreshQueries = useRefreshQueries();
+  const navigation = useAppNavigation();
   const openSubject = useOpenSubject();
   const showToast = useToast();
   const [unresolvedRequest, setUnresolvedRequest] = useState<PendingRequest | null>(null);
@@ -57,18 +58,24 @@ export function useMoneyRequests(promptPin: PromptPin): MoneyRequests {
     return outcome;
   }
 
-  function announceOutcome(outcome: Outcome): void {
-    if (outcome.status === 'voided') return showToast(VOIDED_MESSAGE, 'error');
-    showToast('Your last request reached us.');
-    if (outcome.subject) openSubject(outcome.subject);
+  function getCurrentRouteKey(): string | undefined {
+    return navigation.getState().routes.at(-1)?.key;
   }
 
-  async function runRequest<Data>({
-    summary,
-    requiresPin,
-    send,
-    isCallerMounted,
-  }: MoneyRequest<Data>): Promise<Data | null> {
+  /** Takes the place of the screen that sent the request, so that it cannot be sent twice. */
+  function replaceWithSubject({ type, id }: SubjectReference): void {
+    const target = SUBJECT_ROUTES[type]?.(id);
+    navigation.dispatch(target ? StackActions.replace(target.name, target.params) : StackActions.pop());
+  }
+
+  function announceOutcome(outcome: Outcome, showSubject = openSubject): void {
+    if (outcome.status === 'voided') return showToast(VOIDED_MESSAGE, 'error');
+    showToast('Your last request reached us.');
+    showSubject(outcome.subject);
+  }
+
+  async function runRequest<Data>({ summary, requiresPin, send }: MoneyRequest<Data>): Promise<Data | null> {
+    const originRouteKey = getCurrentRouteKey();
     const submit = (pin: string): Promise<Attempt<Data>> =>
       sendOnce(store, summary, (key) => send(key, pin)).finally(() => void refreshQueries());
     const attempt = requiresPin ? await promptPin({ summary, submit }) : await submit('');
@@ -77,15 +84,12 @@ export function useMoneyRequests(promptPin: PromptPin): MoneyRequests {
 
     const outcome = await checkOutcome(attempt.request);
     if (!outcome) return null;
-    if (!isCallerMounted()) {
-      announceOutcome(outcome);
-      return null;
+    const isOnOriginScreen = getCurrentRouteKey() === originRouteKey;
+    if (isOnOriginScreen && outcome.status === 'voided') {
+      throw hasErrorCode(attempt.error, 'rail_unavailable') ? attempt.error : new ApiError(null, { code: 'request_voided', detail: VOIDED_MESSAGE });
     }
-    // The stored result is the body of the response that was lost.
-    if (outcome.status === 'completed') return outcome.result as Data;
-    throw hasErrorCode(attempt.error, 'rail_unavailable')
-      ? attempt.error
-      : new ApiError(null, { code: 'request_voided', detail: VOIDED_MESSAGE });
+    announceOutcome(outcome, isOnOriginScreen ? replaceWithSubject : openSubject);
+    return null;
   }
 
   async function execute<Data>(request: MoneyRequest<Data>): Promise<Data | null> {

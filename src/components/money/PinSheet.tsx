@@ -48,7 +48,7 @@ export function PinSheet({ isOpen, prompt }: { isOpen: boolean; prompt: PinPromp
   const [hasPin, setHasPin] = useState(user.hasPin);
   const [isPending, setIsPending] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
-  const [lockedUntil, setLockedUntil] = useState<string>();
+  const [lockedUntil, setLockedUntil] = useState<number>();
   const lockedSecondCount = useCountdown(lockedUntil);
   const storedPinQuery = useQuery({
     queryKey: getUserKey(user.id, ['hasStoredPin']),
@@ -69,7 +69,7 @@ export function PinSheet({ isOpen, prompt }: { isOpen: boolean; prompt: PinPromp
         setErrorMessage(error.message);
         // The PIN was changed on another device. The stored copy would use up the remaining tries.
         if (isStoredPin) await secureStorage.clearPin(user.id).then(() => storedPinQuery.refetch());
-      } else if (hasErrorCode(error, 'pin_locked')) setLockedUntil(String(error.meta.lockedUntil));
+      } else if (hasErrorCode(error, 'pin_locked')) setLockedUntil(Date.now() + Number(error.meta.remainingSeconds) * 1000);
       else if (hasErrorCode(error, 'pin_not_set')) setHasPin(false);
       else prompt.onError(error);
     }

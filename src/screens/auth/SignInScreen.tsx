@@ -2,14 +2,15 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormScreen } from '../../components/common';
 import { EmailField, PasswordField } from '../../components/form';
-import { useFormSubmit, useSession } from '../../hooks';
+import { useDeviceServices, useFormSubmit, useSession } from '../../hooks';
 import { signIn } from '../../services/api';
 
 export default function SignInScreen(): ReactNode {
   const { startSession } = useSession();
+  const { platform } = useDeviceServices();
   const form = useForm({ defaultValues: { email: '', password: '' } });
-  const submit = useFormSubmit(form, async (body) => {
-    const { data } = await signIn({ body });
+  const submit = useFormSubmit(form, async (values) => {
+    const { data } = await signIn({ body: { ...values, deviceName: platform.deviceName } });
     await startSession(data.token);
   });
 
