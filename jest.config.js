@@ -27,5 +27,4 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   // The first render of a test file transforms every module that it reaches.
   testTimeout: 120_000,
-  fakeTimers: { enableGlobally: true },
 };

@@ -1,5 +1,12 @@
 import { defineConfig } from '@playwright/test';
-import { API_PORT, API_URL, findChromium, getDatabaseUrl, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/environment';
+import {
+  API_PORT,
+  API_URL,
+  findChromium,
+  getDatabaseUrl,
+  PREVIEW_PORT,
+  PREVIEW_URL,
+} from './e2e/support/environment';
 
 const VITE_CONFIG = '--config dev/preview/vite.config.mts';
 
@@ -26,7 +33,14 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-gpu', '--disable-quic', '--no-first-run', '--disable-background-networking', '--disable-component-update', '--disable-sync'],
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        '--no-first-run',
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-sync',
+      ],
     },
   },
   webServer: [
@@ -35,7 +49,12 @@ export default defineConfig({
       command: 'node --import @swc-node/register/esm-register dev/main.ts --reset',
       cwd: 'server',
       url: `${API_URL}/health`,
-      env: { PORT: String(API_PORT), PUBLIC_URL: API_URL, DATABASE_URL: getDatabaseUrl(), CORS_ORIGINS: PREVIEW_URL },
+      env: {
+        PORT: String(API_PORT),
+        PUBLIC_URL: API_URL,
+        DATABASE_URL: getDatabaseUrl(),
+        CORS_ORIGINS: PREVIEW_URL,
+      },
       reuseExistingServer: !process.env.CI,
       timeout: 180_000,
     },

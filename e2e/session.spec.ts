@@ -1,5 +1,15 @@
 import { signOut } from '../src/services/api/generated';
-import { disconnectServer, expect, getButton, getField, getText, openApp, PASSWORD, test, waitForPersistedText } from './support';
+import {
+  disconnectServer,
+  expect,
+  getButton,
+  getField,
+  getText,
+  openApp,
+  PASSWORD,
+  test,
+  waitForPersistedText,
+} from './support';
 
 test('signs in with a password and stays signed in after a restart', async ({ page, account }) => {
   await page.goto('/');
@@ -14,7 +24,10 @@ test('signs in with a password and stays signed in after a restart', async ({ pa
   await expect(getText(page, account.businessName)).toBeVisible();
 });
 
-test('returns to Welcome with the reason when the session was revoked', async ({ page, account }) => {
+test('returns to Welcome with the reason when the session was revoked', async ({
+  page,
+  account,
+}) => {
   await signOut({ headers: account.headers });
 
   await openApp(page, account);
@@ -23,7 +36,10 @@ test('returns to Welcome with the reason when the session was revoked', async ({
   await expect(getButton(page, 'Sign in')).toBeVisible();
 });
 
-test('starts from the cache without the server, and recovers by itself', async ({ page, account }) => {
+test('starts from the cache without the server, and recovers by itself', async ({
+  page,
+  account,
+}) => {
   await openApp(page, account);
   await waitForPersistedText(page, account.businessName);
   await waitForPersistedText(page, 'Nigeria');

@@ -21,6 +21,8 @@ jest.spyOn(console, 'warn').mockImplementation((message, ...details) => {
   if (!String(message).includes('scrollable node handle')) warn(message, ...details);
 });
 
+// Not enabled globally: React's scheduler must capture the real setImmediate when it loads.
+beforeEach(() => void jest.useFakeTimers());
 afterEach(() => AsyncStorage.clear());
 
 // In fake time: long enough for a reconnection probe and one retry.

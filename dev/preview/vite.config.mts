@@ -36,7 +36,7 @@ export default defineConfig(({ mode }) => {
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
       // One file, as on a phone, so that a screen's first visit works offline.
- rolldownOptions: { moduleTypes, output: { codeSplitting: false } },
+      rolldownOptions: { moduleTypes, output: { codeSplitting: false } },
     },
     server: { port, strictPort: true },
     preview: { port, strictPort: true },

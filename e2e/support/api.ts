@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import { getMe, setPin, signUp, verifySignUp, type SignUpData } from '../../src/services/api/generated';
+import {
+  getMe,
+  setPin,
+  signUp,
+  verifySignUp,
+  type SignUpData,
+} from '../../src/services/api/generated';
 import { client } from '../../src/services/api/generated/client.gen';
 import { API_URL } from './environment';
 
@@ -37,12 +43,17 @@ export function createEmail(): string {
   return `amara.${randomUUID().slice(0, 8)}@okafor.example`;
 }
 
-export function createMoneyHeaders(account: Account): Account['headers'] & { 'Idempotency-Key': string } {
+export function createMoneyHeaders(
+  account: Account,
+): Account['headers'] & { 'Idempotency-Key': string } {
   return { ...account.headers, 'Idempotency-Key': randomUUID() };
 }
 
 /** Calls a route under /dev/api/, for example `postDevRoute('clock/advance', { minutes: 30 })`. */
-export async function postDevRoute<Result = unknown>(path: string, body: object = {}): Promise<Result> {
+export async function postDevRoute<Result = unknown>(
+  path: string,
+  body: object = {},
+): Promise<Result> {
   return (await client.instance.post<Result>(`${API_URL}/dev/api/${path}`, body)).data;
 }
 
@@ -50,7 +61,9 @@ export async function postDevRoute<Result = unknown>(path: string, body: object 
 export async function waitForEmail(to: string, pattern: RegExp): Promise<InboxMessage> {
   let message: InboxMessage | undefined;
   await expect(async () => {
-    const { data } = await client.instance.get<InboxMessage[]>(`${API_URL}/dev/api/inbox`, { params: { to } });
+    const { data } = await client.instance.get<InboxMessage[]>(`${API_URL}/dev/api/inbox`, {
+      params: { to },
+    });
     message = data.find(({ subject, text }) => pattern.test(`${subject}\n${text}`));
     expect(message, `an email to ${to} that matches ${pattern}`).toBeDefined();
   }).toPass({ intervals: [100], timeout: 20_000 });
@@ -68,15 +81,38 @@ export async function loadAccount(token: string, businessId?: string): Promise<A
   const headers = { Authorization: `Bearer ${token}` };
   const { user, businesses } = (await getMe({ headers })).data;
   const business = businesses.find(({ id }) => id === businessId) ?? businesses[0]!;
-  return { email: user.email, token, userId: user.id, businessId: business.id, businessName: business.name, handle: business.handle, headers, path: { businessId: business.id } };
+  return {
+    email: user.email,
+    token,
+    userId: user.id,
+    businessId: business.id,
+    businessName: business.name,
+    handle: business.handle,
+    headers,
+    path: { businessId: business.id },
+  };
 }
 
 /** Signs up the owner of a new business, with `PASSWORD` and, unless `hasPin` is false, `PIN`. */
-export async function createAccount({ hasPin = true, ...overrides }: Partial<SignUpData['body']> & { hasPin?: boolean } = {}): Promise<Account> {
-  const body: SignUpData['body'] = { email: createEmail(), password: PASSWORD, businessName: 'Okafor Textiles', country: 'NG', currency: 'NGN', timeZone: 'Africa/Lagos', ...overrides };
+export async function createAccount({
+  hasPin = true,
+  ...overrides
+}: Partial<SignUpData['body']> & { hasPin?: boolean } = {}): Promise<Account> {
+  const body: SignUpData['body'] = {
+    email: createEmail(),
+    password: PASSWORD,
+    businessName: 'Okafor Textiles',
+    country: 'NG',
+    currency: 'NGN',
+    timeZone: 'Africa/Lagos',
+    ...overrides,
+  };
   await signUp({ body });
-  const { data } = await verifySignUp({ body: { ...body, code: await readEmailedCode(body.email) } });
+  const { data } = await verifySignUp({
+    body: { ...body, code: await readEmailedCode(body.email) },
+  });
   const account = await loadAccount(data.token);
-  if (hasPin) await setPin({ headers: account.headers, body: { password: body.password, pin: PIN } });
+  if (hasPin)
+    await setPin({ headers: account.headers, body: { password: body.password, pin: PIN } });
   return account;
 }

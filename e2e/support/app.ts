@@ -5,7 +5,9 @@ import { PIN, type Account } from './api';
 /** Starts the app signed in, at a route's deep link `path`. It replaces any earlier session. */
 export async function openApp(page: Page, account: Account, path = '/'): Promise<void> {
   // Any document of the preview's origin can write its storage; this one does not start the app.
-  await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }), { times: 1 });
+  await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
+    times: 1,
+  });
   await page.goto('/blank');
   await page.evaluate(({ token, userId, businessId }) => {
     localStorage.clear();
@@ -16,7 +18,10 @@ export async function openApp(page: Page, account: Account, path = '/'): Promise
 }
 
 /** Configures the fake device for every later page load. */
-export async function setDeviceSettings(page: Page, settings: Partial<FakeSettings>): Promise<void> {
+export async function setDeviceSettings(
+  page: Page,
+  settings: Partial<FakeSettings>,
+): Promise<void> {
   await page.addInitScript((initialSettings) => {
     globalThis.fakeDeviceSettings = initialSettings;
   }, settings);
@@ -40,7 +45,8 @@ export async function chooseOption(page: Page, label: string, option: string): P
   await page.getByRole('button', { name: `${label}, ` }).click();
   const picker = page.getByRole('dialog', { name: label, exact: true });
   await expect(picker.getByRole('radio').first()).toBeVisible();
-  if (await picker.getByRole('searchbox').isVisible()) await picker.getByRole('searchbox').fill(option);
+  if (await picker.getByRole('searchbox').isVisible())
+    await picker.getByRole('searchbox').fill(option);
   await picker.getByRole('radio', { name: option }).first().click();
 }
 
@@ -56,5 +62,8 @@ export async function enterPin(page: Page, pin = PIN): Promise<void> {
 
 /** Waits until the persisted query cache, which is written once a second, contains `text`. */
 export async function waitForPersistedText(page: Page, text: string): Promise<void> {
-  await page.waitForFunction((expectedText) => localStorage.getItem('query-cache')?.includes(expectedText), text);
+  await page.waitForFunction(
+    (expectedText) => localStorage.getItem('query-cache')?.includes(expectedText),
+    text,
+  );
 }

@@ -16,8 +16,11 @@ export function getDatabaseUrl(): string {
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
-  const candidates = (process.env.PATH ?? '').split(path.delimiter).flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
+  const candidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath) throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
   return executablePath;
 }

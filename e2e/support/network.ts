@@ -4,7 +4,11 @@ import { API_URL } from './environment';
 /** Undoes the interception. */
 type Restore = () => Promise<void>;
 
-async function interceptRequests(page: Page, urlPattern: RegExp, handler: (route: Route) => unknown): Promise<Restore> {
+async function interceptRequests(
+  page: Page,
+  urlPattern: RegExp,
+  handler: (route: Route) => unknown,
+): Promise<Restore> {
   const matchesUrl = (url: URL): boolean => url.origin === API_URL && urlPattern.test(url.pathname);
   await page.route(matchesUrl, handler);
   return () => page.unroute(matchesUrl, handler);
@@ -21,7 +25,12 @@ export async function holdRequests(page: Page, urlPattern: RegExp): Promise<Rest
 }
 
 export function failRequests(page: Page, urlPattern: RegExp, status = 500): Promise<Restore> {
-  const json = { status, code: 'internal_error', title: 'Error', detail: 'Something went wrong on our side. Try again in a moment.' };
+  const json = {
+    status,
+    code: 'internal_error',
+    title: 'Error',
+    detail: 'Something went wrong on our side. Try again in a moment.',
+  };
   return interceptRequests(page, urlPattern, (route) => route.fulfill({ status, json }));
 }
 

@@ -16,9 +16,15 @@ async function waitForStableLayout(page: Page): Promise<void> {
   await page.evaluate(async (requiredFrameCount) => {
     await document.fonts.ready;
     let previousLayout = '';
-    for (let frameCount = 0, stableCount = 0; stableCount < requiredFrameCount && frameCount < 120; frameCount++) {
+    for (
+      let frameCount = 0, stableCount = 0;
+      stableCount < requiredFrameCount && frameCount < 120;
+      frameCount++
+    ) {
       await new Promise(requestAnimationFrame);
-      const layout = [...document.querySelectorAll('[dir=auto], [role=dialog]')].map((element) => element.getBoundingClientRect().y).join();
+      const layout = [...document.querySelectorAll('[dir=auto], [role=dialog]')]
+        .map((element) => element.getBoundingClientRect().y)
+        .join();
       stableCount = layout === previousLayout ? stableCount + 1 : 0;
       previousLayout = layout;
     }
@@ -26,8 +32,14 @@ async function waitForStableLayout(page: Page): Promise<void> {
 }
 
 async function listViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_TAGS).disableRules(BROWSER_ONLY_RULES).analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.replace(/ class="[^"]*"/g, '')}`));
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(WCAG_TAGS)
+    .disableRules(BROWSER_ONLY_RULES)
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.replace(/ class="[^"]*"/g, '')}`),
+  );
 }
 
 /**
@@ -41,9 +53,13 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
       await waitForStableLayout(page);
-      await page.screenshot({ path: `build/screenshots/${name}-${colorScheme}-${viewport.width}.png` });
+      await page.screenshot({
+        path: `build/screenshots/${name}-${colorScheme}-${viewport.width}.png`,
+      });
     }
-    expect.soft(await listViolations(page), `axe violations on ${name} (${colorScheme})`).toEqual([]);
+    expect
+      .soft(await listViolations(page), `axe violations on ${name} (${colorScheme})`)
+      .toEqual([]);
   }
   await page.emulateMedia({ colorScheme: 'light' });
   await page.setViewportSize(originalViewport);

@@ -1,4 +1,4 @@
-import type { Permission } from '../services/api/types';
+import type { Permission } from '../services/api';
 import type { Tone } from '../theme';
 import type { IconName } from '../types/icons';
 import type { ParameterlessRouteName } from '../types/routes';
@@ -84,7 +84,13 @@ export const MENU_SECTIONS: { title: string; entries: Entry[] }[] = [
   },
 ];
 
-/** True for a top screen: one that shows the bottom bar and has no back button. */
-export function isBottomBarRoute(routeName: string): boolean {
-  return BOTTOM_BAR_ENTRIES.some((entry) => entry.route === routeName && !entry.isRaised);
+/**
+ * True for a top screen: one that shows the bottom bar and has no back button. The same route with
+ * parameters, such as a filter, is an ordinary pushed screen.
+ */
+export function isBottomBarRoute({ name, params }: { name: string; params?: object }): boolean {
+  return (
+    params === undefined &&
+    BOTTOM_BAR_ENTRIES.some((entry) => entry.route === name && !entry.isRaised)
+  );
 }

@@ -1,9 +1,9 @@
 import { createContext, useContext } from 'react';
-import type { CurrentUser, MemberBusiness, Permission } from '../services/api';
+import type { User, MemberBusiness, Permission } from '../services/api';
 import { useRequiredContext } from './useRequiredContext';
 
 export interface Account {
-  user: CurrentUser;
+  user: User;
   businesses: MemberBusiness[];
   /** The active business. Undefined for a user who belongs to none. */
   business: MemberBusiness | undefined;

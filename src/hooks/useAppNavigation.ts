@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { SUBJECT_ROUTES } from '../constants/subjects';
-import type { SubjectReference } from '../services/api';
+import type { Subject } from '../services/api';
 import type { ParameterlessRouteName, Routes } from '../types/routes';
 
 /** Typed navigation for a screen's parts. Inside a `Sheet`, `push`, `replace` and `pop` are missing. */
@@ -15,7 +15,7 @@ export function useOpenRoute(): (name: ParameterlessRouteName) => void {
 }
 
 /** The returned function opens the screen of `subject`, if its type has one. */
-export function useOpenSubject(): (subject: SubjectReference) => void {
+export function useOpenSubject(): (subject: Subject) => void {
   const navigation = useAppNavigation();
   return ({ type, id }) => {
     const target = SUBJECT_ROUTES[type]?.(id);

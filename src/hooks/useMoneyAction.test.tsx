@@ -92,15 +92,18 @@ test('rejects with a refusal and forgets its key', async () => {
 test.each([
   ['a lost response', NO_RESPONSE],
   ['a server error', createProblem(500, 'internal_error', 'Something failed.')],
-] as const)('replaces the form with the result after %s, without sending again', async (_cause, reply) => {
-  const api = createApi(reply);
-  api.on(RESOLVE, COMPLETED);
-  await sendPayout(api);
+] as const)(
+  'replaces the form with the result after %s, without sending again',
+  async (_cause, reply) => {
+    const api = createApi(reply);
+    api.on(RESOLVE, COMPLETED);
+    await sendPayout(api);
 
-  expect(await screen.findByText(SUBJECT_SCREEN_TEXT)).toBeOnTheScreen();
-expect(screen.queryByText('Send', { includeHiddenElements: true })).toBeNull();
-expect(api.getRequests(SEND)).toHaveLength(1);
-});
+    expect(await screen.findByText(SUBJECT_SCREEN_TEXT)).toBeOnTheScreen();
+    expect(screen.queryByText('Send', { includeHiddenElements: true })).toBeNull();
+    expect(api.getRequests(SEND)).toHaveLength(1);
+  },
+);
 
 test('says that no money moved once the key is voided', async () => {
   const api = createApi(NO_RESPONSE);

@@ -50,7 +50,6 @@ export function useMoneyAction<Data, Input = void>(
       requiresPin,
       send: async (key, pin) =>
         (await request({ businessId, pin, headers: { 'Idempotency-Key': key } }, input)).data,
-      
     }).finally(() => setPendingCount((count) => count - 1));
   }
 

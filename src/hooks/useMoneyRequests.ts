@@ -1,7 +1,7 @@
-import { StackActions } from '@react-navigation/native';
-import { createContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
+import { createContext, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { SUBJECT_ROUTES } from '../constants/subjects';
-import { ApiError, hasErrorCode, type SubjectReference } from '../services/api';
+import { ApiError, hasErrorCode, type Subject } from '../services/api';
 import {
   createPendingRequestStore,
   resolveOutcome,
@@ -12,7 +12,7 @@ import {
 } from '../services/moneyRequest';
 import { useAccount, useBusiness } from './useAccount';
 import { useRefreshQueries } from './useApiMutation';
-import { useAppNavigation, useOpenSubject } from './useAppNavigation';
+import { useOpenSubject } from './useAppNavigation';
 import type { PromptPin } from './usePinPrompt';
 import { useToast } from './useToast';
 
@@ -37,7 +37,7 @@ export function useMoneyRequests(promptPin: PromptPin): MoneyRequests {
   const userId = useAccount().user.id;
   const businessId = useBusiness().id;
   const refreshQueries = useRefreshQueries();
-  const navigation = useAppNavigation();
+  const navigation = useContext(NavigationContainerRefContext);
   const openSubject = useOpenSubject();
   const showToast = useToast();
   const [unresolvedRequest, setUnresolvedRequest] = useState<PendingRequest | null>(null);
@@ -59,13 +59,15 @@ export function useMoneyRequests(promptPin: PromptPin): MoneyRequests {
   }
 
   function getCurrentRouteKey(): string | undefined {
-    return navigation.getState().routes.at(-1)?.key;
+    return navigation?.getCurrentRoute()?.key;
   }
 
   /** Takes the place of the screen that sent the request, so that it cannot be sent twice. */
-  function replaceWithSubject({ type, id }: SubjectReference): void {
+  function replaceWithSubject({ type, id }: Subject): void {
     const target = SUBJECT_ROUTES[type]?.(id);
-    navigation.dispatch(target ? StackActions.replace(target.name, target.params) : StackActions.pop());
+    navigation?.dispatch(
+      target ? StackActions.replace(target.name, target.params) : StackActions.pop(),
+    );
   }
 
   function announceOutcome(outcome: Outcome, showSubject = openSubject): void {
@@ -74,7 +76,11 @@ export function useMoneyRequests(promptPin: PromptPin): MoneyRequests {
     showSubject(outcome.subject);
   }
 
-  async function runRequest<Data>({ summary, requiresPin, send }: MoneyRequest<Data>): Promise<Data | null> {
+  async function runRequest<Data>({
+    summary,
+    requiresPin,
+    send,
+  }: MoneyRequest<Data>): Promise<Data | null> {
     const originRouteKey = getCurrentRouteKey();
     const submit = (pin: string): Promise<Attempt<Data>> =>
       sendOnce(store, summary, (key) => send(key, pin)).finally(() => void refreshQueries());
@@ -86,7 +92,9 @@ export function useMoneyRequests(promptPin: PromptPin): MoneyRequests {
     if (!outcome) return null;
     const isOnOriginScreen = getCurrentRouteKey() === originRouteKey;
     if (isOnOriginScreen && outcome.status === 'voided') {
-      throw hasErrorCode(attempt.error, 'rail_unavailable') ? attempt.error : new ApiError(null, { code: 'request_voided', detail: VOIDED_MESSAGE });
+      throw hasErrorCode(attempt.error, 'rail_unavailable')
+        ? attempt.error
+        : new ApiError(null, { code: 'request_voided', detail: VOIDED_MESSAGE });
     }
     announceOutcome(outcome, isOnOriginScreen ? replaceWithSubject : openSubject);
     return null;

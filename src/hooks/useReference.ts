@@ -1,6 +1,6 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { getReference, type GetReferenceResponse, type ReferenceCurrency } from '../services/api';
+import { getReference, type Currency, type GetReferenceResponse } from '../services/api';
 import { formatMoney } from '../utils/money';
 
 const REFERENCE_STALE_TIME_MS = 60 * 60 * 1000;
@@ -12,7 +12,7 @@ export const referenceQueryOptions = queryOptions({
 });
 
 interface Reference extends Pick<GetReferenceResponse, 'currencies' | 'countries'> {
-  getCurrency: (code: string) => ReferenceCurrency;
+  getCurrency: (code: string) => Currency;
   getCountryName: (code: string) => string;
 }
 

@@ -68,7 +68,7 @@ export function RootStack({ sessionAccess }: RootStackProps): ReactNode {
             key={name}
             name={name}
             component={component}
-            options={{ animation: isBottomBarRoute(name) ? 'none' : 'default' }}
+            options={({ route }) => ({ animation: isBottomBarRoute(route) ? 'none' : 'default' })}
           />
         ))}
     </Stack.Navigator>

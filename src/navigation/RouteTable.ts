@@ -1,7 +1,7 @@
 import type { ParamListBase } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
-import type { Permission } from '../services/api/types';
+import type { Permission } from '../services/api';
 import type { Routes } from '../types/routes';
 
 /** `signedIn` covers both `member` (of the active business) and `noBusiness`. */

@@ -97,7 +97,7 @@ export function ScreenFrame(
   const isFocused = useIsFocused();
   const route = useRoute();
   const isFirstRoute = useAppNavigation().getState().routes[0]?.key === route.key;
-  const hasBottomBar = isBottomBarRoute(route.name);
+  const hasBottomBar = isBottomBarRoute(route);
   const [footerHeight, setFooterHeight] = useState(0);
 
   const bottomInset = hasBottomBar || footer ? 0 : insets.bottom;

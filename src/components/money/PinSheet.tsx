@@ -69,7 +69,8 @@ export function PinSheet({ isOpen, prompt }: { isOpen: boolean; prompt: PinPromp
         setErrorMessage(error.message);
         // The PIN was changed on another device. The stored copy would use up the remaining tries.
         if (isStoredPin) await secureStorage.clearPin(user.id).then(() => storedPinQuery.refetch());
-      } else if (hasErrorCode(error, 'pin_locked')) setLockedUntil(Date.now() + Number(error.meta.remainingSeconds) * 1000);
+      } else if (hasErrorCode(error, 'pin_locked'))
+        setLockedUntil(Date.now() + Number(error.meta.remainingSeconds) * 1000);
       else if (hasErrorCode(error, 'pin_not_set')) setHasPin(false);
       else prompt.onError(error);
     }
