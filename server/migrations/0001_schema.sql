@@ -81,6 +81,72 @@ CREATE TABLE "idempotency_keys" (
 	CONSTRAINT "idempotency_keys_business_id_key_pk" PRIMARY KEY("business_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "invoice_counters" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"last_number" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invoice_deliveries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"channel" text NOT NULL,
+	"recipient" text,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"number" text,
+	"pay_token" text,
+	"customer_name" text NOT NULL,
+	"customer_email" text,
+	"customer_phone" text,
+	"customer_country" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"tax" jsonb NOT NULL,
+	"currency" text NOT NULL,
+	"subtotal_minor" bigint NOT NULL,
+	"tax_minor" bigint NOT NULL,
+	"total_minor" bigint NOT NULL,
+	"amount_paid_minor" bigint DEFAULT 0 NOT NULL,
+	"allows_part_payments" boolean NOT NULL,
+	"due_date" date NOT NULL,
+	"note" text,
+	"search_text" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"issued_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "invoices_amount_paid" CHECK ("invoices"."amount_paid_minor" between 0 and "invoices"."total_minor")
+);
+--> statement-breakpoint
+CREATE TABLE "item_suggestions" (
+	"business_id" uuid NOT NULL,
+	"currency" text NOT NULL,
+	"search_text" text NOT NULL,
+	"description" text NOT NULL,
+	"unit_price_minor" bigint NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "item_suggestions_business_id_currency_search_text_pk" PRIMARY KEY("business_id","currency","search_text")
+);
+--> statement-breakpoint
+CREATE TABLE "outside_payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"method" text NOT NULL,
+	"note" text,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "ledger_entries" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"source_id" uuid NOT NULL,
@@ -239,6 +305,11 @@ ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_users_id_fk" FO
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_counters" ADD CONSTRAINT "invoice_counters_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_deliveries" ADD CONSTRAINT "invoice_deliveries_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outside_payments" ADD CONSTRAINT "outside_payments_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -253,6 +324,18 @@ CREATE INDEX "audit_events_business_id_created_at_id_index" ON "audit_events" US
 CREATE INDEX "audit_events_business_id_category_created_at_id_index" ON "audit_events" USING btree ("business_id","category","created_at","id");--> statement-breakpoint
 CREATE INDEX "customers_name_index" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "customers_search_index" ON "customers" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "invoice_deliveries_invoice_id_created_at_index" ON "invoice_deliveries" USING btree ("invoice_id","created_at");--> statement-breakpoint
+CREATE INDEX "invoices_list_index" ON "invoices" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_status_index" ON "invoices" USING btree ("business_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_currency_index" ON "invoices" USING btree ("business_id","currency","created_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_customer_index" ON "invoices" USING btree ("customer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_due_date_index" ON "invoices" USING btree ("business_id","status","due_date");--> statement-breakpoint
+CREATE INDEX "invoices_search_index" ON "invoices" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_number_index" ON "invoices" USING btree ("business_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_pay_token_index" ON "invoices" USING btree ("pay_token") WHERE "invoices"."pay_token" is not null;--> statement-breakpoint
+CREATE INDEX "item_suggestions_recent_index" ON "item_suggestions" USING btree ("business_id","currency","last_used_at");--> statement-breakpoint
+CREATE INDEX "item_suggestions_search_index" ON "item_suggestions" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "outside_payments_invoice_id_created_at_index" ON "outside_payments" USING btree ("invoice_id","created_at");--> statement-breakpoint
 CREATE INDEX "ledger_entries_statement_index" ON "ledger_entries" USING btree ("business_id","currency","account","id") WHERE "ledger_entries"."balance_after_minor" is not null;--> statement-breakpoint
 CREATE INDEX "locations_business_id_index" ON "locations" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("user_id","business_id","created_at","id");--> statement-breakpoint

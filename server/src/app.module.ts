@@ -5,6 +5,7 @@ import { BusinessesModule } from './businesses/businesses.module.js';
 import { CustomersModule } from './customers/customers.module.js';
 import { HealthModule } from './health/health.module.js';
 import { IdempotencyModule } from './idempotency/idempotency.module.js';
+import { InvoicesModule } from './invoices/invoices.module.js';
 import { PaymentsModule } from './payments/payments.module.js';
 import { PlatformModule, type Dependencies } from './platform.module.js';
 import { RailOperationsModule } from './rail-operations/rail-operations.module.js';
@@ -21,6 +22,7 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
     CustomersModule,
     HealthModule,
     IdempotencyModule,
+    InvoicesModule,
     PaymentsModule,
     RailOperationsModule,
     ReferenceModule,

@@ -1,0 +1,65 @@
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { businessContextColumns, businesses } from '../businesses/businesses.tables.js';
+import type { BusinessContext } from '../common/caller.js';
+import { Problem } from '../common/problem.js';
+import type { DbTransaction, Executor } from '../database/database.js';
+import { invoices, type InvoiceRow } from './invoices.tables.js';
+
+export interface InvoiceWithBusiness {
+  invoice: InvoiceRow;
+  business: BusinessContext;
+}
+
+function matchInvoice(businessId: string, invoiceId: string): SQL | undefined {
+  return and(eq(invoices.businessId, businessId), eq(invoices.id, invoiceId));
+}
+
+function requireRow([invoice]: InvoiceRow[]): InvoiceRow {
+  if (!invoice) {
+    throw Problem.notFound('invoice');
+  }
+  return invoice;
+}
+
+export async function requireInvoice(
+  executor: Executor,
+  businessId: string,
+  invoiceId: string,
+): Promise<InvoiceRow> {
+  return requireRow(
+    await executor.select().from(invoices).where(matchInvoice(businessId, invoiceId)),
+  );
+}
+
+/** Like {@link requireInvoice}, and holds the row until `tx` ends. */
+export async function lockInvoice(
+  tx: DbTransaction,
+  businessId: string,
+  invoiceId: string,
+): Promise<InvoiceRow> {
+  return requireRow(
+    await tx
+      .select()
+      .from(invoices)
+      .where(matchInvoice(businessId, invoiceId))
+      .for('no key update'),
+  );
+}
+
+/** Finds an invoice without a member. Invoices of a deleted business are not found. */
+export async function findInvoice(
+  executor: Executor,
+  key: { id: string } | { payToken: string },
+): Promise<InvoiceWithBusiness | undefined> {
+  const [row] = await executor
+    .select({ invoice: invoices, business: businessContextColumns })
+    .from(invoices)
+    .innerJoin(businesses, eq(businesses.id, invoices.businessId))
+    .where(
+      and(
+        'id' in key ? eq(invoices.id, key.id) : eq(invoices.payToken, key.payToken),
+        isNull(businesses.deletedAt),
+      ),
+    );
+  return row;
+}
