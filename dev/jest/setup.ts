@@ -15,11 +15,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// The bottom sheet looks up its scroll view's native handle, which the test renderer lacks.
-const { warn } = console;
-jest.spyOn(console, 'warn').mockImplementation((message, ...details) => {
-  if (!String(message).includes('scrollable node handle')) warn(message, ...details);
-});
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
 
 // Not enabled globally: React's scheduler must capture the real setImmediate when it loads.
 beforeEach(() => void jest.useFakeTimers());

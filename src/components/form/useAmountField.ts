@@ -70,7 +70,9 @@ export function useAmountField<Values extends FieldValues>({
 
   // Runs after the render, so that revalidation sees the current text.
   const commitAmount = useEffectEvent(() => onChange(typedMinor));
-  useEffect(() => commitAmount(), [text, currencyCode]);
+  useEffect(() => {
+    commitAmount();
+  }, [text, currencyCode]);
 
   return {
     symbol: currency.symbol,
