@@ -15,6 +15,11 @@ export async function createApi(dependencies: Dependencies): Promise<NestFastify
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: config.TRUSTED_PROXIES,
   });
+  adapter.getInstance().addHook('onRequest', (_request, reply, done) => {
+    // A phone's HTTP cache would otherwise keep financial data after sign-out.
+    void reply.header('cache-control', 'no-store');
+    done();
+  });
   adapter.getInstance().addHook('onResponse', (request, reply, done) => {
     // The route pattern replaces the URL, which can contain pay tokens and search terms.
     const route = `${request.method} ${request.routeOptions.url ?? '(unmatched)'}`;

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { Clock } from '../common/clock.js';
 import { formatAmount, type CurrencyCode } from '../common/currencies.js';
 import { Problem } from '../common/problem.js';
