@@ -83,10 +83,13 @@ export function useMoneyRequests(promptPin: PromptPin): MoneyRequests {
   }: MoneyRequest<Data>): Promise<Data | null> {
     const originRouteKey = getCurrentRouteKey();
     const submit = (pin: string): Promise<Attempt<Data>> =>
-      sendOnce(store, summary, (key) => send(key, pin)).finally(() => void refreshQueries());
+      sendOnce(store, summary, (key) => send(key, pin));
     const attempt = requiresPin ? await promptPin({ summary, submit }) : await submit('');
     if (!attempt) return null;
-    if (attempt.isAnswered) return attempt.data;
+    if (attempt.isAnswered) {
+      void refreshQueries();
+      return attempt.data;
+    }
 
     const outcome = await checkOutcome(attempt.request);
     if (!outcome) return null;

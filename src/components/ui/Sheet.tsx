@@ -1,13 +1,14 @@
 import {
-  BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radii, spacing } from '../../theme';
 import { Text } from './Text';
@@ -21,6 +22,28 @@ export interface SheetProps {
   /** Set to false while a request that the sheet started is in flight. */
   isDismissible?: boolean;
   children: ReactNode;
+}
+
+/** Unlike the library's backdrop, it is a real button, which a screen reader can activate. */
+function SheetBackdrop({
+  animatedIndex,
+  style,
+  isDismissible,
+}: BottomSheetBackdropProps & { isDismissible: boolean }): ReactNode {
+  const styles = useStyles();
+  const { close } = useBottomSheet();
+  // animatedIndex runs from -1 (closed) to 0 (open).
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.value + 1 }), [animatedIndex]);
+  return (
+    <Animated.View style={[style, fadeStyle]}>
+      <Pressable
+        role="button"
+        aria-label="Dismiss"
+        onPress={() => isDismissible && close()}
+        style={styles.backdrop}
+      />
+    </Animated.View>
+  );
 }
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
@@ -77,17 +100,9 @@ export function Sheet({
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...backdropProps}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={1}
-        pressBehavior={isDismissible ? 'close' : 'none'}
-        accessibilityLabel="Close"
-        style={[backdropProps.style, styles.backdrop]}
-      />
+      <SheetBackdrop {...backdropProps} isDismissible={isDismissible} />
     ),
-    [isDismissible, styles],
+    [isDismissible],
   );
 
   return (
@@ -125,7 +140,7 @@ export function Sheet({
 }
 
 const useStyles = createStyles((colors) => ({
-  backdrop: { backgroundColor: colors.scrim },
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
