@@ -168,6 +168,8 @@ CREATE TABLE "wallets" (
 	"available_minor" bigint DEFAULT 0 NOT NULL,
 	"pending_minor" bigint DEFAULT 0 NOT NULL,
 	"reserved_minor" bigint DEFAULT 0 NOT NULL,
+	"settlement_destination" text DEFAULT 'bank_account' NOT NULL,
+	"settlement_due_at" timestamp (3) with time zone DEFAULT 'epoch' NOT NULL,
 	CONSTRAINT "wallets_business_id_currency_pk" PRIMARY KEY("business_id","currency"),
 	CONSTRAINT "wallets_not_negative" CHECK ("wallets"."available_minor" >= 0 and "wallets"."pending_minor" >= 0 and "wallets"."reserved_minor" >= 0)
 );
@@ -207,12 +209,14 @@ CREATE TABLE "payments" (
 );
 --> statement-breakpoint
 CREATE TABLE "unsettled_items" (
-	"transaction_id" uuid PRIMARY KEY NOT NULL,
+	"transaction_id" uuid NOT NULL,
+	"is_reversal" boolean DEFAULT false NOT NULL,
 	"business_id" uuid NOT NULL,
 	"currency" text NOT NULL,
 	"net_minor" bigint NOT NULL,
 	"is_held" boolean DEFAULT false NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "unsettled_items_transaction_id_is_reversal_pk" PRIMARY KEY("transaction_id","is_reversal")
 );
 --> statement-breakpoint
 CREATE TABLE "rail_operations" (
@@ -236,6 +240,47 @@ CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "settlement_accounts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"country" text NOT NULL,
+	"currency" text NOT NULL,
+	"bank_code" text NOT NULL,
+	"bank_name" text NOT NULL,
+	"account_number" text NOT NULL,
+	"account_name" text NOT NULL,
+	"is_default" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "settlement_items" (
+	"settlement_id" uuid NOT NULL,
+	"line_number" integer NOT NULL,
+	"business_id" uuid NOT NULL,
+	"transaction_id" uuid NOT NULL,
+	"is_reversal" boolean NOT NULL,
+	"net_minor" bigint NOT NULL,
+	"is_live" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "settlement_items_settlement_id_line_number_pk" PRIMARY KEY("settlement_id","line_number")
+);
+--> statement-breakpoint
+CREATE TABLE "settlements" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"destination" text NOT NULL,
+	"settlement_account_id" uuid,
+	"payment_count" integer NOT NULL,
+	"refund_count" integer NOT NULL,
+	"payments_minor" bigint NOT NULL,
+	"fees_minor" bigint NOT NULL,
+	"refunds_minor" bigint NOT NULL,
+	"reversals_minor" bigint NOT NULL,
+	"payout_minor" bigint NOT NULL,
+	CONSTRAINT "settlements_totals_match_payout" CHECK ("settlements"."payout_minor" = "settlements"."payments_minor" - "settlements"."fees_minor" - "settlements"."refunds_minor" + "settlements"."reversals_minor")
 );
 --> statement-breakpoint
 CREATE TABLE "daily_totals" (
@@ -316,6 +361,9 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_business_id_businesses
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_id_transactions_id_fk" FOREIGN KEY ("id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rail_operations" ADD CONSTRAINT "rail_operations_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlement_accounts" ADD CONSTRAINT "settlement_accounts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements_id_transactions_id_fk" FOREIGN KEY ("id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements_settlement_account_id_settlement_accounts_id_fk" FOREIGN KEY ("settlement_account_id") REFERENCES "public"."settlement_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "roles_business_id_index" ON "roles" USING btree ("business_id");--> statement-breakpoint
@@ -337,6 +385,9 @@ CREATE INDEX "item_suggestions_recent_index" ON "item_suggestions" USING btree (
 CREATE INDEX "item_suggestions_search_index" ON "item_suggestions" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "outside_payments_invoice_id_created_at_index" ON "outside_payments" USING btree ("invoice_id","created_at");--> statement-breakpoint
 CREATE INDEX "ledger_entries_statement_index" ON "ledger_entries" USING btree ("business_id","currency","account","id") WHERE "ledger_entries"."balance_after_minor" is not null;--> statement-breakpoint
+CREATE INDEX "ledger_entries_statement_debit_index" ON "ledger_entries" USING btree ("business_id","currency","account","id") WHERE "ledger_entries"."balance_after_minor" is not null and "ledger_entries"."amount_minor" < 0;--> statement-breakpoint
+CREATE INDEX "ledger_entries_statement_date_index" ON "ledger_entries" USING btree ("business_id","currency","account","created_at","id") WHERE "ledger_entries"."balance_after_minor" is not null;--> statement-breakpoint
+CREATE INDEX "wallets_settlement_due_at_index" ON "wallets" USING btree ("settlement_due_at");--> statement-breakpoint
 CREATE INDEX "locations_business_id_index" ON "locations" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("user_id","business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","business_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
@@ -344,8 +395,12 @@ CREATE UNIQUE INDEX "notifications_user_id_deduplication_key_index" ON "notifica
 CREATE UNIQUE INDEX "payments_provider_ref_index" ON "payments" USING btree ("provider_ref") WHERE "payments"."provider_ref" is not null;--> statement-breakpoint
 CREATE INDEX "payments_next_poll_at_index" ON "payments" USING btree ("next_poll_at") WHERE "payments"."next_poll_at" is not null;--> statement-breakpoint
 CREATE INDEX "unsettled_items_business_id_currency_created_at_index" ON "unsettled_items" USING btree ("business_id","currency","created_at");--> statement-breakpoint
+CREATE INDEX "unsettled_items_held_index" ON "unsettled_items" USING btree ("business_id","currency") WHERE "unsettled_items"."is_held";--> statement-breakpoint
 CREATE INDEX "rail_operations_transaction_id_index" ON "rail_operations" USING btree ("transaction_id");--> statement-breakpoint
 CREATE INDEX "rail_operations_next_poll_at_index" ON "rail_operations" USING btree ("next_poll_at") WHERE "rail_operations"."next_poll_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "settlement_accounts_number_index" ON "settlement_accounts" USING btree ("business_id","country","bank_code","account_number") WHERE "settlement_accounts"."deleted_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "settlement_accounts_default_index" ON "settlement_accounts" USING btree ("business_id","currency") WHERE "settlement_accounts"."is_default";--> statement-breakpoint
+CREATE UNIQUE INDEX "settlement_items_live_index" ON "settlement_items" USING btree ("transaction_id","is_reversal") WHERE "settlement_items"."is_live";--> statement-breakpoint
 CREATE INDEX "transactions_feed_index" ON "transactions" USING btree ("business_id","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "transactions_type_index" ON "transactions" USING btree ("business_id","type","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "transactions_status_index" ON "transactions" USING btree ("business_id","status","occurred_at","id");--> statement-breakpoint

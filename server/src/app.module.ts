@@ -1,6 +1,7 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { AccessModule } from './access/access.module.js';
 import { AuthModule } from './auth/auth.module.js';
+import { BanksModule } from './banks/banks.module.js';
 import { BusinessesModule } from './businesses/businesses.module.js';
 import { CustomersModule } from './customers/customers.module.js';
 import { HealthModule } from './health/health.module.js';
@@ -10,6 +11,7 @@ import { PaymentsModule } from './payments/payments.module.js';
 import { PlatformModule, type Dependencies } from './platform.module.js';
 import { RailOperationsModule } from './rail-operations/rail-operations.module.js';
 import { ReferenceModule } from './reference/reference.module.js';
+import { SettlementsModule } from './settlements/settlements.module.js';
 import { TransactionsModule } from './transactions/transactions.module.js';
 import { UsersModule } from './users/users.module.js';
 import { WebhooksModule } from './webhooks/webhooks.module.js';
@@ -18,6 +20,7 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
   imports: [
     AccessModule,
     AuthModule,
+    BanksModule,
     BusinessesModule,
     CustomersModule,
     HealthModule,
@@ -26,6 +29,7 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
     PaymentsModule,
     RailOperationsModule,
     ReferenceModule,
+    SettlementsModule,
     TransactionsModule,
     UsersModule,
     WebhooksModule,

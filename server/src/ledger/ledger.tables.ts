@@ -23,6 +23,10 @@ export type SystemAccount = 'rail' | 'fees' | 'suspense';
 export type PostingKind =
   'receive' | 'clear' | 'transfer' | 'reserve' | 'post' | 'void' | 'reverse';
 
+/** Where the daily run sends cleared money: the default settlement account, or `available`. */
+export const SETTLEMENT_DESTINATIONS = ['bank_account', 'wallet'] as const;
+export type SettlementDestination = (typeof SETTLEMENT_DESTINATIONS)[number];
+
 export const wallets = pgTable(
   'wallets',
   {
@@ -33,9 +37,18 @@ export const wallets = pgTable(
     availableMinor: column.amount().notNull().default(0),
     pendingMinor: column.amount().notNull().default(0),
     reservedMinor: column.amount().notNull().default(0),
+    settlementDestination: text({ enum: SETTLEMENT_DESTINATIONS })
+      .notNull()
+      .default('bank_account'),
+    /** A new wallet is due at once; each run schedules the next. */
+    settlementDueAt: column
+      .instant()
+      .notNull()
+      .default(sql`'epoch'`),
   },
   (table) => [
     primaryKey({ columns: [table.businessId, table.currency] }),
+    index().on(table.settlementDueAt),
     check(
       'wallets_not_negative',
       sql`${table.availableMinor} >= 0 and ${table.pendingMinor} >= 0 and ${table.reservedMinor} >= 0`,
@@ -68,6 +81,12 @@ export const ledgerEntries = pgTable(
     unique('ledger_entries_posted_once').on(table.sourceId, table.kind, table.lineIndex),
     index('ledger_entries_statement_index')
       .on(table.businessId, table.currency, table.account, table.id)
+      .where(isNotNull(table.balanceAfterMinor)),
+    index('ledger_entries_statement_debit_index')
+      .on(table.businessId, table.currency, table.account, table.id)
+      .where(sql`${table.balanceAfterMinor} is not null and ${table.amountMinor} < 0`),
+    index('ledger_entries_statement_date_index')
+      .on(table.businessId, table.currency, table.account, table.createdAt, table.id)
       .where(isNotNull(table.balanceAfterMinor)),
   ],
 );

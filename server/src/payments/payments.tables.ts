@@ -1,5 +1,14 @@
-import { isNotNull } from 'drizzle-orm';
-import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { isNotNull, sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { column } from '../database/columns.js';
 import type { ChargeAction } from '../rail/payment-rail.js';
 import { transactions } from '../transactions/transactions.tables.js';
@@ -42,14 +51,22 @@ export type PaymentRow = typeof payments.$inferSelect;
 export const unsettledItems = pgTable(
   'unsettled_items',
   {
-    transactionId: uuid().primaryKey(),
+    transactionId: uuid().notNull(),
+    /** The item returns the money of a refund that failed after a settlement had deducted it. */
+    isReversal: boolean().notNull().default(false),
     businessId: uuid().notNull(),
     currency: column.currency().notNull(),
     /** The change to `pending`: positive for a payment, negative for a refund. */
     netMinor: column.amount().notNull(),
-    /** Kept out of settlement while the payment has `requiresRefund`. */
+    /** A payment and its refunds stay out of settlement while it has `requiresRefund`. */
     isHeld: boolean().notNull().default(false),
     createdAt: column.instant().notNull(),
   },
-  (table) => [index().on(table.businessId, table.currency, table.createdAt)],
+  (table) => [
+    primaryKey({ columns: [table.transactionId, table.isReversal] }),
+    index().on(table.businessId, table.currency, table.createdAt),
+    index('unsettled_items_held_index')
+      .on(table.businessId, table.currency)
+      .where(sql`${table.isHeld}`),
+  ],
 );
