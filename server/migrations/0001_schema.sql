@@ -196,6 +196,40 @@ CREATE TABLE "notifications" (
 	"read_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "payment_links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"title" text NOT NULL,
+	"amount_minor" bigint,
+	"currency" text NOT NULL,
+	"location_id" uuid,
+	"max_uses" integer,
+	"uses" integer DEFAULT 0 NOT NULL,
+	"collected_minor" bigint DEFAULT 0 NOT NULL,
+	"is_enabled" boolean DEFAULT true NOT NULL,
+	"is_active" boolean GENERATED ALWAYS AS (is_enabled and (max_uses is null or uses < max_uses)) STORED NOT NULL,
+	"search_text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payment_links_token_unique" UNIQUE("token"),
+	CONSTRAINT "payment_links_within_limit" CHECK ("payment_links"."uses" <= "payment_links"."max_uses")
+);
+--> statement-breakpoint
+CREATE TABLE "quick_charges" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"description" text,
+	"location_id" uuid,
+	"status" text DEFAULT 'open' NOT NULL,
+	"payment_id" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "quick_charges_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "payments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -205,6 +239,7 @@ CREATE TABLE "payments" (
 	"provider_ref" text,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	"next_poll_at" timestamp (3) with time zone,
+	"receipt_sent_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -359,6 +394,10 @@ ALTER TABLE "wallets" ADD CONSTRAINT "wallets_business_id_businesses_id_fk" FORE
 ALTER TABLE "locations" ADD CONSTRAINT "locations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_links" ADD CONSTRAINT "payment_links_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_links" ADD CONSTRAINT "payment_links_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quick_charges" ADD CONSTRAINT "quick_charges_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quick_charges" ADD CONSTRAINT "quick_charges_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_id_transactions_id_fk" FOREIGN KEY ("id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rail_operations" ADD CONSTRAINT "rail_operations_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlement_accounts" ADD CONSTRAINT "settlement_accounts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -392,6 +431,9 @@ CREATE INDEX "locations_business_id_index" ON "locations" USING btree ("business
 CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("user_id","business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","business_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_deduplication_key_index" ON "notifications" USING btree ("user_id","deduplication_key") WHERE "notifications"."deduplication_key" is not null;--> statement-breakpoint
+CREATE INDEX "payment_links_list_index" ON "payment_links" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "payment_links_status_index" ON "payment_links" USING btree ("business_id","is_active","created_at","id");--> statement-breakpoint
+CREATE INDEX "payment_links_search_index" ON "payment_links" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_provider_ref_index" ON "payments" USING btree ("provider_ref") WHERE "payments"."provider_ref" is not null;--> statement-breakpoint
 CREATE INDEX "payments_next_poll_at_index" ON "payments" USING btree ("next_poll_at") WHERE "payments"."next_poll_at" is not null;--> statement-breakpoint
 CREATE INDEX "unsettled_items_business_id_currency_created_at_index" ON "unsettled_items" USING btree ("business_id","currency","created_at");--> statement-breakpoint

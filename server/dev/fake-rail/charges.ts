@@ -66,6 +66,8 @@ export class FakeCharges implements ChargesRail, InPersonRail {
       request,
       result: { status: 'pending' },
     });
+    const url = new URL(`/dev/rail/charges/${reference}`, returnUrl).href;
+    const link = { label: 'Pay in the test checkout', url };
     const digits = reference.replace(/\D/g, '').slice(-10).padStart(10, '9');
     if (method === 'bank_transfer') {
       const details = [
@@ -77,6 +79,7 @@ export class FakeCharges implements ChargesRail, InPersonRail {
         type: 'instructions',
         message: 'Transfer the exact amount to this account.',
         details,
+        link,
       };
     }
     if (method === 'ussd') {
@@ -85,9 +88,10 @@ export class FakeCharges implements ChargesRail, InPersonRail {
         type: 'instructions',
         message: 'Dial this code on the phone linked to your bank.',
         details,
+        link,
       };
     }
-    return { type: 'redirect', url: new URL(`/dev/rail/charges/${reference}`, returnUrl).href };
+    return { type: 'redirect', url };
   }
 
   async getStatus(reference: string): Promise<ChargeResult | NotFound> {

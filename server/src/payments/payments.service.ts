@@ -10,8 +10,7 @@ import { RailService } from '../rail/rail.service.js';
 import { TransactionsService, type NewTransaction } from '../transactions/transactions.service.js';
 import type { TransactionRow } from '../transactions/transactions.tables.js';
 import { payments } from './payments.tables.js';
-
-const RESERVATION_MINUTES = 15;
+import { RESERVATION_MINUTES } from './reservations.js';
 
 export interface NewAttempt {
   transaction: Omit<NewTransaction, 'status' | 'type'> & { type: 'payment' | 'deposit' };

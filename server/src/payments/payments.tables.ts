@@ -34,6 +34,7 @@ export const payments = pgTable(
     expiresAt: column.instant().notNull(),
     /** Null once the rail's outcome is conclusive. */
     nextPollAt: column.instant(),
+    receiptSentAt: column.instant(),
     createdAt: column.instant().notNull(),
   },
   (table) => [

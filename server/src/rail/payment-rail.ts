@@ -48,7 +48,13 @@ export interface ChargeRequest extends Money {
 
 export type ChargeAction =
   | { type: 'redirect'; url: string }
-  | { type: 'instructions'; message: string; details: { label: string; value: string }[] };
+  | {
+      type: 'instructions';
+      message: string;
+      details: { label: string; value: string }[];
+      /** A page of the provider's that goes with the instructions. */
+      link?: { label: string; url: string };
+    };
 
 export interface ChargesRail {
   /** Origins of `redirect` URLs, which the checkout's content security policy must allow. */
