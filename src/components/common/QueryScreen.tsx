@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { DetailSkeleton } from '../ui';
 import { isAccessLost, RefetchErrorBanner, useRefetchOnFocus } from './queryStatus';
 import { Screen } from './Screen';
@@ -52,9 +52,11 @@ export function QueryGate<Data>({
   query,
   children,
 }: Pick<QueryScreenProps<Data>, 'title' | 'query' | 'children'>): ReactNode {
-  // A form copies its default values once, so it waits for the refetch of a cached record.
-  const isRefreshing = query.isFetching && !query.isFetchedAfterMount;
-  return query.data === undefined || isRefreshing ? (
+  // A form copies its default values once, so it waits for the refetch of a cached record. After
+  // that it stays mounted, whatever later refetches do.
+  const [isReady, setIsReady] = useState(false);
+  if (!isReady && query.data !== undefined && !query.isFetching) setIsReady(true);
+  return query.data === undefined || !isReady ? (
     <Screen title={title}>
       <NoDataState query={query} skeleton={<DetailSkeleton />} />
     </Screen>

@@ -77,7 +77,8 @@ function OfflineBanner({ offlineMessage, updatedAt }: ScreenFrameProps): ReactNo
   const lastUpdated = updatedAt
     ? `Last updated ${formatDayAndTime(updatedAt).replace(/^(Today|Yesterday)/, (day) => `${day.toLowerCase()} at`)}`
     : undefined;
-  const message = [offlineMessage, lastUpdated].filter(Boolean).join('\n');
+  const message =
+    [offlineMessage, lastUpdated].filter(Boolean).join('\n') || 'Check your connection';
   return (
     <View style={styles.offlineBanner}>
       <Banner tone="inverse" icon="cloud-off" title="You’re offline" message={message} />

@@ -9,8 +9,8 @@ import { useAmountField, type AmountFieldProps } from './useAmountField';
 
 const MAX_AMOUNT_TEXT_LENGTH = 30;
 
-function joinHints(...hints: (string | undefined)[]): string {
-  return hints.filter(Boolean).join(' · ');
+function joinHints(...hints: (string | undefined)[]): string | undefined {
+  return hints.filter(Boolean).join(' · ') || undefined;
 }
 
 export function AmountField<Values extends FieldValues>(

@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -83,14 +83,17 @@ export function Sheet({
     else modalRef.current?.dismiss();
   }, [isOpen]);
 
+  const handleBackPress = useEffectEvent(() => {
+    if (isDismissible) onClose();
+    return true;
+  });
+
+  // The newest listener runs first, so subscribing once per opening closes the top sheet.
   useEffect(() => {
     if (!isOpen) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (isDismissible) onClose();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
-  }, [isOpen, isDismissible, onClose]);
+  }, [isOpen]);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
