@@ -407,6 +407,7 @@ ALTER TABLE "transactions" ADD CONSTRAINT "transactions_business_id_businesses_i
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "roles_business_id_index" ON "roles" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
 CREATE INDEX "audit_events_business_id_created_at_id_index" ON "audit_events" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_events_business_id_category_created_at_id_index" ON "audit_events" USING btree ("business_id","category","created_at","id");--> statement-breakpoint
 CREATE INDEX "customers_name_index" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint

@@ -8,6 +8,7 @@ import { HealthModule } from './health/health.module.js';
 import { IdempotencyModule } from './idempotency/idempotency.module.js';
 import { InvoicesModule } from './invoices/invoices.module.js';
 import { PaymentLinksModule } from './payment-links/payment-links.module.js';
+import { NotificationsModule } from './notifications/notifications.module.js';
 import { PaymentsModule } from './payments/payments.module.js';
 import { PlatformModule, type Dependencies } from './platform.module.js';
 import { RailOperationsModule } from './rail-operations/rail-operations.module.js';
@@ -28,6 +29,7 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
     IdempotencyModule,
     InvoicesModule,
     PaymentLinksModule,
+    NotificationsModule,
     PaymentsModule,
     RailOperationsModule,
     ReferenceModule,

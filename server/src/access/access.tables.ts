@@ -16,7 +16,7 @@ export const sessions = pgTable(
     createdAt: column.instant().notNull(),
     lastUsedAt: column.instant().notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.lastUsedAt)],
 );
 
 export const roles = pgTable(

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { newBusinessSchema } from '../businesses/businesses.schemas.js';
-import { createLineSchema, emailSchema } from '../common/schemas.js';
-import { currentPasswordSchema, newPasswordSchema } from '../users/users.schemas.js';
+import { createLineSchema, emailSchema, timestampSchema } from '../common/schemas.js';
+import { currentPasswordSchema, newPasswordSchema, setPinSchema } from '../users/users.schemas.js';
 
 export const codeSchema = z
   .string('Enter the 6-digit code.')
@@ -10,17 +10,28 @@ export const codeSchema = z
 
 const deviceNameSchema = createLineSchema(100, 'Enter a device name.').default('Unknown device');
 
-export const signUpSchema = newBusinessSchema.extend({
-  email: emailSchema,
-  password: newPasswordSchema,
-});
-export type SignUp = z.output<typeof signUpSchema>;
+export const signInCodeRequestSchema = z.object({ email: emailSchema });
+export type SignInCodeRequest = z.output<typeof signInCodeRequestSchema>;
 
-/** Repeats the details, so that a code can never activate a password that someone else chose. */
-export const verifySignUpSchema = signUpSchema.extend({
+export const codeSignInSchema = z.object({
+  email: emailSchema,
   code: codeSchema,
   deviceName: deviceNameSchema,
 });
+export type CodeSignIn = z.output<typeof codeSignInSchema>;
+
+/** Requests a code. `password` is only validated, so that its error shows before the code step. */
+export const newCredentialsSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+export type NewCredentials = z.output<typeof newCredentialsSchema>;
+
+/** Repeats `password`, so that a code can never activate a password that someone else chose. */
+export const verifyCredentialsSchema = codeSignInSchema.extend(newCredentialsSchema.shape);
+export type VerifyCredentials = z.output<typeof verifyCredentialsSchema>;
+
+export const signUpSchema = newCredentialsSchema.extend(newBusinessSchema.shape);
+export type SignUp = z.output<typeof signUpSchema>;
+
+export const verifySignUpSchema = verifyCredentialsSchema.extend(newBusinessSchema.shape);
 export type VerifySignUp = z.output<typeof verifySignUpSchema>;
 
 export const signInSchema = z.object({
@@ -30,5 +41,27 @@ export const signInSchema = z.object({
 });
 export type SignIn = z.output<typeof signInSchema>;
 
+export const passwordChangeSchema = z.object({
+  currentPassword: currentPasswordSchema,
+  password: newPasswordSchema,
+});
+export type PasswordChange = z.output<typeof passwordChangeSchema>;
+
+export const pinResetSchema = setPinSchema.extend({ code: codeSchema });
+export type PinReset = z.output<typeof pinResetSchema>;
+
 export const sessionTokenSchema = z.object({ token: z.string() }).meta({ id: 'SessionToken' });
 export type SessionToken = z.input<typeof sessionTokenSchema>;
+
+const deviceSessionSchema = z
+  .object({
+    id: z.uuid(),
+    deviceName: z.string(),
+    isCurrent: z.boolean(),
+    createdAt: timestampSchema,
+    lastUsedAt: timestampSchema,
+  })
+  .meta({ id: 'DeviceSession' });
+
+export const sessionListSchema = z.object({ items: z.array(deviceSessionSchema) });
+export type SessionList = z.input<typeof sessionListSchema>;

@@ -1,7 +1,7 @@
 import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { column } from '../database/columns.js';
 
-export type CodePurpose = 'sign_up' | 'sign_in' | 'password_reset' | 'pin_reset';
+export type CodePurpose = 'sign_up' | 'sign_in' | 'password_reset' | 'pin_reset' | 'deletion';
 
 export const oneTimeCodes = pgTable(
   'one_time_codes',

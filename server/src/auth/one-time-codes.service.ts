@@ -14,6 +14,12 @@ import { oneTimeCodes, type CodePurpose } from './auth.tables.js';
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 const EMAIL_LIMIT: RateLimit = { name: 'code_email', maxCount: 5, windowSeconds: 900 };
+/** Bounds the guesses that an attacker gets against one address in a day. */
+const DAILY_EMAIL_LIMIT: RateLimit = {
+  name: 'code_email_day',
+  maxCount: 20,
+  windowSeconds: 86_400,
+};
 const IP_LIMIT: RateLimit = { name: 'code_ip', maxCount: 30, windowSeconds: 900, isPerIp: true };
 
 const CODE_HEADINGS: Record<CodePurpose, string> = {
@@ -21,6 +27,7 @@ const CODE_HEADINGS: Record<CodePurpose, string> = {
   sign_in: 'Sign in to Tillwell',
   password_reset: 'Reset your password',
   pin_reset: 'Reset your PIN',
+  deletion: 'Confirm that you want to delete your account',
 };
 
 export interface CodeRequest {
@@ -46,6 +53,14 @@ function createCodeMail(purpose: CodePurpose, code: string): Omit<Mail, 'to'> {
   };
 }
 
+export function createExpiredCodeProblem(): Problem {
+  return Problem.invalidField(
+    'code',
+    'That code no longer works. Ask for a new one.',
+    'code_expired',
+  );
+}
+
 @Injectable()
 export class OneTimeCodesService {
   constructor(
@@ -65,6 +80,7 @@ export class OneTimeCodesService {
   async sendCode({ email, purpose, ipAddress, substituteMail }: CodeRequest): Promise<void> {
     await this.rateLimits.consumeLimit(IP_LIMIT, ipAddress);
     await this.rateLimits.consumeLimit(EMAIL_LIMIT, email);
+    await this.rateLimits.consumeLimit(DAILY_EMAIL_LIMIT, email);
     const code = String(randomInt(1_000_000)).padStart(6, '0');
     const values = {
       codeDigest: substituteMail ? '' : this.secrets.createDigest(`${email} ${code}`),
@@ -104,11 +120,7 @@ export class OneTimeCodesService {
         ),
       );
     if (attempt.rowCount === 0) {
-      throw Problem.invalidField(
-        'code',
-        'That code no longer works. Ask for a new one.',
-        'code_expired',
-      );
+      throw createExpiredCodeProblem();
     }
     const codeDigest = this.secrets.createDigest(`${email} ${code}`);
     const deletion = await db

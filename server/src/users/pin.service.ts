@@ -1,13 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { Clock } from '../common/clock.js';
 import { Problem } from '../common/problem.js';
 import { Secrets } from '../common/secrets.js';
 import { Database, getOnlyRow, type DbTransaction } from '../database/database.js';
-import type { SetPin } from './users.schemas.js';
+import { MailService } from '../mail/mail.service.js';
+import { createSecurityNotice } from './security-notices.js';
+import type { PinChange, SetPin } from './users.schemas.js';
 import { UsersService } from './users.service.js';
-import { users } from './users.tables.js';
+import { users, type UserRow } from './users.tables.js';
 
 const MAX_FAILURE_COUNT = 5;
 const LOCK_MINUTES = 30;
@@ -33,21 +35,39 @@ export class PinService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly mail: MailService,
     private readonly secrets: Secrets,
     private readonly usersService: UsersService,
   ) {}
 
   /** Sets the first PIN. Replacing one takes the current PIN or an emailed code. */
   async setFirstPin(userId: string, { password, pin }: SetPin): Promise<void> {
-    await this.usersService.verifyPassword(userId, password);
-    const updatedUsers = await this.database.db
-      .update(users)
-      .set({ pinHash: await this.secrets.hashCredential(pin) })
-      .where(and(eq(users.id, userId), isNull(users.pinHash)))
-      .returning({ id: users.id });
-    if (updatedUsers.length === 0) {
-      throw Problem.conflict('pin_already_set', 'You already have a PIN. Change it in Settings.');
-    }
+    const user = await this.usersService.verifyPassword(userId, password);
+    const pinHash = await this.secrets.hashCredential(pin);
+    await this.database.runInTransaction(async (tx) => {
+      const lockedUser = await this.usersService.lockAuthenticatedUser(tx, user);
+      if (lockedUser.pinHash) {
+        throw Problem.conflict('pin_already_set', 'You already have a PIN. Change it in Settings.');
+      }
+      await tx.update(users).set({ pinHash }).where(eq(users.id, userId));
+      await this.mail.enqueueMail(tx, createSecurityNotice(user.email, 'pin_set'));
+    });
+  }
+
+  async changePin(userId: string, { currentPin, pin }: PinChange): Promise<void> {
+    const user = await this.usersService.getUser(userId);
+    await this.verifyPin(userId, currentPin);
+    await this.replacePin(user, pin);
+  }
+
+  /** Stores `pin` for an authenticated `user`. It does not lift a lock. */
+  async replacePin(user: UserRow, pin: string): Promise<void> {
+    const pinHash = await this.secrets.hashCredential(pin);
+    await this.database.runInTransaction(async (tx) => {
+      await this.usersService.lockAuthenticatedUser(tx, user);
+      await tx.update(users).set({ pinHash, pinFailureCount: 0 }).where(eq(users.id, user.id));
+      await this.mail.enqueueMail(tx, createSecurityNotice(user.email, 'pin_changed'));
+    });
   }
 
   /** Commits the attempt in its own transaction, so call it before the action's transaction. */
@@ -86,6 +106,7 @@ export class PinService {
     }
     const pinLockedUntil = addMinutes(now, LOCK_MINUTES);
     await tx.update(users).set({ pinFailureCount: 0, pinLockedUntil }).where(isUser);
+    await this.mail.enqueueMail(tx, createSecurityNotice(user.email, 'pin_locked'));
     return createLockedProblem(pinLockedUntil, now);
   }
 }

@@ -1,4 +1,4 @@
-import { Body, Controller, Get, Put } from '@nestjs/common';
+import { Body, Controller, Get, Post, Put } from '@nestjs/common';
 import type { Caller } from '../common/caller.js';
 import {
   CurrentCaller,
@@ -7,7 +7,20 @@ import {
   ReturnsNoContent,
 } from '../common/route.decorators.js';
 import { PinService } from './pin.service.js';
-import { meSchema, setPinSchema, type Me, type SetPin } from './users.schemas.js';
+import {
+  meSchema,
+  passwordConfirmationSchema,
+  pinChangeSchema,
+  pinConfirmationSchema,
+  profileSchema,
+  setPinSchema,
+  type Me,
+  type PasswordConfirmation,
+  type PinChange,
+  type PinConfirmation,
+  type Profile,
+  type SetPin,
+} from './users.schemas.js';
 import { UsersService } from './users.service.js';
 
 @Controller('v1/me')
@@ -24,6 +37,26 @@ export class UsersController {
     return this.users.getMe(caller.userId);
   }
 
+  @Put('profile')
+  @RequireSession()
+  @Returns(meSchema)
+  updateProfile(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: profileSchema }) body: Profile,
+  ): Promise<Me> {
+    return this.users.updateProfile(caller.userId, body);
+  }
+
+  @Post('password/verify')
+  @RequireSession()
+  @ReturnsNoContent()
+  async verifyPassword(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: passwordConfirmationSchema }) body: PasswordConfirmation,
+  ): Promise<void> {
+    await this.users.verifyPassword(caller.userId, body.password);
+  }
+
   @Put('pin')
   @RequireSession()
   @ReturnsNoContent()
@@ -32,5 +65,25 @@ export class UsersController {
     @Body({ schema: setPinSchema }) body: SetPin,
   ): Promise<void> {
     return this.pins.setFirstPin(caller.userId, body);
+  }
+
+  @Post('pin/change')
+  @RequireSession()
+  @ReturnsNoContent()
+  changePin(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: pinChangeSchema }) body: PinChange,
+  ): Promise<void> {
+    return this.pins.changePin(caller.userId, body);
+  }
+
+  @Post('pin/verify')
+  @RequireSession()
+  @ReturnsNoContent()
+  verifyPin(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: pinConfirmationSchema }) body: PinConfirmation,
+  ): Promise<void> {
+    return this.pins.verifyPin(caller.userId, body.pin);
   }
 }

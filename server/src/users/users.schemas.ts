@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { KYC_STATUSES } from '../businesses/businesses.tables.js';
 import { permissionSchema } from '../common/permissions.js';
-import { currencySchema, pinSchema } from '../common/schemas.js';
+import {
+  allowBlank,
+  countrySchema,
+  createLineSchema,
+  currencySchema,
+  pinSchema,
+} from '../common/schemas.js';
 
 export const newPasswordSchema = z
   .string('Choose a password.')
@@ -42,6 +48,23 @@ export const meSchema = z
   .object({ user: userSchema, businesses: z.array(memberBusinessSchema) })
   .meta({ id: 'Me' });
 export type Me = z.input<typeof meSchema>;
+
+export const profileSchema = z.object({
+  displayName: createLineSchema(100, 'Enter your name.'),
+  phone: allowBlank(z.string().max(40)),
+  /** The country of a `phone` that has no country calling code. */
+  phoneCountry: countrySchema.optional(),
+});
+export type Profile = z.output<typeof profileSchema>;
+
+export const passwordConfirmationSchema = z.object({ password: currentPasswordSchema });
+export type PasswordConfirmation = z.output<typeof passwordConfirmationSchema>;
+
+export const pinConfirmationSchema = z.object({ pin: pinSchema });
+export type PinConfirmation = z.output<typeof pinConfirmationSchema>;
+
+export const pinChangeSchema = z.object({ currentPin: pinSchema, pin: pinSchema });
+export type PinChange = z.output<typeof pinChangeSchema>;
 
 export const setPinSchema = z.object({ password: currentPasswordSchema, pin: pinSchema });
 export type SetPin = z.output<typeof setPinSchema>;

@@ -1,5 +1,6 @@
 import { integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { column } from '../database/columns.js';
+import type { NotificationCategory } from '../notifications/notifications.tables.js';
 
 export const users = pgTable('users', {
   id: column.id(),
@@ -12,7 +13,7 @@ export const users = pgTable('users', {
   pinHash: text(),
   pinFailureCount: integer().notNull().default(0),
   pinLockedUntil: column.instant(),
-  mutedEmailCategories: text().array().notNull().default([]),
+  mutedEmailCategories: text().array().$type<NotificationCategory[]>().notNull().default([]),
   createdAt: column.instant().notNull(),
   deletedAt: column.instant(),
 });
