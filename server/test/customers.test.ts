@@ -84,3 +84,32 @@ it('answers 404 for another business’s customer', async () => {
 
   expect(response.status).toBe(404);
 });
+
+it('finds a customer by the national form of their phone number', async () => {
+  const owner = await createOwner(server);
+  await createCustomer(owner, { phone: '+234 911 000 0123' });
+
+  expect(await listNames(owner, { search: '0911 000' })).toEqual(['Bello Interiors']);
+});
+
+describe('saving a customer under a client id', () => {
+  it('keeps the newer details of a repeated request', async () => {
+    const owner = await createOwner(server);
+    const path = `/customers/${randomUUID()}`;
+    await owner.api.put(path, { name: 'Belo', country: 'NG' }).expect(200);
+
+    await owner.api.put(path, { name: 'Bello', country: 'NG' }).expect(200);
+
+    expect(await listNames(owner)).toEqual(['Bello']);
+  });
+
+  it('leaves another business’s customer unchanged', async () => {
+    const owner = await createOwner(server);
+    const { body: customer } = await createCustomer(owner);
+    const otherOwner = await createOwner(server);
+
+    await otherOwner.api.put(`/customers/${customer.id}`, { name: 'X', country: 'NG' }).expect(404);
+
+    expect(await listNames(owner)).toEqual(['Bello Interiors']);
+  });
+});

@@ -58,11 +58,11 @@ export class CustomersController {
   @Put(':customerId')
   @RequirePermission('customer.manage')
   @Returns(customerSchema)
-  updateCustomer(
+  saveCustomer(
     @CurrentMember() member: Member,
     @IdParam('customerId') customerId: string,
     @Body({ schema: customerInputSchema }) body: CustomerInput,
   ): Promise<Customer> {
-    return this.customers.updateCustomer(member, customerId, body);
+    return this.customers.saveCustomer(member, customerId, body);
   }
 }

@@ -1,35 +1,50 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import type { Member } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
 import { normalizePhoneNumber } from '../common/phone-number.js';
 import { Problem } from '../common/problem.js';
 import { createId } from '../common/random.js';
-import { Database } from '../database/database.js';
+import { Database, type DbTransaction } from '../database/database.js';
 import { Keyset, type Page } from '../database/pagination.js';
 import { matchSearch } from '../database/search.js';
 import { createSearchText } from '../portable/search-text.js';
 import type { Customer, CustomerInput, CustomerQuery, NewCustomer } from './customers.schemas.js';
-import { customers } from './customers.tables.js';
+import { customers, type CustomerRow } from './customers.tables.js';
+
+/** Runs in the database transaction that saves the customer. */
+export type CustomerListener = (tx: DbTransaction, customer: CustomerRow) => Promise<void>;
 
 const BY_NAME = new Keyset(customers.searchText, customers.id, 'ascending');
-
-function matchCustomer(member: Member, customerId: string): SQL | undefined {
-  return and(eq(customers.businessId, member.business.id), eq(customers.id, customerId));
-}
 
 function buildColumns(input: CustomerInput): CustomerInput & { searchText: string } {
   const { name, email, country } = input;
   const phone = input.phone && normalizePhoneNumber(input.phone, country);
-  return { name, email, phone, country, searchText: createSearchText(name, email, phone) };
+  // The national form lets `0803` find +234803…
+  const nationalPhone =
+    phone && parsePhoneNumberFromString(phone)?.formatNational().replace(/\D/g, '');
+  return {
+    name,
+    email,
+    phone,
+    country,
+    searchText: createSearchText(name, email, phone, nationalPhone),
+  };
 }
 
 @Injectable()
 export class CustomersService {
+  private readonly listeners: CustomerListener[] = [];
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
   ) {}
+
+  registerListener(listener: CustomerListener): void {
+    this.listeners.push(listener);
+  }
 
   async listCustomers(member: Member, query: CustomerQuery): Promise<Page<Customer>> {
     const rows = await this.database.db
@@ -51,7 +66,7 @@ export class CustomersService {
     const [customer] = await this.database.db
       .select()
       .from(customers)
-      .where(matchCustomer(member, customerId));
+      .where(and(eq(customers.businessId, member.business.id), eq(customers.id, customerId)));
     if (!customer) {
       throw Problem.notFound('customer');
     }
@@ -74,15 +89,27 @@ export class CustomersService {
     return this.getCustomer(member, id);
   }
 
-  async updateCustomer(
-    member: Member,
-    customerId: string,
-    input: CustomerInput,
-  ): Promise<Customer> {
-    await this.database.db
-      .update(customers)
-      .set(buildColumns(input))
-      .where(matchCustomer(member, customerId));
-    return this.getCustomer(member, customerId);
+  /** Creates the customer or replaces its details, so a client can repeat it with newer details. */
+  saveCustomer(member: Member, customerId: string, input: CustomerInput): Promise<Customer> {
+    const businessId = member.business.id;
+    const columns = buildColumns(input);
+    return this.database.runInTransaction(async (tx) => {
+      const [customer] = await tx
+        .insert(customers)
+        .values({ ...columns, id: customerId, businessId, createdAt: this.clock.now() })
+        .onConflictDoUpdate({
+          target: customers.id,
+          set: columns,
+          setWhere: eq(customers.businessId, businessId),
+        })
+        .returning();
+      if (!customer) {
+        throw Problem.notFound('customer');
+      }
+      for (const listener of this.listeners) {
+        await listener(tx, customer);
+      }
+      return customer;
+    });
   }
 }

@@ -1,8 +1,18 @@
 import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { AuditService } from '../audit/audit.service.js';
+import type { Member } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
-import type { DbTransaction } from '../database/database.js';
+import { formatAmount } from '../common/currencies.js';
+import { Problem } from '../common/problem.js';
+import { Database, type DbTransaction } from '../database/database.js';
 import { defineStatement } from '../database/statement.js';
 import { ChargeResultsService } from '../payments/charge-results.service.js';
+import { lockInvoice } from './invoice-queries.js';
+import { getBalanceMinor } from './invoice-state.js';
+import type { OutsidePaymentInput } from './invoices.schemas.js';
+import { InvoicesService } from './invoices.service.js';
+import { outsidePayments, type InvoiceRow } from './invoices.tables.js';
 
 /** Adds $2 to an open invoice whose balance covers it, and closes the invoice at a zero balance. */
 const addPayment = defineStatement(
@@ -14,15 +24,78 @@ const addPayment = defineStatement(
    where id = $1 and status = 'sent' and amount_paid_minor + $2 <= total_minor`,
 );
 
+function assertPayable(invoice: InvoiceRow, amountMinor: number): void {
+  const balanceMinor = getBalanceMinor(invoice);
+  const balance = formatAmount(balanceMinor, invoice.currency);
+  if (amountMinor > balanceMinor) {
+    throw Problem.invalidField('amountMinor', `That’s more than the balance of ${balance}.`);
+  }
+  if (amountMinor < balanceMinor && !invoice.allowsPartPayments) {
+    throw Problem.invalidField('amountMinor', `This invoice must be paid in full: ${balance}.`);
+  }
+}
+
+/** The only writer of `amountPaidMinor` and of the `paid` status. */
 @Injectable()
 export class InvoicePaymentsService {
   constructor(
+    private readonly database: Database,
     private readonly clock: Clock,
+    private readonly audit: AuditService,
+    private readonly invoices: InvoicesService,
     chargeResults: ChargeResultsService,
   ) {
     chargeResults.registerAcceptor('invoice', (tx, payment) =>
       this.applyPayment(tx, payment.sourceId, payment.amountMinor),
     );
+  }
+
+  async recordOutsidePayment(
+    member: Member,
+    invoiceId: string,
+    input: OutsidePaymentInput,
+  ): Promise<void> {
+    await this.database.runInTransaction(async (tx) => {
+      const lockedInvoice = await lockInvoice(tx, member.business.id, invoiceId);
+      const { rowCount } = await tx
+        .insert(outsidePayments)
+        .values({
+          ...input,
+          businessId: member.business.id,
+          invoiceId,
+          createdBy: member.userId,
+          createdAt: this.clock.now(),
+        })
+        .onConflictDoNothing();
+      if (rowCount === 0) {
+        await this.assertReplay(tx, invoiceId, input);
+        return;
+      }
+      const invoice = await this.invoices.ensureOpen(tx, lockedInvoice);
+      assertPayable(invoice, input.amountMinor);
+      await this.applyPayment(tx, invoiceId, input.amountMinor);
+      const amount = formatAmount(input.amountMinor, invoice.currency);
+      await this.audit.recordEvent(tx, member, {
+        category: 'money',
+        action: 'invoice.payment_recorded',
+        summary: `Recorded an outside payment of ${amount} on invoice ${invoice.number}`,
+        subject: { type: 'invoice', id: invoiceId },
+      });
+    });
+  }
+
+  private async assertReplay(
+    tx: DbTransaction,
+    invoiceId: string,
+    input: OutsidePaymentInput,
+  ): Promise<void> {
+    const [first] = await tx.select().from(outsidePayments).where(eq(outsidePayments.id, input.id));
+    if (first?.invoiceId !== invoiceId || first.amountMinor !== input.amountMinor) {
+      throw Problem.conflict(
+        'payment_already_recorded',
+        'This payment was already recorded with different details. Check the invoice first.',
+      );
+    }
   }
 
   private async applyPayment(

@@ -1,9 +1,10 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
 import { businessContextColumns, businesses } from '../businesses/businesses.tables.js';
 import type { BusinessContext } from '../common/caller.js';
 import { Problem } from '../common/problem.js';
+import { customers } from '../customers/customers.tables.js';
 import type { DbTransaction, Executor } from '../database/database.js';
-import { invoices, type InvoiceRow } from './invoices.tables.js';
+import { invoiceDeliveries, invoices, type InvoiceRow } from './invoices.tables.js';
 
 export interface InvoiceWithBusiness {
   invoice: InvoiceRow;
@@ -62,4 +63,28 @@ export async function findInvoice(
       ),
     );
   return row;
+}
+
+/**
+ * Returns where the invoice goes next: the address that it last went to, else the customer's
+ * current details, else the copy on the invoice.
+ */
+export async function findRecipient(
+  executor: Executor,
+  invoice: InvoiceRow,
+): Promise<{ email: string | null; phone: string | null }> {
+  const [lastEmail] = await executor
+    .select({ recipient: invoiceDeliveries.recipient })
+    .from(invoiceDeliveries)
+    .where(and(eq(invoiceDeliveries.invoiceId, invoice.id), eq(invoiceDeliveries.channel, 'email')))
+    .orderBy(desc(invoiceDeliveries.createdAt), desc(invoiceDeliveries.id))
+    .limit(1);
+  const [customer] = await executor
+    .select()
+    .from(customers)
+    .where(eq(customers.id, invoice.customerId));
+  return {
+    email: lastEmail?.recipient ?? customer?.email ?? invoice.customerEmail,
+    phone: customer?.phone ?? invoice.customerPhone,
+  };
 }
