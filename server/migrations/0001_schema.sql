@@ -56,9 +56,21 @@ CREATE TABLE "businesses" (
 	"time_zone" text NOT NULL,
 	"is_agent" boolean DEFAULT false NOT NULL,
 	"kyc_status" text DEFAULT 'pending' NOT NULL,
+	"kyc_submitted_at" timestamp (3) with time zone,
+	"kyc_rejection_reason" text,
+	"legal_name" text,
+	"business_type" text,
+	"registration_number" text,
+	"street_address" text,
+	"city" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	CONSTRAINT "businesses_handle_unique" UNIQUE("handle")
+);
+--> statement-breakpoint
+CREATE TABLE "handle_claims" (
+	"handle" text PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "customers" (
@@ -318,6 +330,17 @@ CREATE TABLE "settlements" (
 	CONSTRAINT "settlements_totals_match_payout" CHECK ("settlements"."payout_minor" = "settlements"."payments_minor" - "settlements"."fees_minor" - "settlements"."refunds_minor" + "settlements"."reversals_minor")
 );
 --> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"role_id" uuid NOT NULL,
+	"invited_by" uuid NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invitations_businessId_email_unique" UNIQUE("business_id","email")
+);
+--> statement-breakpoint
 CREATE TABLE "daily_totals" (
 	"business_id" uuid NOT NULL,
 	"currency" text NOT NULL,
@@ -403,6 +426,9 @@ ALTER TABLE "rail_operations" ADD CONSTRAINT "rail_operations_transaction_id_tra
 ALTER TABLE "settlement_accounts" ADD CONSTRAINT "settlement_accounts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_id_transactions_id_fk" FOREIGN KEY ("id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_settlement_account_id_settlement_accounts_id_fk" FOREIGN KEY ("settlement_account_id") REFERENCES "public"."settlement_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_role_id_roles_id_fk" FOREIGN KEY ("role_id") REFERENCES "public"."roles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "roles_business_id_index" ON "roles" USING btree ("business_id");--> statement-breakpoint
@@ -410,6 +436,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
 CREATE INDEX "audit_events_business_id_created_at_id_index" ON "audit_events" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_events_business_id_category_created_at_id_index" ON "audit_events" USING btree ("business_id","category","created_at","id");--> statement-breakpoint
+CREATE INDEX "businesses_kyc_status_id_index" ON "businesses" USING btree ("kyc_status","id");--> statement-breakpoint
 CREATE INDEX "customers_name_index" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "customers_search_index" ON "customers" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "invoice_deliveries_invoice_id_created_at_index" ON "invoice_deliveries" USING btree ("invoice_id","created_at");--> statement-breakpoint
@@ -444,6 +471,8 @@ CREATE INDEX "rail_operations_next_poll_at_index" ON "rail_operations" USING btr
 CREATE UNIQUE INDEX "settlement_accounts_number_index" ON "settlement_accounts" USING btree ("business_id","country","bank_code","account_number") WHERE "settlement_accounts"."deleted_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "settlement_accounts_default_index" ON "settlement_accounts" USING btree ("business_id","currency") WHERE "settlement_accounts"."is_default";--> statement-breakpoint
 CREATE UNIQUE INDEX "settlement_items_live_index" ON "settlement_items" USING btree ("transaction_id","is_reversal") WHERE "settlement_items"."is_live";--> statement-breakpoint
+CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "invitations_expires_at_index" ON "invitations" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "transactions_feed_index" ON "transactions" USING btree ("business_id","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "transactions_type_index" ON "transactions" USING btree ("business_id","type","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "transactions_status_index" ON "transactions" USING btree ("business_id","status","occurred_at","id");--> statement-breakpoint

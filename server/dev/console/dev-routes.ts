@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { JobsService } from '../../src/jobs/jobs.service.js';
 import type { DevServer } from '../dev-server.js';
 import { DECLINES } from '../fake-rail/charges.js';
+import { registerBusinessRoutes } from './business-routes.js';
 
 const inboxQuerySchema = z.object({ to: z.string().optional() });
 const referenceSchema = z.object({ reference: z.string() });
@@ -15,6 +16,7 @@ const chargeOutcomeSchema = z.object({
 export function registerDevRoutes({ app, clock, inbox, rail }: DevServer): void {
   const fastify = app.getHttpAdapter().getInstance();
   const jobs = app.get(JobsService);
+  registerBusinessRoutes(app);
 
   fastify.get('/dev/api/inbox', (request) =>
     inbox.listMessages(inboxQuerySchema.parse(request.query).to),

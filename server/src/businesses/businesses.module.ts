@@ -1,5 +1,20 @@
 import { Module } from '@nestjs/common';
+import { BusinessDetailsService } from './business-details.service.js';
+import { BusinessDirectoryService } from './business-directory.service.js';
+import { BusinessesController } from './businesses.controller.js';
 import { BusinessesService } from './businesses.service.js';
+import { ProfileChecklistService } from './profile-checklist.service.js';
+import { VerificationService } from './verification.service.js';
 
-@Module({ providers: [BusinessesService], exports: [BusinessesService] })
+@Module({
+  controllers: [BusinessesController],
+  providers: [
+    BusinessDetailsService,
+    BusinessDirectoryService,
+    BusinessesService,
+    ProfileChecklistService,
+    VerificationService,
+  ],
+  exports: [BusinessDirectoryService, BusinessesService, VerificationService],
+})
 export class BusinessesModule {}

@@ -2,12 +2,16 @@ import { Injectable } from '@nestjs/common';
 import { memberships } from '../access/access.tables.js';
 import { BUILT_IN_ROLES } from '../access/built-in-roles.js';
 import { Clock } from '../common/clock.js';
-import { createReadableCode } from '../common/random.js';
-import type { DbTransaction } from '../database/database.js';
+import { createId, createReadableCode } from '../common/random.js';
+import { Database, getOnlyRow, type DbTransaction } from '../database/database.js';
 import { LedgerService } from '../ledger/ledger.service.js';
 import { createSearchText } from '../portable/search-text.js';
-import type { NewBusiness } from './businesses.schemas.js';
+import { RateLimitsService, type RateLimit } from '../rate-limits/rate-limits.service.js';
+import { claimHandle } from './business-queries.js';
+import type { BusinessReference, NewBusiness } from './businesses.schemas.js';
 import { businesses, type BusinessRow } from './businesses.tables.js';
+
+const NEW_BUSINESS_LIMIT: RateLimit = { name: 'new_business', maxCount: 5, windowSeconds: 3600 };
 
 /** Returns handles to try in order: the name as a slug, then the slug with random suffixes. */
 function suggestHandles(businessName: string): string[] {
@@ -24,7 +28,9 @@ function suggestHandles(businessName: string): string[] {
 export class BusinessesService {
   constructor(
     private readonly clock: Clock,
+    private readonly database: Database,
     private readonly ledger: LedgerService,
+    private readonly rateLimits: RateLimitsService,
   ) {}
 
   async createBusiness(
@@ -44,21 +50,38 @@ export class BusinessesService {
     return business;
   }
 
+  /** Creates a further business for a user who is already signed in. */
+  async addBusiness(ownerId: string, input: NewBusiness): Promise<BusinessReference> {
+    await this.rateLimits.consumeLimit(NEW_BUSINESS_LIMIT, ownerId);
+    const business = await this.database.runInTransaction((tx) =>
+      this.createBusiness(tx, ownerId, input),
+    );
+    return { businessId: business.id };
+  }
+
   private async insertWithUniqueHandle(
     tx: DbTransaction,
     input: NewBusiness,
   ): Promise<BusinessRow> {
     const { businessName: name, country, currency: baseCurrency, timeZone } = input;
+    const values = {
+      id: createId(),
+      name,
+      country,
+      baseCurrency,
+      timeZone,
+      createdAt: this.clock.now(),
+    };
     for (const handle of suggestHandles(name)) {
-      const [business] = await tx
-        .insert(businesses)
-        .values({ name, handle, country, baseCurrency, timeZone, createdAt: this.clock.now() })
-        .onConflictDoNothing({ target: businesses.handle })
-        .returning();
-      if (business) {
-        return business;
+      if (await claimHandle(tx, values.id, handle)) {
+        return getOnlyRow(
+          await tx
+            .insert(businesses)
+            .values({ ...values, handle })
+            .returning(),
+        );
       }
     }
-    throw new Error('Every suggested handle violated businesses_handle_unique');
+    throw new Error('Every suggested handle is already in handle_claims');
   }
 }

@@ -1,0 +1,9 @@
+import { Module } from '@nestjs/common';
+import { BusinessesModule } from '../businesses/businesses.module.js';
+import { BUSINESS_COMMANDS } from './business.commands.js';
+
+@Module({
+  imports: [BusinessesModule],
+  providers: [...BUSINESS_COMMANDS],
+})
+export class OperatorModule {}
