@@ -15,7 +15,7 @@ export interface Entry {
 
 export const BOTTOM_BAR_ENTRIES: (Entry & { isRaised?: boolean })[] = [
   { label: 'Home', icon: 'home', route: 'Home' },
-  // { label: 'Transactions', icon: 'swap-vert', route: 'Transactions', permission: 'payment.view' },
+  { label: 'Transactions', icon: 'swap-vert', route: 'Transactions', permission: 'payment.view' },
 
   // { label: 'Scan', icon: 'qr-code-scanner', route: 'Scan', isRaised: true },
 

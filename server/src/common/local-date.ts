@@ -1,8 +1,15 @@
 import { TZDate } from '@date-fns/tz';
+import { addMonths } from 'date-fns/addMonths';
 
 // A local date is a `YYYY-MM-DD` string that is interpreted in a business's time zone.
 
 const MILLISECONDS_PER_DAY = 86_400_000;
+
+/** Both dates are inclusive. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
 
 export function getLocalDate(instant: Date, timeZone: string): string {
   return new TZDate(instant, timeZone).toISOString().slice(0, 10);
@@ -11,6 +18,11 @@ export function getLocalDate(instant: Date, timeZone: string): string {
 export function addLocalDays(localDate: string, dayCount: number): string {
   const shiftedTime = Date.parse(localDate) + dayCount * MILLISECONDS_PER_DAY;
   return new Date(shiftedTime).toISOString().slice(0, 10);
+}
+
+/** A day that the target month lacks becomes that month's last day. */
+export function addLocalMonths(localDate: string, monthCount: number): string {
+  return addMonths(new TZDate(Date.parse(localDate), 'UTC'), monthCount).toISOString().slice(0, 10);
 }
 
 /** Returns the instant at which clocks in `timeZone` show `hour`:`minute` on `localDate`. */

@@ -1,5 +1,11 @@
 import { Module } from '@nestjs/common';
+import { FeedService } from './feed.service.js';
+import { TransactionsController } from './transactions.controller.js';
 import { TransactionsService } from './transactions.service.js';
 
-@Module({ providers: [TransactionsService], exports: [TransactionsService] })
+@Module({
+  controllers: [TransactionsController],
+  providers: [FeedService, TransactionsService],
+  exports: [FeedService, TransactionsService],
+})
 export class TransactionsModule {}

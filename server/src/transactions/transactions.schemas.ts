@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { currencySchema, timestampSchema } from '../common/schemas.js';
+import { currencySchema, localDateSchema, searchSchema, timestampSchema } from '../common/schemas.js';
+import { createPageSchema, pageQuerySchema } from '../database/pagination.js';
 import { PAYMENT_METHODS } from '../rail/payment-rail.js';
 import { PAYMENT_SOURCES, TRANSACTION_STATUSES, TRANSACTION_TYPES } from './transactions.tables.js';
 
@@ -34,3 +35,50 @@ export const transactionSchema = z
   })
   .meta({ id: 'Transaction' });
 export type Transaction = z.input<typeof transactionSchema>;
+
+export const transactionPageSchema = createPageSchema(transactionSchema);
+
+/** A query parameter that can be repeated, as in `type=settlement&type=withdrawal`. */
+function allowRepeated<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodOptional<z.ZodUnion<readonly [Schema, z.ZodArray<Schema>]>> {
+  return z.union([schema, z.array(schema).min(1).max(10)]).optional();
+}
+
+/** `from` and `to` are inclusive dates in the business's time zone. */
+export const transactionFiltersSchema = z.object({
+  type: allowRepeated(transactionTypeSchema),
+  status: allowRepeated(transactionStatusSchema),
+  currency: currencySchema.optional(),
+  locationId: z.uuid().toLowerCase().optional(),
+  customerId: z.uuid().optional(),
+  sourceId: z.uuid().optional(),
+  from: localDateSchema.optional(),
+  to: localDateSchema.optional(),
+  search: searchSchema,
+});
+export type TransactionFilters = z.output<typeof transactionFiltersSchema>;
+
+export const transactionQuerySchema = transactionFiltersSchema.extend(pageQuerySchema.shape);
+export type TransactionQuery = z.output<typeof transactionQuerySchema>;
+
+export const transactionFilterOptionsSchema = z
+  .object({
+    currencies: z.array(currencySchema),
+    locations: z.array(z.object({ id: z.uuid(), name: z.string() })),
+  })
+  .meta({ id: 'TransactionFilterOptions' });
+export type TransactionFilterOptions = z.input<typeof transactionFilterOptionsSchema>;
+
+export const transactionDetailSchema = transactionSchema
+  .extend({
+    /** The change to the business's money, fee included. Negative for outgoing money. */
+    netMinor: z.int(),
+    customerId: z.uuid().nullable(),
+    payerEmail: z.string().nullable(),
+    locationName: z.string().nullable(),
+    createdAt: timestampSchema,
+    statusChangedAt: timestampSchema,
+  })
+  .meta({ id: 'TransactionDetail' });
+export type TransactionDetail = z.input<typeof transactionDetailSchema>;

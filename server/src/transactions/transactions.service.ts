@@ -49,10 +49,9 @@ const updateRow = defineStatement(
    where id = $15`,
 );
 
-function getSearchText(
-  row: Pick<TransactionRow, 'counterpartyName' | 'description' | 'reference'>,
-): string {
-  return createSearchText(row.counterpartyName, row.description, row.reference);
+/** The reference has its own index: its random trigrams would make the text index costly to write. */
+function getSearchText(row: Pick<TransactionRow, 'counterpartyName' | 'description'>): string {
+  return createSearchText(row.counterpartyName, row.description);
 }
 
 /** The only writer of the feed and its totals. */
@@ -73,7 +72,7 @@ export class TransactionsService {
         ...input,
         businessId: business.id,
         reference,
-        searchText: getSearchText({ ...input, reference }),
+        searchText: getSearchText(input),
         createdAt: now,
         occurredAt: now,
         businessDate: getLocalDate(now, business.timeZone),

@@ -1,5 +1,5 @@
-import { isNotNull } from 'drizzle-orm';
-import { boolean, date, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { isNotNull, sql } from 'drizzle-orm';
+import { boolean, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { businesses } from '../businesses/businesses.tables.js';
 import { column } from '../database/columns.js';
 import { PAYMENT_METHODS } from '../rail/payment-rail.js';
@@ -16,6 +16,8 @@ export const TRANSACTION_TYPES = [
 ] as const;
 export type TransactionType = (typeof TRANSACTION_TYPES)[number];
 
+export const INCOMING_TYPES: readonly TransactionType[] = ['payment', 'deposit', 'transfer_in'];
+
 export const TRANSACTION_STATUSES = [
   'pending',
   'pending_approval',
@@ -28,7 +30,7 @@ export const TRANSACTION_STATUSES = [
 ] as const;
 export type TransactionStatus = (typeof TRANSACTION_STATUSES)[number];
 
-/** Statuses in which the money has moved. Only these count in `daily_totals`. */
+/** Statuses in which the money has moved. Only these count in the totals. */
 export const COMPLETED_STATUSES: readonly TransactionStatus[] = ['success', 'refunded'];
 
 export const PAYMENT_SOURCES = ['checkout', 'invoice', 'link', 'pos', 'tap'] as const;
@@ -68,6 +70,12 @@ export const transactions = pgTable(
     failureCode: text(),
     failureReason: text(),
     searchText: text().notNull(),
+    /** One index on this key serves every combination of the four filters; see `feed-query.ts`. */
+    filterKey: text()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`type || ':' || status || ':' || currency || ':' || coalesce(location_id::text, '')`,
+      ),
     createdAt: column.instant().notNull(),
     /** Orders the feed: `createdAt`, or the arrival time once incoming money has arrived. */
     occurredAt: column.instant().notNull(),
@@ -79,12 +87,17 @@ export const transactions = pgTable(
     const feedOrder = [table.occurredAt, table.id] as const;
     return [
       index('transactions_feed_index').on(table.businessId, ...feedOrder),
-      index('transactions_type_index').on(table.businessId, table.type, ...feedOrder),
-      index('transactions_status_index').on(table.businessId, table.status, ...feedOrder),
-      index('transactions_currency_index').on(table.businessId, table.currency, ...feedOrder),
-      index('transactions_location_index')
-        .on(table.locationId, ...feedOrder)
-        .where(isNotNull(table.locationId)),
+      index('transactions_filter_index').on(table.businessId, table.filterKey, ...feedOrder),
+      index('transactions_amount_index').on(table.businessId, table.amountMinor, ...feedOrder),
+      index('transactions_reference_index').on(
+        table.businessId,
+        table.reference.op('text_pattern_ops'),
+      ),
+      index('transactions_search_index').using(
+        'gin',
+        table.businessId,
+        table.searchText.op('gin_trgm_ops'),
+      ),
       index('transactions_customer_index')
         .on(table.customerId, ...feedOrder)
         .where(isNotNull(table.customerId)),
@@ -96,33 +109,3 @@ export const transactions = pgTable(
 );
 
 export type TransactionRow = typeof transactions.$inferSelect;
-
-/** Sums of completed transactions, kept in the same database transaction as the feed row. */
-export const dailyTotals = pgTable(
-  'daily_totals',
-  {
-    businessId: uuid().notNull(),
-    currency: column.currency().notNull(),
-    businessDate: date().notNull(),
-    type: text({ enum: TRANSACTION_TYPES }).notNull(),
-    source: text({ enum: PAYMENT_SOURCES }),
-    method: text({ enum: PAYMENT_METHODS }),
-    locationId: uuid(),
-    transactionCount: integer().notNull(),
-    amountMinor: column.amount().notNull(),
-    feeMinor: column.amount().notNull(),
-  },
-  (table) => [
-    unique('daily_totals_key')
-      .on(
-        table.businessId,
-        table.businessDate,
-        table.currency,
-        table.type,
-        table.source,
-        table.method,
-        table.locationId,
-      )
-      .nullsNotDistinct(),
-  ],
-);

@@ -1,0 +1,57 @@
+import { and, eq, inArray, like, sql, type SQL } from 'drizzle-orm';
+import { CURRENCIES, type CurrencyCode } from '../common/currencies.js';
+import { matchSearch } from '../database/search.js';
+import { parseAmount } from '../portable/money-text.js';
+import { createSearchText } from '../portable/search-text.js';
+import { transactions } from './transactions.tables.js';
+
+const TRIGRAM_LENGTH = 3;
+
+/** `TW-` and the start of a code, or a whole code with optional prefix and separators. */
+const REFERENCE_PATTERN = /^(?:TW[- ]([0-9A-Z]{1,5})|(?:TW[- ]?)?([0-9A-Z]{5})[- ]?([0-9A-Z]{5})|TW[- ]([0-9A-Z]{5})[- ]([0-9A-Z]{0,4}))$/;
+
+function matchReference(search: string): SQL[] {
+  const groups = REFERENCE_PATTERN.exec(search.toUpperCase())?.slice(1).filter(Boolean);
+  return groups ? [like(transactions.reference, `TW-${groups.join('-')}%`)] : [];
+}
+
+/** `1,250` is 125000 minor units in NGN and 1250 in UGX, so it gives one condition for each. */
+function matchAmount(search: string): SQL[] {
+  const currenciesByAmount = new Map<number, CurrencyCode[]>();
+  for (const currency of Object.values(CURRENCIES)) {
+    const amount = parseAmount(search.replace(/^[-−+]/, ''), currency);
+    if (amount.isValid) {
+      const codes = currenciesByAmount.get(amount.amountMinor) ?? [];
+      currenciesByAmount.set(amount.amountMinor, [...codes, currency.code]);
+    }
+  }
+  return [...currenciesByAmount].map(
+    ([amountMinor, codes]) =>
+      sql`${eq(transactions.amountMinor, amountMinor)} and ${inArray(transactions.currency, codes)}`,
+  );
+}
+
+/** The trigram index cannot find a short substring, so a short word matches the start of a word. */
+function matchText(search: string): SQL[] {
+  const words = createSearchText(search).match(/[\p{L}\p{N}]+/gu) ?? [];
+  const condition = and(
+    ...words.map((word) =>
+      word.length < TRIGRAM_LENGTH
+        ? sql`${transactions.searchText} ~ ${`\\m${word}`}`
+        : matchSearch(transactions.searchText, word),
+    ),
+  );
+  return condition ? [condition] : [];
+}
+
+/** Returns one indexed condition for each way to read `search`. A row needs to match only one. */
+export function listSearchConditions(search: string): SQL[] {
+  const amountConditions = matchAmount(search);
+  // Digits alone can also be an invoice number or the end of a card number.
+  const isOnlyAmount = amountConditions.length > 0 && /[.,]/.test(search);
+  return [
+    ...matchReference(search),
+    ...amountConditions,
+    ...(isOnlyAmount ? [] : matchText(search)),
+  ];
+}

@@ -1,0 +1,71 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+import type { Member } from '../common/caller.js';
+import { CURRENCY_CODES } from '../common/currencies.js';
+import { Problem } from '../common/problem.js';
+import { Database } from '../database/database.js';
+import type { Page } from '../database/pagination.js';
+import { locations } from '../locations/locations.tables.js';
+import { payments } from '../payments/payments.tables.js';
+import { selectFeedPage, selectFilterValues } from './feed-query.js';
+import { getNetAmount } from './net-amount.js';
+import type { TransactionDetail, TransactionFilterOptions, TransactionQuery } from './transactions.schemas.js';
+import { transactions, type TransactionRow } from './transactions.tables.js';
+
+function canViewAllTypes(member: Member): boolean {
+  return member.permissions.includes('transaction.view');
+}
+
+/** Reads the feed. A member without `transaction.view` sees only incoming payments. */
+@Injectable()
+export class FeedService {
+  constructor(private readonly database: Database) {}
+
+  async listTransactions(member: Member, query: TransactionQuery): Promise<Page<TransactionRow>> {
+    if (canViewAllTypes(member)) {
+      return selectFeedPage(this.database.db, member.business, query);
+    }
+    if (query.type && ![query.type].flat().includes('payment')) {
+      return { items: [], nextCursor: null };
+    }
+    return selectFeedPage(this.database.db, member.business, { ...query, type: 'payment' });
+  }
+
+  /** The currencies and locations, deleted ones included, that the member's feed contains. */
+  async getFilterOptions(member: Member): Promise<TransactionFilterOptions> {
+    const { db } = this.database;
+    const type = canViewAllTypes(member) ? undefined : 'payment';
+    const values = await selectFilterValues(db, member.business.id, type);
+    const locationIds = values.map((value) => value.locationId).filter(Boolean);
+    return {
+      currencies: CURRENCY_CODES.filter((code) => values.some((value) => value.currency === code)),
+      locations: await db
+        .select({ id: locations.id, name: locations.name })
+        .from(locations)
+        .where(inArray(locations.id, locationIds))
+        .orderBy(locations.name),
+    };
+  }
+
+  async getTransaction(member: Member, transactionId: string): Promise<TransactionDetail> {
+    const [row] = await this.database.db
+      .select({
+        ...getTableColumns(transactions),
+        payerEmail: payments.payerEmail,
+        locationName: locations.name,
+      })
+      .from(transactions)
+      .leftJoin(payments, eq(payments.id, transactions.id))
+      .leftJoin(locations, eq(locations.id, transactions.locationId))
+      .where(
+        and(eq(transactions.id, transactionId), eq(transactions.businessId, member.business.id)),
+      );
+    if (!row) {
+      throw Problem.notFound('transaction');
+    }
+    if (row.type !== 'payment' && !canViewAllTypes(member)) {
+      throw Problem.forbidden();
+    }
+    return { ...row, netMinor: getNetAmount(row) };
+  }
+}

@@ -1,0 +1,38 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import {
+  getTransaction,
+  getTransactionFilterOptions,
+  listTransactions,
+  type ListTransactionsResponse,
+  type TransactionDetail,
+  type TransactionFilterOptions,
+} from '../services/api';
+import type { TransactionFilters } from '../types/routes/transactions';
+import { isInProgress } from '../utils/transactions';
+import { useBusinessList, useBusinessQuery, type ListQuery } from './useScopedQuery';
+
+const IN_PROGRESS_POLL_INTERVAL_MS = 4000;
+
+export function useTransactions(filters: TransactionFilters): ListQuery<ListTransactionsResponse> {
+  return useBusinessList(['transactions', filters], (businessId, cursor) =>
+    listTransactions({ path: { businessId }, query: { ...filters, cursor } }),
+  );
+}
+
+export function useTransactionFilterOptions(): UseQueryResult<TransactionFilterOptions> {
+  return useBusinessQuery(['transactionFilterOptions'], (businessId) =>
+    getTransactionFilterOptions({ path: { businessId } }),
+  );
+}
+
+/** Polls until the transaction has an outcome. */
+export function useTransaction(transactionId: string): UseQueryResult<TransactionDetail> {
+  return useBusinessQuery(
+    ['transaction', transactionId],
+    (businessId) => getTransaction({ path: { businessId, transactionId } }),
+    {
+      refetchInterval: ({ state }) =>
+        state.data && isInProgress(state.data) ? IN_PROGRESS_POLL_INTERVAL_MS : false,
+    },
+  );
+}

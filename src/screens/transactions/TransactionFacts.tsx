@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { Card, DetailRow, Divider } from '../../components/ui';
+import { SUBJECT_ROUTES } from '../../constants/subjects';
+import { PAYMENT_METHOD_LABELS } from '../../constants/transactions';
+import { useCopyText, useDates, useMoneyFormatter, useOpenSubject, usePermissions } from '../../hooks';
+import type { Permission, Subject, TransactionDetail } from '../../services/api';
+import { getDirection, isCompleted, isInProgress } from '../../utils/transactions';
+
+/** The record that `sourceId` refers to, by a payment's source or by the transaction's type. */
+const SOURCE_RECORDS: Record<string, { type: Subject['type']; permission?: Permission }> = {
+  invoice: { type: 'invoice', permission: 'invoice.view' },
+  link: { type: 'payment_link', permission: 'payment.view' },
+  pos: { type: 'terminal', permission: 'location.view' },
+  refund: { type: 'transaction' },
+  settlement: { type: 'settlement', permission: 'settlement.view' },
+  withdrawal: { type: 'transfer' },
+  transfer_out: { type: 'transfer' },
+  top_up: { type: 'top_up_batch', permission: 'top_up.create' },
+};
+
+interface FactsProps {
+  transaction: TransactionDetail;
+}
+
+function SourceRow({ transaction }: FactsProps): ReactNode {
+  const { type, source, sourceId, description } = transaction;
+  const openSubject = useOpenSubject();
+  const { hasPermission } = usePermissions();
+  const record = SOURCE_RECORDS[type === 'payment' && source ? source : type];
+  const canOpen = sourceId && record && SUBJECT_ROUTES[record.type] && hasPermission(record.permission);
+  return (
+    <DetailRow
+      label="For"
+      value={description}
+      onPress={canOpen ? () => openSubject({ type: record.type, id: sourceId }) : undefined}
+    />
+  );
+}
+
+function AmountRows({ transaction }: FactsProps): ReactNode {
+  const { amountMinor, feeMinor, netMinor, refundedMinor, currency } = transaction;
+  const formatMoney = useMoneyFormatter();
+  const isIncoming = getDirection(transaction) === 'in';
+  const feeText = formatMoney(isIncoming ? -feeMinor : feeMinor, currency);
+  return (
+    <>
+      <Divider isDashed />
+      <DetailRow label="Amount" value={formatMoney(amountMinor, currency)} />
+      <DetailRow label={feeMinor < 0 ? 'Fee returned' : 'Fee'} value={feeMinor === 0 ? 'Free' : feeText} />
+      <DetailRow label={isIncoming ? 'You receive' : 'You pay'} value={formatMoney(Math.abs(netMinor), currency)} />
+      {refundedMinor > 0 && <DetailRow label="Refunded" value={formatMoney(-refundedMinor, currency)} />}
+    </>
+  );
+}
+
+export function TransactionFacts({ transaction }: FactsProps): ReactNode {
+  const { type, method, payerEmail, locationName, reference, failureCode } = transaction;
+  const { formatDateAndTime } = useDates();
+  const copyText = useCopyText();
+  // The fee of incoming money is known only once it has arrived.
+  const isFeeKnown = isCompleted(transaction) || (isInProgress(transaction) && getDirection(transaction) === 'out');
+  return (
+    <Card>
+      <SourceRow transaction={transaction} />
+      {payerEmail && <DetailRow label="Payer" value={payerEmail} />}
+      {method && <DetailRow label="Method" value={PAYMENT_METHOD_LABELS[method]} />}
+      {locationName && <DetailRow label="Location" value={locationName} />}
+      <DetailRow label="Date" value={formatDateAndTime(transaction.occurredAt)} />
+      {type === 'payment' && failureCode && <DetailRow label="Decline code" value={failureCode} />}
+      <DetailRow label="Reference" value={reference} icon="content-copy" onPress={() => copyText(reference, 'Reference')} />
+      {isFeeKnown && type !== 'settlement' && <AmountRows transaction={transaction} />}
+    </Card>
+  );
+}
