@@ -341,10 +341,22 @@ CREATE TABLE "invitations" (
 	CONSTRAINT "invitations_businessId_email_unique" UNIQUE("business_id","email")
 );
 --> statement-breakpoint
-CREATE TABLE "daily_totals" (
+CREATE TABLE "customer_totals" (
 	"business_id" uuid NOT NULL,
 	"currency" text NOT NULL,
-	"business_date" date NOT NULL,
+	"period" text NOT NULL,
+	"start_date" date NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"transaction_count" integer NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	CONSTRAINT "customer_totals_key" PRIMARY KEY("business_id","currency","period","start_date","customer_id")
+);
+--> statement-breakpoint
+CREATE TABLE "feed_totals" (
+	"business_id" uuid NOT NULL,
+	"period" text NOT NULL,
+	"start_date" date NOT NULL,
+	"currency" text NOT NULL,
 	"type" text NOT NULL,
 	"source" text,
 	"method" text,
@@ -352,7 +364,7 @@ CREATE TABLE "daily_totals" (
 	"transaction_count" integer NOT NULL,
 	"amount_minor" bigint NOT NULL,
 	"fee_minor" bigint NOT NULL,
-	CONSTRAINT "daily_totals_key" UNIQUE NULLS NOT DISTINCT("business_id","business_date","currency","type","source","method","location_id")
+	CONSTRAINT "feed_totals_key" UNIQUE NULLS NOT DISTINCT("business_id","period","start_date","currency","type","source","method","location_id")
 );
 --> statement-breakpoint
 CREATE TABLE "transactions" (
@@ -376,6 +388,7 @@ CREATE TABLE "transactions" (
 	"failure_code" text,
 	"failure_reason" text,
 	"search_text" text NOT NULL,
+	"filter_key" text GENERATED ALWAYS AS (type || ':' || status || ':' || currency || ':' || coalesce(location_id::text, '')) STORED NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"occurred_at" timestamp (3) with time zone NOT NULL,
 	"business_date" date NOT NULL,
@@ -473,11 +486,12 @@ CREATE UNIQUE INDEX "settlement_accounts_default_index" ON "settlement_accounts"
 CREATE UNIQUE INDEX "settlement_items_live_index" ON "settlement_items" USING btree ("transaction_id","is_reversal") WHERE "settlement_items"."is_live";--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "invitations_expires_at_index" ON "invitations" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "customer_totals_ranking_index" ON "customer_totals" USING btree ("business_id","currency","start_date","amount_minor","customer_id") WHERE "customer_totals"."period" = 'year';--> statement-breakpoint
 CREATE INDEX "transactions_feed_index" ON "transactions" USING btree ("business_id","occurred_at","id");--> statement-breakpoint
-CREATE INDEX "transactions_type_index" ON "transactions" USING btree ("business_id","type","occurred_at","id");--> statement-breakpoint
-CREATE INDEX "transactions_status_index" ON "transactions" USING btree ("business_id","status","occurred_at","id");--> statement-breakpoint
-CREATE INDEX "transactions_currency_index" ON "transactions" USING btree ("business_id","currency","occurred_at","id");--> statement-breakpoint
-CREATE INDEX "transactions_location_index" ON "transactions" USING btree ("location_id","occurred_at","id") WHERE "transactions"."location_id" is not null;--> statement-breakpoint
+CREATE INDEX "transactions_filter_index" ON "transactions" USING btree ("business_id","filter_key","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "transactions_amount_index" ON "transactions" USING btree ("business_id","amount_minor","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "transactions_reference_index" ON "transactions" USING btree ("business_id","reference" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "transactions_search_index" ON "transactions" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "transactions_customer_index" ON "transactions" USING btree ("customer_id","occurred_at","id") WHERE "transactions"."customer_id" is not null;--> statement-breakpoint
 CREATE INDEX "transactions_source_index" ON "transactions" USING btree ("source_id","occurred_at","id") WHERE "transactions"."source_id" is not null;--> statement-breakpoint
 CREATE FUNCTION reject_ledger_change() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -2,4 +2,6 @@ import type { Subject } from '../services/api';
 import type { RouteTarget } from '../types/routes';
 
 /** The screen that shows a record, by the `subject.type` of a notification or a money request. */
-export const SUBJECT_ROUTES: Partial<Record<Subject['type'], (id: string) => RouteTarget>> = {};
+export const SUBJECT_ROUTES: Partial<Record<Subject['type'], (id: string) => RouteTarget>> = {
+  transaction: (id) => ({ name: 'TransactionDetail', params: { transactionId: id } }),
+};

@@ -1,4 +1,9 @@
-import type { PaymentMethod, PaymentSource, TransactionStatus, TransactionType } from '../services/api';
+import type {
+  PaymentMethod,
+  PaymentSource,
+  TransactionStatus,
+  TransactionType,
+} from '../services/api';
 import type { Tone } from '../theme';
 import type { IconName } from '../types/icons';
 

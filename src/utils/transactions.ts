@@ -12,7 +12,10 @@ export function isInProgress({ status }: Status): boolean {
 }
 
 /** `internal` is a settlement that stays in the business's own balance. */
-export function getDirection({ type, method }: Pick<Transaction, 'type' | 'method'>): 'in' | 'out' | 'internal' {
+export function getDirection({
+  type,
+  method,
+}: Pick<Transaction, 'type' | 'method'>): 'in' | 'out' | 'internal' {
   if (type === 'settlement' && method === null) return 'internal';
   return type === 'payment' || type === 'deposit' || type === 'transfer_in' ? 'in' : 'out';
 }
@@ -30,7 +33,9 @@ export function getStatusAppearance({
   requiresRefund,
   refundedMinor,
 }: Pick<Transaction, 'status' | 'requiresRefund' | 'refundedMinor'>): Appearance {
-  if (status === 'success' && requiresRefund) return { label: 'On hold', icon: 'pause', tone: 'warning' };
-  if (status === 'success' && refundedMinor > 0) return { ...TRANSACTION_STATUSES.refunded, label: 'Part refunded' };
+  if (status === 'success' && requiresRefund)
+    return { label: 'On hold', icon: 'pause', tone: 'warning' };
+  if (status === 'success' && refundedMinor > 0)
+    return { ...TRANSACTION_STATUSES.refunded, label: 'Part refunded' };
   return TRANSACTION_STATUSES[status];
 }

@@ -22,7 +22,9 @@ export function addLocalDays(localDate: string, dayCount: number): string {
 
 /** A day that the target month lacks becomes that month's last day. */
 export function addLocalMonths(localDate: string, monthCount: number): string {
-  return addMonths(new TZDate(Date.parse(localDate), 'UTC'), monthCount).toISOString().slice(0, 10);
+  return addMonths(new TZDate(Date.parse(localDate), 'UTC'), monthCount)
+    .toISOString()
+    .slice(0, 10);
 }
 
 /** Returns the instant at which clocks in `timeZone` show `hour`:`minute` on `localDate`. */

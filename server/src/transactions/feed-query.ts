@@ -14,9 +14,8 @@ const NEWEST_FIRST = new Keyset(transactions.occurredAt, transactions.id, 'desce
 function matchFilterKey(keyColumn: Column | SQL, filters: TransactionFilters): SQL | undefined {
   const { type, status, currency, locationId } = filters;
   return and(
-    ...[type, status, currency, locationId].map(
-      (values, index) =>
-        values ? sql`split_part(${keyColumn}, ':', ${index + 1}) in ${[values].flat()}` : undefined,
+    ...[type, status, currency, locationId].map((values, index) =>
+      values ? sql`split_part(${keyColumn}, ':', ${index + 1}) in ${[values].flat()}` : undefined,
     ),
   );
 }

@@ -8,7 +8,8 @@ import { transactions } from './transactions.tables.js';
 const TRIGRAM_LENGTH = 3;
 
 /** `TW-` and the start of a code, or a whole code with optional prefix and separators. */
-const REFERENCE_PATTERN = /^(?:TW[- ]([0-9A-Z]{1,5})|(?:TW[- ]?)?([0-9A-Z]{5})[- ]?([0-9A-Z]{5})|TW[- ]([0-9A-Z]{5})[- ]([0-9A-Z]{0,4}))$/;
+const REFERENCE_PATTERN =
+  /^(?:TW[- ]([0-9A-Z]{1,5})|(?:TW[- ]?)?([0-9A-Z]{5})[- ]?([0-9A-Z]{5})|TW[- ]([0-9A-Z]{5})[- ]([0-9A-Z]{0,4}))$/;
 
 function matchReference(search: string): SQL[] {
   const groups = REFERENCE_PATTERN.exec(search.toUpperCase())?.slice(1).filter(Boolean);

@@ -9,7 +9,11 @@ import { locations } from '../locations/locations.tables.js';
 import { payments } from '../payments/payments.tables.js';
 import { selectFeedPage, selectFilterValues } from './feed-query.js';
 import { getNetAmount } from './net-amount.js';
-import type { TransactionDetail, TransactionFilterOptions, TransactionQuery } from './transactions.schemas.js';
+import type {
+  TransactionDetail,
+  TransactionFilterOptions,
+  TransactionQuery,
+} from './transactions.schemas.js';
 import { transactions, type TransactionRow } from './transactions.tables.js';
 
 function canViewAllTypes(member: Member): boolean {

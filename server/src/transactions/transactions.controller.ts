@@ -1,6 +1,12 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import type { Member } from '../common/caller.js';
-import { BUSINESS_PATH, CurrentMember, IdParam, RequirePermission, Returns } from '../common/route.decorators.js';
+import {
+  BUSINESS_PATH,
+  CurrentMember,
+  IdParam,
+  RequirePermission,
+  Returns,
+} from '../common/route.decorators.js';
 import type { Page } from '../database/pagination.js';
 import { FeedService } from './feed.service.js';
 import {

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { currencySchema, localDateSchema, searchSchema, timestampSchema } from '../common/schemas.js';
+import {
+  currencySchema,
+  localDateSchema,
+  searchSchema,
+  timestampSchema,
+} from '../common/schemas.js';
 import { createPageSchema, pageQuerySchema } from '../database/pagination.js';
 import { PAYMENT_METHODS } from '../rail/payment-rail.js';
 import { PAYMENT_SOURCES, TRANSACTION_STATUSES, TRANSACTION_TYPES } from './transactions.tables.js';

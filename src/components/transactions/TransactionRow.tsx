@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
-import { PAYMENT_SOURCES, TRANSACTION_STATUSES, TRANSACTION_TYPES } from '../../constants/transactions';
+import {
+  PAYMENT_SOURCES,
+  TRANSACTION_STATUSES,
+  TRANSACTION_TYPES,
+} from '../../constants/transactions';
 import { useAppNavigation, useDates, useMoneyFormatter } from '../../hooks';
 import type { Transaction } from '../../services/api';
 import { getSign, getStatusAppearance } from '../../utils/transactions';
@@ -17,7 +21,8 @@ export function TransactionRow({ transaction, isGroupedByDay }: TransactionRowPr
   const navigation = useAppNavigation();
   const formatMoney = useMoneyFormatter();
   const { formatDay, formatTime } = useDates();
-  const { icon, tone } = type === 'payment' && source ? PAYMENT_SOURCES[source] : TRANSACTION_TYPES[type];
+  const { icon, tone } =
+    type === 'payment' && source ? PAYMENT_SOURCES[source] : TRANSACTION_TYPES[type];
   const status = getStatusAppearance(transaction);
   const sign = getSign(transaction);
   const day = isGroupedByDay ? undefined : formatDay(occurredAt);

@@ -10,7 +10,9 @@ import { getDirection, getStatusAppearance, isCompleted } from '../../utils/tran
 import { createTimeline } from './timeline';
 import { TransactionFacts } from './TransactionFacts';
 
-export default function TransactionDetailScreen({ route }: ScreenProps<'TransactionDetail'>): ReactNode {
+export default function TransactionDetailScreen({
+  route,
+}: ScreenProps<'TransactionDetail'>): ReactNode {
   const query = useTransaction(route.params.transactionId);
   const receipt = useShareReceipt(`receipt-${query.data?.reference}.png`);
   const dates = useDates();
@@ -19,7 +21,12 @@ export default function TransactionDetailScreen({ route }: ScreenProps<'Transact
     return (
       isCompleted(transaction) && (
         <ButtonRow>
-          <Button label="Share receipt" icon="ios-share" isLoading={receipt.isPending} onPress={receipt.share} />
+          <Button
+            label="Share receipt"
+            icon="ios-share"
+            isLoading={receipt.isPending}
+            onPress={receipt.share}
+          />
         </ButtonRow>
       )
     );

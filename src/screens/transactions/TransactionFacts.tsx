@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { Card, DetailRow, Divider } from '../../components/ui';
 import { SUBJECT_ROUTES } from '../../constants/subjects';
 import { PAYMENT_METHOD_LABELS } from '../../constants/transactions';
-import { useCopyText, useDates, useMoneyFormatter, useOpenSubject, usePermissions } from '../../hooks';
+import {
+  useCopyText,
+  useDates,
+  useMoneyFormatter,
+  useOpenSubject,
+  usePermissions,
+} from '../../hooks';
 import type { Permission, Subject, TransactionDetail } from '../../services/api';
 import { getDirection, isCompleted, isInProgress } from '../../utils/transactions';
 
@@ -27,7 +33,8 @@ function SourceRow({ transaction }: FactsProps): ReactNode {
   const openSubject = useOpenSubject();
   const { hasPermission } = usePermissions();
   const record = SOURCE_RECORDS[type === 'payment' && source ? source : type];
-  const canOpen = sourceId && record && SUBJECT_ROUTES[record.type] && hasPermission(record.permission);
+  const canOpen =
+    sourceId && record && SUBJECT_ROUTES[record.type] && hasPermission(record.permission);
   return (
     <DetailRow
       label="For"
@@ -46,9 +53,17 @@ function AmountRows({ transaction }: FactsProps): ReactNode {
     <>
       <Divider isDashed />
       <DetailRow label="Amount" value={formatMoney(amountMinor, currency)} />
-      <DetailRow label={feeMinor < 0 ? 'Fee returned' : 'Fee'} value={feeMinor === 0 ? 'Free' : feeText} />
-      <DetailRow label={isIncoming ? 'You receive' : 'You pay'} value={formatMoney(Math.abs(netMinor), currency)} />
-      {refundedMinor > 0 && <DetailRow label="Refunded" value={formatMoney(-refundedMinor, currency)} />}
+      <DetailRow
+        label={feeMinor < 0 ? 'Fee returned' : 'Fee'}
+        value={feeMinor === 0 ? 'Free' : feeText}
+      />
+      <DetailRow
+        label={isIncoming ? 'You receive' : 'You pay'}
+        value={formatMoney(Math.abs(netMinor), currency)}
+      />
+      {refundedMinor > 0 && (
+        <DetailRow label="Refunded" value={formatMoney(-refundedMinor, currency)} />
+      )}
     </>
   );
 }
@@ -58,7 +73,8 @@ export function TransactionFacts({ transaction }: FactsProps): ReactNode {
   const { formatDateAndTime } = useDates();
   const copyText = useCopyText();
   // The fee of incoming money is known only once it has arrived.
-  const isFeeKnown = isCompleted(transaction) || (isInProgress(transaction) && getDirection(transaction) === 'out');
+  const isFeeKnown =
+    isCompleted(transaction) || (isInProgress(transaction) && getDirection(transaction) === 'out');
   return (
     <Card>
       <SourceRow transaction={transaction} />
@@ -67,7 +83,12 @@ export function TransactionFacts({ transaction }: FactsProps): ReactNode {
       {locationName && <DetailRow label="Location" value={locationName} />}
       <DetailRow label="Date" value={formatDateAndTime(transaction.occurredAt)} />
       {type === 'payment' && failureCode && <DetailRow label="Decline code" value={failureCode} />}
-      <DetailRow label="Reference" value={reference} icon="content-copy" onPress={() => copyText(reference, 'Reference')} />
+      <DetailRow
+        label="Reference"
+        value={reference}
+        icon="content-copy"
+        onPress={() => copyText(reference, 'Reference')}
+      />
       {isFeeKnown && type !== 'settlement' && <AmountRows transaction={transaction} />}
     </Card>
   );

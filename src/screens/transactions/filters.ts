@@ -32,6 +32,12 @@ export function findOptionValue<Value>(
 }
 
 /** Counts the filters that only the sheet shows. A date range counts once. */
-export function countSheetFilters({ status, currency, locationId, from, to }: TransactionFilters): number {
+export function countSheetFilters({
+  status,
+  currency,
+  locationId,
+  from,
+  to,
+}: TransactionFilters): number {
   return [status, currency, locationId, from ?? to].filter(Boolean).length;
 }

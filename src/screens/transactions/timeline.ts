@@ -9,17 +9,32 @@ export interface TimelineFormatters {
 const STEP_TITLES: Record<TransactionType, { start: string; waiting: string; end: string }> = {
   payment: { start: 'Checkout opened', waiting: 'Waiting for the payer', end: 'Payment received' },
   deposit: { start: 'Started', waiting: 'Waiting for your money', end: 'Added to your balance' },
-  refund: { start: 'Refund requested', waiting: 'On its way to the payer', end: 'Returned to the payer' },
+  refund: {
+    start: 'Refund requested',
+    waiting: 'On its way to the payer',
+    end: 'Returned to the payer',
+  },
   settlement: { start: 'Settlement started', waiting: 'On its way to your bank', end: 'Settled' },
-  withdrawal: { start: 'Withdrawal requested', waiting: 'On its way to your bank', end: 'Paid to your bank' },
+  withdrawal: {
+    start: 'Withdrawal requested',
+    waiting: 'On its way to your bank',
+    end: 'Paid to your bank',
+  },
   transfer_in: { start: 'Sent to you', waiting: 'On its way to you', end: 'Added to your balance' },
   transfer_out: { start: 'Transfer requested', waiting: 'On its way', end: 'Delivered' },
   top_up: { start: 'Order placed', waiting: 'Waiting for the network', end: 'Delivered' },
 };
 
-const UNSUCCESSFUL_TITLES = { failed: 'Failed', reversed: 'Returned by the bank', cancelled: 'Cancelled' };
+const UNSUCCESSFUL_TITLES = {
+  failed: 'Failed',
+  reversed: 'Returned by the bank',
+  cancelled: 'Cancelled',
+};
 
-function createOutcomeStep(transaction: TransactionDetail, { formatDayAndTime }: TimelineFormatters): TimelineStep {
+function createOutcomeStep(
+  transaction: TransactionDetail,
+  { formatDayAndTime }: TimelineFormatters,
+): TimelineStep {
   const { type, status, occurredAt, statusChangedAt, failureReason } = transaction;
   if (status === 'failed' || status === 'reversed' || status === 'cancelled') {
     return {
@@ -30,7 +45,8 @@ function createOutcomeStep(transaction: TransactionDetail, { formatDayAndTime }:
     };
   }
   if (isInProgress(transaction)) {
-    const title = status === 'pending_approval' ? 'Waiting for approval' : STEP_TITLES[type].waiting;
+    const title =
+      status === 'pending_approval' ? 'Waiting for approval' : STEP_TITLES[type].waiting;
     return { title, state: 'current' };
   }
   // A payment's status changes again when it is fully refunded.
@@ -38,7 +54,10 @@ function createOutcomeStep(transaction: TransactionDetail, { formatDayAndTime }:
   return { title: STEP_TITLES[type].end, state: 'done', time: formatDayAndTime(completedAt) };
 }
 
-export function createTimeline(transaction: TransactionDetail, formatters: TimelineFormatters): TimelineStep[] {
+export function createTimeline(
+  transaction: TransactionDetail,
+  formatters: TimelineFormatters,
+): TimelineStep[] {
   const { type, source, createdAt } = transaction;
   const isInPerson = type === 'payment' && (source === 'pos' || source === 'tap');
   const startStep: TimelineStep = {

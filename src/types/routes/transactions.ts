@@ -1,6 +1,9 @@
 import type { ListTransactionsData } from '../../services/api';
 
-export type TransactionFilters = Omit<NonNullable<ListTransactionsData['query']>, 'cursor' | 'limit'>;
+export type TransactionFilters = Omit<
+  NonNullable<ListTransactionsData['query']>,
+  'cursor' | 'limit'
+>;
 
 export type TransactionsRoutes = {
   /** With parameters it is a pushed screen that starts from `filters`. */
