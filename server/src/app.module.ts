@@ -1,9 +1,11 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { AccessModule } from './access/access.module.js';
 import { AuthModule } from './auth/auth.module.js';
+import { BalancesModule } from './balances/balances.module.js';
 import { BanksModule } from './banks/banks.module.js';
 import { BusinessesModule } from './businesses/businesses.module.js';
 import { CustomersModule } from './customers/customers.module.js';
+import { DepositsModule } from './deposits/deposits.module.js';
 import { HealthModule } from './health/health.module.js';
 import { IdempotencyModule } from './idempotency/idempotency.module.js';
 import { InvoicesModule } from './invoices/invoices.module.js';
@@ -13,6 +15,7 @@ import { PaymentsModule } from './payments/payments.module.js';
 import { PlatformModule, type Dependencies } from './platform.module.js';
 import { RailOperationsModule } from './rail-operations/rail-operations.module.js';
 import { ReferenceModule } from './reference/reference.module.js';
+import { RefundsModule } from './refunds/refunds.module.js';
 import { SettlementsModule } from './settlements/settlements.module.js';
 import { TransactionsModule } from './transactions/transactions.module.js';
 import { UsersModule } from './users/users.module.js';
@@ -22,9 +25,11 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
   imports: [
     AccessModule,
     AuthModule,
+    BalancesModule,
     BanksModule,
     BusinessesModule,
     CustomersModule,
+    DepositsModule,
     HealthModule,
     IdempotencyModule,
     InvoicesModule,
@@ -33,6 +38,7 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
     PaymentsModule,
     RailOperationsModule,
     ReferenceModule,
+    RefundsModule,
     SettlementsModule,
     TransactionsModule,
     UsersModule,
