@@ -77,4 +77,21 @@ export const LEDGER_CHECKS: LedgerCheck[] = [
       where type in ('payment', 'deposit')
         and coalesce(received_minor, 0) <> case when status in ('success', 'refunded') then amount_minor else 0 end`,
   },
+  {
+    invariant: 'Every settlement pays out the sum of its items',
+    violations: sql`
+      select id, payout_minor, amount_minor, sum_minor from settlements
+      join transactions using (id)
+      left join (
+        select settlement_id, sum(net_minor) as sum_minor from settlement_items group by settlement_id
+      ) items on settlement_id = id
+      where payout_minor is distinct from sum_minor or payout_minor <> amount_minor`,
+  },
+  {
+    invariant: 'No item is both unsettled and in a live settlement',
+    violations: sql`
+      select transaction_id, settlement_id from unsettled_items
+      join settlement_items using (transaction_id, is_reversal)
+      where is_live`,
+  },
 ];
