@@ -318,6 +318,7 @@ CREATE TABLE "settlement_items" (
 CREATE TABLE "settlements" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"business_id" uuid NOT NULL,
+	"currency" text NOT NULL,
 	"destination" text NOT NULL,
 	"settlement_account_id" uuid,
 	"payment_count" integer NOT NULL,
@@ -327,6 +328,7 @@ CREATE TABLE "settlements" (
 	"refunds_minor" bigint NOT NULL,
 	"reversals_minor" bigint NOT NULL,
 	"payout_minor" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "settlements_totals_match_payout" CHECK ("settlements"."payout_minor" = "settlements"."payments_minor" - "settlements"."fees_minor" - "settlements"."refunds_minor" + "settlements"."reversals_minor")
 );
 --> statement-breakpoint
@@ -484,6 +486,8 @@ CREATE INDEX "rail_operations_next_poll_at_index" ON "rail_operations" USING btr
 CREATE UNIQUE INDEX "settlement_accounts_number_index" ON "settlement_accounts" USING btree ("business_id","country","bank_code","account_number") WHERE "settlement_accounts"."deleted_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "settlement_accounts_default_index" ON "settlement_accounts" USING btree ("business_id","currency") WHERE "settlement_accounts"."is_default";--> statement-breakpoint
 CREATE UNIQUE INDEX "settlement_items_live_index" ON "settlement_items" USING btree ("transaction_id","is_reversal") WHERE "settlement_items"."is_live";--> statement-breakpoint
+CREATE INDEX "settlements_business_id_created_at_id_index" ON "settlements" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "settlements_business_id_currency_created_at_id_index" ON "settlements" USING btree ("business_id","currency","created_at","id");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "invitations_expires_at_index" ON "invitations" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "customer_totals_ranking_index" ON "customer_totals" USING btree ("business_id","currency","start_date","amount_minor","customer_id") WHERE "customer_totals"."period" = 'year';--> statement-breakpoint

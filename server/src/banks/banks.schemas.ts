@@ -1,25 +1,11 @@
 import { z } from 'zod';
 import { currencySchema } from '../common/schemas.js';
+import { normalizeAccountNumber } from '../portable/account-number.js';
 import { PAYOUT_COUNTRIES } from '../pricing/approved-countries.js';
 
 const payoutCountrySchema = z
   .string('Choose a country.')
   .refine((code) => PAYOUT_COUNTRIES.includes(code), 'We can’t pay banks in that country yet.');
-
-/** Drops whitespace, dashes and invisible format characters. Letters remain, for IBANs. */
-const accountNumberSchema = z
-  .string('Enter the account number.')
-  .max(100)
-  .overwrite((text) =>
-    text
-      .normalize('NFKC')
-      .replace(/[\s\p{Pd}\p{Cf}]/gu, '')
-      .toUpperCase(),
-  )
-  .regex(
-    /^(\d{6,20}|[A-Z]{2}\d{2}[A-Z\d]{11,30})$/,
-    'Enter an account number of 6 to 20 digits, or an IBAN.',
-  );
 
 export const bankQuerySchema = z.object({ country: payoutCountrySchema });
 export type BankQuery = z.output<typeof bankQuerySchema>;
@@ -33,7 +19,7 @@ export type BankList = z.input<typeof bankListSchema>;
 export const bankAccountInputSchema = z.object({
   country: payoutCountrySchema,
   bankCode: z.string('Choose a bank.').min(1, 'Choose a bank.').max(40),
-  accountNumber: accountNumberSchema,
+  accountNumber: z.string('Enter the account number.').max(100).overwrite(normalizeAccountNumber),
 });
 export type BankAccountInput = z.output<typeof bankAccountInputSchema>;
 

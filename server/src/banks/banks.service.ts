@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Member } from '../common/caller.js';
 import { getCountryCurrency } from '../common/countries.js';
 import { Problem } from '../common/problem.js';
+import { findAccountNumberError } from '../portable/account-number.js';
 import type { Bank, BankAccount } from '../rail/payment-rail.js';
 import { RailService } from '../rail/rail.service.js';
 import { RateLimitsService, type RateLimit } from '../rate-limits/rate-limits.service.js';
@@ -28,6 +29,10 @@ export class BanksService {
     member: Pick<Member, 'userId'>,
     { country, bankCode, accountNumber }: BankAccount,
   ): Promise<VerifiedBankAccount> {
+    const formatError = findAccountNumberError(country, accountNumber);
+    if (formatError) {
+      throw Problem.invalidField('accountNumber', formatError);
+    }
     await this.rateLimits.consumeLimit(LOOKUP_LIMIT, member.userId);
     const bank = (await this.listBanks(country)).find(({ code }) => code === bankCode);
     if (!bank) {

@@ -8,9 +8,15 @@ import { settlementItems, type SettlementRow } from './settlements.tables.js';
 // Every function here is one statement for any number of items. The caller holds the wallet's
 // lock, without which no other transaction can commit a change to its items.
 
-export type RunTotals = Omit<
+export type RunTotals = Pick<
   SettlementRow,
-  'id' | 'businessId' | 'destination' | 'settlementAccountId'
+  | 'paymentCount'
+  | 'refundCount'
+  | 'paymentsMinor'
+  | 'feesMinor'
+  | 'refundsMinor'
+  | 'reversalsMinor'
+  | 'payoutMinor'
 >;
 
 /**

@@ -149,6 +149,8 @@ export class SettlementRunsService {
       businessId: business.id,
       destination: wallet.settlementDestination,
       settlementAccountId: account?.id,
+      currency: payout.currency,
+      createdAt: payout.createdAt,
     });
     return payout;
   }

@@ -9,7 +9,7 @@ import { transactions } from '../transactions/transactions.tables.js';
 import type { Settlement, SettlementItem, SettlementQuery } from './settlements.schemas.js';
 import { settlementItems, settlements } from './settlements.tables.js';
 
-const NEWEST_FIRST = new Keyset(transactions.occurredAt, transactions.id, 'descending');
+const NEWEST_FIRST = new Keyset(settlements.createdAt, settlements.id, 'descending');
 
 const ITEM_TYPE = sql<SettlementItem['type']>`
   case when ${settlementItems.isReversal} then 'refund_reversal' else ${transactions.type} end`;
@@ -20,7 +20,7 @@ export class SettlementsService {
 
   async listSettlements(member: Member, query: SettlementQuery): Promise<Page<Settlement>> {
     const filter = and(
-      query.currency && eq(transactions.currency, query.currency),
+      query.currency && eq(settlements.currency, query.currency),
       NEWEST_FIRST.startAfter(query.cursor),
     );
     const rows = await this.selectSettlements(member, filter, query.limit + 1);
@@ -78,21 +78,13 @@ export class SettlementsService {
         ...getTableColumns(settlements),
         status: transactions.status,
         reference: transactions.reference,
-        currency: transactions.currency,
         destinationName: transactions.counterpartyName,
         failureReason: transactions.failureReason,
-        createdAt: transactions.occurredAt,
         statusChangedAt: transactions.statusChangedAt,
       })
-      .from(transactions)
-      .innerJoin(settlements, eq(settlements.id, transactions.id))
-      .where(
-        and(
-          eq(transactions.businessId, member.business.id),
-          eq(transactions.type, 'settlement'),
-          filter,
-        ),
-      )
+      .from(settlements)
+      .innerJoin(transactions, eq(transactions.id, settlements.id))
+      .where(and(eq(settlements.businessId, member.business.id), filter))
       .orderBy(...NEWEST_FIRST.orderBy)
       .limit(limit);
   }

@@ -2,6 +2,7 @@ import { isNull, sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  index,
   integer,
   pgTable,
   primaryKey,
@@ -54,6 +55,7 @@ export const settlements = pgTable(
       .primaryKey()
       .references(() => transactions.id),
     businessId: uuid().notNull(),
+    currency: column.currency().notNull(),
     destination: text({ enum: SETTLEMENT_DESTINATIONS }).notNull(),
     /** Null if `destination` is `wallet`. */
     settlementAccountId: uuid().references(() => settlementAccounts.id),
@@ -67,8 +69,11 @@ export const settlements = pgTable(
     /** Refunds that failed after an earlier settlement had deducted them. */
     reversalsMinor: column.amount().notNull(),
     payoutMinor: column.amount().notNull(),
+    createdAt: column.instant().notNull(),
   },
   (table) => [
+    index().on(table.businessId, table.createdAt, table.id),
+    index().on(table.businessId, table.currency, table.createdAt, table.id),
     check(
       'settlements_totals_match_payout',
       sql`${table.payoutMinor} = ${table.paymentsMinor} - ${table.feesMinor} - ${table.refundsMinor} + ${table.reversalsMinor}`,
