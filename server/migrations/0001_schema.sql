@@ -338,9 +338,9 @@ CREATE TABLE "invitations" (
 	"email" text NOT NULL,
 	"role_id" uuid NOT NULL,
 	"invited_by" uuid NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
 	"sent_at" timestamp (3) with time zone NOT NULL,
-	"expires_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "invitations_businessId_email_unique" UNIQUE("business_id","email")
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "customer_totals" (
@@ -450,6 +450,7 @@ CREATE INDEX "roles_business_id_index" ON "roles" USING btree ("business_id");--
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
 CREATE INDEX "audit_events_business_id_created_at_id_index" ON "audit_events" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_business_id_actor_id_created_at_id_index" ON "audit_events" USING btree ("business_id","actor_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_events_business_id_category_created_at_id_index" ON "audit_events" USING btree ("business_id","category","created_at","id");--> statement-breakpoint
 CREATE INDEX "businesses_kyc_status_id_index" ON "businesses" USING btree ("kyc_status","id");--> statement-breakpoint
 CREATE INDEX "customers_name_index" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
@@ -488,8 +489,9 @@ CREATE UNIQUE INDEX "settlement_accounts_default_index" ON "settlement_accounts"
 CREATE UNIQUE INDEX "settlement_items_live_index" ON "settlement_items" USING btree ("transaction_id","is_reversal") WHERE "settlement_items"."is_live";--> statement-breakpoint
 CREATE INDEX "settlements_business_id_created_at_id_index" ON "settlements" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "settlements_business_id_currency_created_at_id_index" ON "settlements" USING btree ("business_id","currency","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invitations_business_id_email_index" ON "invitations" USING btree ("business_id","email") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
-CREATE INDEX "invitations_expires_at_index" ON "invitations" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "invitations_role_id_index" ON "invitations" USING btree ("role_id");--> statement-breakpoint
 CREATE INDEX "customer_totals_ranking_index" ON "customer_totals" USING btree ("business_id","currency","start_date","amount_minor","customer_id") WHERE "customer_totals"."period" = 'year';--> statement-breakpoint
 CREATE INDEX "transactions_feed_index" ON "transactions" USING btree ("business_id","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "transactions_filter_index" ON "transactions" USING btree ("business_id","filter_key","occurred_at","id");--> statement-breakpoint

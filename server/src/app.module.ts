@@ -1,5 +1,6 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { AccessModule } from './access/access.module.js';
+import { AuditModule } from './audit/audit.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { BalancesModule } from './balances/balances.module.js';
 import { BanksModule } from './banks/banks.module.js';
@@ -17,6 +18,7 @@ import { RailOperationsModule } from './rail-operations/rail-operations.module.j
 import { ReferenceModule } from './reference/reference.module.js';
 import { RefundsModule } from './refunds/refunds.module.js';
 import { SettlementsModule } from './settlements/settlements.module.js';
+import { TeamModule } from './team/team.module.js';
 import { TransactionsModule } from './transactions/transactions.module.js';
 import { UsersModule } from './users/users.module.js';
 import { WebhooksModule } from './webhooks/webhooks.module.js';
@@ -24,6 +26,7 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
 @Module({
   imports: [
     AccessModule,
+    AuditModule,
     AuthModule,
     BalancesModule,
     BanksModule,
@@ -40,6 +43,7 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
     ReferenceModule,
     RefundsModule,
     SettlementsModule,
+    TeamModule,
     TransactionsModule,
     UsersModule,
     WebhooksModule,

@@ -25,6 +25,7 @@ export const auditEvents = pgTable(
   },
   (table) => [
     index().on(table.businessId, table.createdAt, table.id),
+    index().on(table.businessId, table.actorId, table.createdAt, table.id),
     index().on(table.businessId, table.category, table.createdAt, table.id),
   ],
 );

@@ -1,10 +1,11 @@
-import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { roles } from '../access/access.tables.js';
 import { businesses } from '../businesses/businesses.tables.js';
 import { column } from '../database/columns.js';
 import { users } from '../users/users.tables.js';
 
-/** Open invitations only: accepting, declining or revoking one deletes its row. */
+/** A closed invitation stays, because the audit log reads its `email`. */
 export const invitations = pgTable(
   'invitations',
   {
@@ -20,13 +21,19 @@ export const invitations = pgTable(
     invitedBy: uuid()
       .notNull()
       .references(() => users.id),
+    /** A pending invitation past `expiresAt` cannot be accepted until it is sent again. */
+    status: text({ enum: ['pending', 'accepted', 'declined', 'revoked'] })
+      .notNull()
+      .default('pending'),
     sentAt: column.instant().notNull(),
     expiresAt: column.instant().notNull(),
   },
   (table) => [
-    unique().on(table.businessId, table.email),
+    uniqueIndex()
+      .on(table.businessId, table.email)
+      .where(sql`status = 'pending'`),
     index().on(table.email),
-    index().on(table.expiresAt),
+    index().on(table.roleId),
   ],
 );
 
