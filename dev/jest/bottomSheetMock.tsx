@@ -1,23 +1,8 @@
-// The real sheet opens and closes from layout events, which the test renderer does not send, and
-// the library's own mock shows a modal's content even while it is closed.
-import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+// The real sheet needs layout events, which the test renderer does not send.
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-interface BottomSheetModalProps {
-  ref: Ref<{ present: () => void; dismiss: () => void }>;
-  children: ReactNode;
-}
-
-export function BottomSheetModal({ ref, children }: BottomSheetModalProps): ReactNode {
-  const [isPresented, setIsPresented] = useState(false);
-  useImperativeHandle(ref, () => ({
-    present: () => setIsPresented(true),
-    dismiss: () => setIsPresented(false),
-  }));
-  return isPresented && children;
-}
-
-export function BottomSheetModalProvider({ children }: { children: ReactNode }): ReactNode {
+export default function BottomSheet({ children }: { children: ReactNode }): ReactNode {
   return children;
 }
 

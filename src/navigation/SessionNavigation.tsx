@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { StartupScreen } from '../components/common/StartupScreen';
@@ -45,9 +45,9 @@ export function SessionNavigation({
             <Navigator sessionAccess="member" />
           </MoneyProvider>
         ) : (
-          <BottomSheetModalProvider>
+          <PortalProvider>
             <Navigator sessionAccess={account ? 'noBusiness' : 'signedOut'} />
-          </BottomSheetModalProvider>
+          </PortalProvider>
         )}
       </NavigationContainer>
     </AccountContext>

@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { useCallback, useState, type ReactNode } from 'react';
 import { MoneyRequestsContext, useMoneyRequests } from '../../hooks/useMoneyRequests';
 import { PinPromptContext, type PromptPin } from '../../hooks/usePinPrompt';
@@ -29,11 +29,11 @@ export function MoneyProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <PinPromptContext value={promptPin}>
       <MoneyRequestsContext value={moneyRequests}>
-        <BottomSheetModalProvider>
+        <PortalProvider>
           {children}
           {prompt && <PinSheet key={prompt.id} isOpen={prompt.isOpen} prompt={prompt} />}
           <CheckingSheet request={moneyRequests.unresolvedRequest} />
-        </BottomSheetModalProvider>
+        </PortalProvider>
       </MoneyRequestsContext>
     </PinPromptContext>
   );

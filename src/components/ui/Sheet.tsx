@@ -1,17 +1,28 @@
-import {
-  BottomSheetModal,
+import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, View } from 'react-native';
+import { Portal } from '@gorhom/portal';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDebouncedValue } from '../../hooks/useSearch';
 import { createStyles, radii, spacing } from '../../theme';
 import { Text } from './Text';
+
+const CLOSE_ANIMATION = { duration: 200 };
 
 export interface SheetProps {
   isOpen: boolean;
@@ -39,7 +50,7 @@ function SheetBackdrop({
       <Pressable
         role="button"
         aria-label="Dismiss"
-        onPress={() => isDismissible && close()}
+        onPress={() => isDismissible && close(CLOSE_ANIMATION)}
         style={styles.backdrop}
       />
     </Animated.View>
@@ -54,11 +65,7 @@ function SheetHandle(): ReactNode {
   return <View style={useStyles().handle} />;
 }
 
-/**
- * A bottom sheet sized to its content. `children` are mounted only while it is open, in a portal
- * above the stack: they get the app's providers, but not `useRoute` or a context of the screen.
- */
-export function Sheet({
+function SheetPanel({
   isOpen,
   onClose,
   title,
@@ -68,38 +75,20 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) =>
-    isOpen && keyboard.isVisible ? keyboard.height : 0,
-  );
-  const modalRef = useRef<BottomSheetModal>(null);
-  // BottomSheetModal ignores the next present() after a dismiss() of a sheet that is not presented.
-  const isPresentedRef = useRef(false);
-
-  useEffect(() => {
-    if (isOpen === isPresentedRef.current) return;
-    isPresentedRef.current = isOpen;
-    Keyboard.dismiss();
-    if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
-  }, [isOpen]);
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const sheetRef = useRef<BottomSheet>(null);
 
   const handleBackPress = useEffectEvent(() => {
     if (isDismissible) onClose();
     return true;
   });
 
-  // The newest listener runs first, so subscribing once per opening closes the top sheet.
   useEffect(() => {
-    if (!isOpen) return;
+    if (!isOpen) return sheetRef.current?.close(CLOSE_ANIMATION);
+    // The newest listener runs first, so subscribing once per opening closes the top sheet.
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, [isOpen]);
-
-  function handleDismiss(): void {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
-  }
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
@@ -109,40 +98,73 @@ export function Sheet({
   );
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      stackBehavior="push"
-      topInset={insets.top + spacing.sm}
-      enablePanDownToClose={isDismissible}
-      backdropComponent={renderBackdrop}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      onDismiss={handleDismiss}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={[
-            styles.content,
-            { paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.lg },
-          ]}
-        >
-          <Text variant="title" role="heading" align={titleAlign}>
-            {title}
-          </Text>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+    <View aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        topInset={insets.top + spacing.sm}
+        enablePanDownToClose={isDismissible}
+        backdropComponent={renderBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={() => isOpen && onClose()}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={[
+              styles.content,
+              { paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.lg },
+            ]}
+          >
+            <Text variant="title" role="heading" align={titleAlign}>
+              {title}
+            </Text>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+/**
+ * A bottom sheet sized to its content. `children` are mounted only while it is open, in a portal
+ * above the stack: they get the app's providers, but not `useRoute` or a context of the screen.
+ *
+ * It does not use BottomSheetModal, which stays on screen if it is dismissed while it opens.
+ */
+export function Sheet(props: SheetProps): ReactNode {
+  const { isOpen } = props;
+  // The portal host renders all sheets as one list, so their keys must differ.
+  const sheetId = useId();
+  const wasRecentlyOpen = useDebouncedValue(isOpen, CLOSE_ANIMATION.duration);
+  // Each opening gets a new panel, even while the previous one is closing.
+  const [opening, setOpening] = useState({ isOpen, count: 0 });
+  if (opening.isOpen !== isOpen) setOpening({ isOpen, count: opening.count + (isOpen ? 1 : 0) });
+
+  const isMounted = isOpen || wasRecentlyOpen;
+  useEffect(() => {
+    if (!isOpen) return;
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [isOpen]);
+
+  return (
+    isMounted && (
+      <Portal>
+        <SheetPanel key={`${sheetId}:${opening.count}`} {...props} />
+      </Portal>
+    )
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  closing: { pointerEvents: 'none' },
   backdrop: { flex: 1, backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: radii.sheet,
