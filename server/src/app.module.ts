@@ -8,6 +8,7 @@ import { BusinessesModule } from './businesses/businesses.module.js';
 import { CustomersModule } from './customers/customers.module.js';
 import { DepositsModule } from './deposits/deposits.module.js';
 import { HealthModule } from './health/health.module.js';
+import { HomeModule } from './home/home.module.js';
 import { IdempotencyModule } from './idempotency/idempotency.module.js';
 import { InvoicesModule } from './invoices/invoices.module.js';
 import { PaymentLinksModule } from './payment-links/payment-links.module.js';
@@ -17,8 +18,10 @@ import { PlatformModule, type Dependencies } from './platform.module.js';
 import { RailOperationsModule } from './rail-operations/rail-operations.module.js';
 import { ReferenceModule } from './reference/reference.module.js';
 import { RefundsModule } from './refunds/refunds.module.js';
+import { ReportsModule } from './reports/reports.module.js';
 import { SettlementsModule } from './settlements/settlements.module.js';
 import { TeamModule } from './team/team.module.js';
+import { TransactionDetailModule } from './transaction-detail/transaction-detail.module.js';
 import { TransactionsModule } from './transactions/transactions.module.js';
 import { UsersModule } from './users/users.module.js';
 import { WebhooksModule } from './webhooks/webhooks.module.js';
@@ -34,6 +37,7 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
     CustomersModule,
     DepositsModule,
     HealthModule,
+    HomeModule,
     IdempotencyModule,
     InvoicesModule,
     PaymentLinksModule,
@@ -42,8 +46,10 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
     RailOperationsModule,
     ReferenceModule,
     RefundsModule,
+    ReportsModule,
     SettlementsModule,
     TeamModule,
+    TransactionDetailModule,
     TransactionsModule,
     UsersModule,
     WebhooksModule,

@@ -7,5 +7,6 @@ import { NotificationsService } from './notifications.service.js';
 @Module({
   controllers: [NotificationsController, EmailPreferencesController],
   providers: [NotificationsService, EmailPreferencesService],
+  exports: [NotificationsService],
 })
 export class NotificationsModule {}

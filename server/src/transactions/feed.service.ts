@@ -1,22 +1,18 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import type { Member } from '../common/caller.js';
 import { CURRENCY_CODES } from '../common/currencies.js';
-import { Problem } from '../common/problem.js';
 import { Database } from '../database/database.js';
 import type { Page } from '../database/pagination.js';
 import { locations } from '../locations/locations.tables.js';
-import { payments } from '../payments/payments.tables.js';
 import { selectFeedPage, selectFilterValues } from './feed-query.js';
-import { getNetAmount } from './net-amount.js';
 import type {
-  TransactionDetail,
   TransactionFilterOptions,
   TransactionQuery,
 } from './transactions.schemas.js';
-import { transactions, type TransactionRow } from './transactions.tables.js';
+import type { TransactionRow } from './transactions.tables.js';
 
-function canViewAllTypes(member: Member): boolean {
+export function canViewAllTypes(member: Member): boolean {
   return member.permissions.includes('transaction.view');
 }
 
@@ -49,27 +45,5 @@ export class FeedService {
         .where(inArray(locations.id, locationIds))
         .orderBy(locations.name),
     };
-  }
-
-  async getTransaction(member: Member, transactionId: string): Promise<TransactionDetail> {
-    const [row] = await this.database.db
-      .select({
-        ...getTableColumns(transactions),
-        payerEmail: payments.payerEmail,
-        locationName: locations.name,
-      })
-      .from(transactions)
-      .leftJoin(payments, eq(payments.id, transactions.id))
-      .leftJoin(locations, eq(locations.id, transactions.locationId))
-      .where(
-        and(eq(transactions.id, transactionId), eq(transactions.businessId, member.business.id)),
-      );
-    if (!row) {
-      throw Problem.notFound('transaction');
-    }
-    if (row.type !== 'payment' && !canViewAllTypes(member)) {
-      throw Problem.forbidden();
-    }
-    return { ...row, netMinor: getNetAmount(row) };
   }
 }

@@ -1,13 +1,19 @@
 import { INCOMING_TYPES, type TransactionRow } from './transactions.tables.js';
 
-type Amounts = Pick<TransactionRow, 'type' | 'amountMinor' | 'feeMinor'>;
+type Amounts = Pick<TransactionRow, 'type' | 'method' | 'amountMinor' | 'feeMinor'>;
 
-/** The amount before fees: positive for incoming money and negative for outgoing money. */
-export function getSignedAmount({ type, amountMinor }: Amounts): number {
-  return INCOMING_TYPES.includes(type) ? amountMinor : -amountMinor;
+/** A settlement without a method moves money from `pending` to `available`, not to a bank. */
+export function isKeptInBalance({ type, method }: Pick<Amounts, 'type' | 'method'>): boolean {
+  return type === 'settlement' && method === null;
 }
 
-/** The change to the business's money when the transaction completes. */
+/** The amount before fees. It is negative for money that leaves the business's wallet. */
+export function getSignedAmount(transaction: Amounts): number {
+  const staysInWallet = INCOMING_TYPES.includes(transaction.type) || isKeptInBalance(transaction);
+  return staysInWallet ? transaction.amountMinor : -transaction.amountMinor;
+}
+
+/** The change to the wallet's total once the transaction has completed. */
 export function getNetAmount(transaction: Amounts): number {
-  return getSignedAmount(transaction) - transaction.feeMinor;
+  return isKeptInBalance(transaction) ? 0 : getSignedAmount(transaction) - transaction.feeMinor;
 }

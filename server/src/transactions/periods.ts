@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { addLocalDays, addLocalMonths, type DateRange } from '../common/local-date.js';
 
 export interface PeriodRange extends DateRange {
@@ -21,4 +22,12 @@ export function splitDateRange({ from, to }: DateRange): PeriodRange[] {
     { period: 'day', from: monthsEnd, to },
   ];
   return ranges.filter((range) => range.from <= range.to);
+}
+
+export function countDays({ from, to }: DateRange): number {
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay + 1;
+}
+
+export function listDates(range: DateRange): string[] {
+  return Array.from({ length: countDays(range) }, (_, index) => addLocalDays(range.from, index));
 }

@@ -3,19 +3,16 @@ import type { Member } from '../common/caller.js';
 import {
   BUSINESS_PATH,
   CurrentMember,
-  IdParam,
   RequirePermission,
   Returns,
 } from '../common/route.decorators.js';
 import type { Page } from '../database/pagination.js';
 import { FeedService } from './feed.service.js';
 import {
-  transactionDetailSchema,
   transactionFilterOptionsSchema,
   transactionPageSchema,
   transactionQuerySchema,
   type Transaction,
-  type TransactionDetail,
   type TransactionFilterOptions,
   type TransactionQuery,
 } from './transactions.schemas.js';
@@ -39,15 +36,5 @@ export class TransactionsController {
   @Returns(transactionFilterOptionsSchema)
   getTransactionFilterOptions(@CurrentMember() member: Member): Promise<TransactionFilterOptions> {
     return this.feed.getFilterOptions(member);
-  }
-
-  @Get(':transactionId')
-  @RequirePermission('payment.view', 'transaction.view')
-  @Returns(transactionDetailSchema)
-  getTransaction(
-    @CurrentMember() member: Member,
-    @IdParam('transactionId') transactionId: string,
-  ): Promise<TransactionDetail> {
-    return this.feed.getTransaction(member, transactionId);
   }
 }

@@ -74,16 +74,3 @@ export const transactionFilterOptionsSchema = z
   })
   .meta({ id: 'TransactionFilterOptions' });
 export type TransactionFilterOptions = z.input<typeof transactionFilterOptionsSchema>;
-
-export const transactionDetailSchema = transactionSchema
-  .extend({
-    /** The change to the business's money, fee included. Negative for outgoing money. */
-    netMinor: z.int(),
-    customerId: z.uuid().nullable(),
-    payerEmail: z.string().nullable(),
-    locationName: z.string().nullable(),
-    createdAt: timestampSchema,
-    statusChangedAt: timestampSchema,
-  })
-  .meta({ id: 'TransactionDetail' });
-export type TransactionDetail = z.input<typeof transactionDetailSchema>;
