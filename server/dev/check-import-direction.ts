@@ -22,7 +22,17 @@ const LAYERS = [
     'top-ups',
     'transfers',
   ],
-  ['checkout', 'deletion', 'exports', 'health', 'home', 'reference', 'reports', 'webhooks'],
+  [
+    'checkout',
+    'deletion',
+    'exports',
+    'health',
+    'home',
+    'reference',
+    'reports',
+    'transaction-detail',
+    'webhooks',
+  ],
   ['operator'],
 ];
 

@@ -498,6 +498,7 @@ CREATE INDEX "transactions_filter_index" ON "transactions" USING btree ("busines
 CREATE INDEX "transactions_amount_index" ON "transactions" USING btree ("business_id","amount_minor","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "transactions_reference_index" ON "transactions" USING btree ("business_id","reference" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "transactions_search_index" ON "transactions" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "transactions_settlement_index" ON "transactions" USING btree ("business_id","occurred_at","id") WHERE "transactions"."type" = 'settlement';--> statement-breakpoint
 CREATE INDEX "transactions_customer_index" ON "transactions" USING btree ("customer_id","occurred_at","id") WHERE "transactions"."customer_id" is not null;--> statement-breakpoint
 CREATE INDEX "transactions_source_index" ON "transactions" USING btree ("source_id","occurred_at","id") WHERE "transactions"."source_id" is not null;--> statement-breakpoint
 CREATE FUNCTION reject_ledger_change() RETURNS trigger LANGUAGE plpgsql AS $$

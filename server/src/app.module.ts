@@ -7,6 +7,7 @@ import { BanksModule } from './banks/banks.module.js';
 import { BusinessesModule } from './businesses/businesses.module.js';
 import { CustomersModule } from './customers/customers.module.js';
 import { DepositsModule } from './deposits/deposits.module.js';
+import { ExportsModule } from './exports/exports.module.js';
 import { HealthModule } from './health/health.module.js';
 import { HomeModule } from './home/home.module.js';
 import { IdempotencyModule } from './idempotency/idempotency.module.js';
@@ -36,6 +37,7 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
     BusinessesModule,
     CustomersModule,
     DepositsModule,
+    ExportsModule,
     HealthModule,
     HomeModule,
     IdempotencyModule,

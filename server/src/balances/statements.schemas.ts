@@ -5,19 +5,24 @@ import { sequencePageQuerySchema } from '../database/sequence-pagination.js';
 import { transactionTypeSchema } from '../transactions/transactions.schemas.js';
 
 /** `from` and `to` are inclusive dates in the business's time zone. */
-export const statementQuerySchema = sequencePageQuerySchema
-  .extend({
+export const statementPeriodSchema = z
+  .object({
     currency: currencySchema,
     account: z.enum(['available', 'pending']).default('available'),
     from: localDateSchema.optional(),
     to: localDateSchema.optional(),
-    direction: z.enum(['in', 'out']).optional(),
-    order: z.enum(['newest_first', 'oldest_first']).default('newest_first'),
   })
   .refine(({ from, to }) => !from || !to || from <= to, {
     path: ['to'],
     message: 'The end date can’t be before the start date.',
   });
+export type StatementPeriod = z.output<typeof statementPeriodSchema>;
+
+export const statementQuerySchema = statementPeriodSchema.safeExtend({
+  ...sequencePageQuerySchema.shape,
+  direction: z.enum(['in', 'out']).optional(),
+  order: z.enum(['newest_first', 'oldest_first']).default('newest_first'),
+});
 export type StatementQuery = z.output<typeof statementQuerySchema>;
 
 const statementEntrySchema = z

@@ -65,6 +65,12 @@ export function Returns(schema: z.ZodType): MethodDecorator {
   );
 }
 
+/** Documents a handler that returns a `StreamableFile`. */
+export function ReturnsFile(mediaType: string): MethodDecorator {
+  const content = { [mediaType]: { schema: { type: 'string', format: 'binary' } } };
+  return applyDecorators(ApiResponse({ status: 200, content }), ApiProblemResponse());
+}
+
 export function ReturnsNoContent(): MethodDecorator {
   return applyDecorators(HttpCode(204), ApiResponse({ status: 204 }), ApiProblemResponse());
 }

@@ -1,6 +1,11 @@
 import { Controller, Get } from '@nestjs/common';
 import type { Member } from '../common/caller.js';
-import { BUSINESS_PATH, CurrentMember, RequireMembership, Returns } from '../common/route.decorators.js';
+import {
+  BUSINESS_PATH,
+  CurrentMember,
+  RequireMembership,
+  Returns,
+} from '../common/route.decorators.js';
 import { homeSchema, type Home } from './home.schemas.js';
 import { HomeService } from './home.service.js';
 

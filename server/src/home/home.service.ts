@@ -29,12 +29,21 @@ export class HomeService {
     const { business, permissions } = member;
     const canViewPayments = permissions.includes('payment.view');
     const [balances, collections, recentPage, unreadNotificationCount] = await Promise.all([
-      permissions.includes('balance.view') ? this.settlementStatus.getBalanceOverview(business) : undefined,
+      permissions.includes('balance.view')
+        ? this.settlementStatus.getBalanceOverview(business)
+        : undefined,
       canViewPayments ? this.listCollections(business) : undefined,
-      canViewPayments ? this.feed.listTransactions(member, { limit: RECENT_TRANSACTION_COUNT }) : undefined,
+      canViewPayments
+        ? this.feed.listTransactions(member, { limit: RECENT_TRANSACTION_COUNT })
+        : undefined,
       this.notifications.countUnread(member),
     ]);
-    return { balances, collections, recentTransactions: recentPage?.items, unreadNotificationCount };
+    return {
+      balances,
+      collections,
+      recentTransactions: recentPage?.items,
+      unreadNotificationCount,
+    };
   }
 
   private async listCollections(business: BusinessContext): Promise<Collections[]> {
@@ -62,7 +71,8 @@ export class HomeService {
 
     const currencies = new Set([business.baseCurrency, ...rows.map((row) => row.currency)]);
     return [...currencies].map((currency) => {
-      const listRows = (date: string): typeof rows => rows.filter((row) => row.currency === currency && row.date === date);
+      const listRows = (date: string): typeof rows =>
+        rows.filter((row) => row.currency === currency && row.date === date);
       const todayRows = listRows(today);
       const inStoreRows = todayRows.filter(({ source }) => source === 'pos' || source === 'tap');
       return {
@@ -71,7 +81,10 @@ export class HomeService {
         todayCount: sumRows(todayRows, 'count'),
         inStoreTodayMinor: sumRows(inStoreRows, 'amountMinor'),
         inStoreTodayCount: sumRows(inStoreRows, 'count'),
-        days: listDates({ from, to: today }).map((date) => ({ date, amountMinor: sumRows(listRows(date), 'amountMinor') })),
+        days: listDates({ from, to: today }).map((date) => ({
+          date,
+          amountMinor: sumRows(listRows(date), 'amountMinor'),
+        })),
       };
     });
   }

@@ -4,16 +4,16 @@ import type { Member } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
 import { getLocalDate } from '../common/local-date.js';
 import { Database } from '../database/database.js';
-import { Keyset } from '../database/pagination.js';
+import { Keyset, type Page } from '../database/pagination.js';
 import { buildInvoiceFilter } from './invoice-filter.js';
-import { getBalanceMinor, getInvoiceStatus } from './invoice-state.js';
+import { getBalanceMinor, getInvoiceStatus, type InvoiceStatus } from './invoice-state.js';
 import type {
   InvoiceFilter,
   InvoicePage,
   InvoiceQuery,
   ReceivableTotals,
 } from './invoices.schemas.js';
-import { invoices } from './invoices.tables.js';
+import { invoices, type InvoiceRow } from './invoices.tables.js';
 
 const NEWEST_FIRST = new Keyset(invoices.createdAt, invoices.id, 'descending');
 
@@ -24,12 +24,21 @@ const summaryColumns = {
   status: invoices.status,
   customerId: invoices.customerId,
   customerName: invoices.customerName,
+  customerEmail: invoices.customerEmail,
   currency: invoices.currency,
+  subtotalMinor: invoices.subtotalMinor,
+  taxMinor: invoices.taxMinor,
   totalMinor: invoices.totalMinor,
   amountPaidMinor: invoices.amountPaidMinor,
   dueDate: invoices.dueDate,
   createdAt: invoices.createdAt,
+  issuedAt: invoices.issuedAt,
   closedAt: invoices.closedAt,
+};
+
+export type ListedInvoice = Pick<InvoiceRow, Exclude<keyof typeof summaryColumns, 'status'>> & {
+  status: InvoiceStatus;
+  balanceMinor: number;
 };
 
 @Injectable()
@@ -39,26 +48,33 @@ export class InvoiceListService {
     private readonly clock: Clock,
   ) {}
 
-  async listInvoices({ business }: Member, query: InvoiceQuery): Promise<InvoicePage> {
-    const now = this.clock.now();
-    const today = getLocalDate(now, business.timeZone);
-    const [rows, totals] = await Promise.all([
-      this.database.db
-        .select(summaryColumns)
-        .from(invoices)
-        .where(
-          and(buildInvoiceFilter(business.id, today, query), NEWEST_FIRST.startAfter(query.cursor)),
-        )
-        .orderBy(...NEWEST_FIRST.orderBy)
-        .limit(query.limit + 1),
+  async listInvoices(member: Member, query: InvoiceQuery): Promise<InvoicePage> {
+    const { business } = member;
+    const today = getLocalDate(this.clock.now(), business.timeZone);
+    const [page, totals] = await Promise.all([
+      this.selectPage(member, query),
       query.cursor ? [] : this.sumReceivables(business.id, today, query),
     ]);
+    return { ...page, totals };
+  }
+
+  async selectPage({ business }: Member, query: InvoiceQuery): Promise<Page<ListedInvoice>> {
+    const now = this.clock.now();
+    const today = getLocalDate(now, business.timeZone);
+    const rows = await this.database.db
+      .select(summaryColumns)
+      .from(invoices)
+      .where(
+        and(buildInvoiceFilter(business.id, today, query), NEWEST_FIRST.startAfter(query.cursor)),
+      )
+      .orderBy(...NEWEST_FIRST.orderBy)
+      .limit(query.limit + 1);
     const summaries = rows.map((row) => ({
       ...row,
       status: getInvoiceStatus(row, now, business.timeZone),
       balanceMinor: getBalanceMinor(row),
     }));
-    return { ...NEWEST_FIRST.createPage(summaries, query.limit, (row) => row.createdAt), totals };
+    return NEWEST_FIRST.createPage(summaries, query.limit, (row) => row.createdAt);
   }
 
   /** Reads only unpaid invoices, so its cost does not grow with the paid ones. */

@@ -22,6 +22,6 @@ import { ItemSuggestionsService } from './item-suggestions.service.js';
     InvoiceDeliveriesService,
     InvoicePaymentsService,
   ],
-  exports: [InvoiceDraftsService, InvoicesService, InvoiceDeliveriesService],
+  exports: [InvoiceListService, InvoiceDraftsService, InvoicesService, InvoiceDeliveriesService],
 })
 export class InvoicesModule {}

@@ -22,7 +22,11 @@ interface UnpaidTotal extends Total {
 }
 
 /** Sums the balances of unpaid invoices for each currency and due date. */
-export function selectUnpaidTotals(db: Executor, businessId: string, today: string): Promise<UnpaidTotal[]> {
+export function selectUnpaidTotals(
+  db: Executor,
+  businessId: string,
+  today: string,
+): Promise<UnpaidTotal[]> {
   return db
     .select({
       currency: invoices.currency,
@@ -40,7 +44,15 @@ export function groupByAge(totals: UnpaidTotal[], today: string): AgedReceivable
   return AGES.map(({ age, minDayCount, maxDayCount }) => {
     const dueFrom = maxDayCount === undefined ? undefined : addLocalDays(today, -maxDayCount);
     const dueTo = minDayCount === undefined ? undefined : addLocalDays(today, -minDayCount);
-    const rows = totals.filter(({ dueDate }) => dueDate >= (dueFrom ?? dueDate) && dueDate <= (dueTo ?? dueDate));
-    return { age, dueFrom, dueTo, amountMinor: sumRows(rows, 'amountMinor'), count: sumRows(rows, 'count') };
+    const rows = totals.filter(
+      ({ dueDate }) => dueDate >= (dueFrom ?? dueDate) && dueDate <= (dueTo ?? dueDate),
+    );
+    return {
+      age,
+      dueFrom,
+      dueTo,
+      amountMinor: sumRows(rows, 'amountMinor'),
+      count: sumRows(rows, 'count'),
+    };
   });
 }

@@ -71,14 +71,20 @@ export function resolvePeriod(query: ReportQuery, today: string): ReportPeriod {
 }
 
 /** Divides `range` into days, or into calendar months of which the first and last can be partial. */
-export function listBucketRanges(range: DateRange, interval: ReportPeriod['interval']): DateRange[] {
+export function listBucketRanges(
+  range: DateRange,
+  interval: ReportPeriod['interval'],
+): DateRange[] {
   if (interval === 'day') {
     return listDates(range).map((date) => ({ from: date, to: date }));
   }
   const ranges: DateRange[] = [];
-  for (let from = range.from; from <= range.to; ) {
+  for (let from = range.from; from <= range.to;) {
     const nextMonthStart = addLocalMonths(getMonthStart(from), 1);
-    ranges.push({ from, to: nextMonthStart > range.to ? range.to : addLocalDays(nextMonthStart, -1) });
+    ranges.push({
+      from,
+      to: nextMonthStart > range.to ? range.to : addLocalDays(nextMonthStart, -1),
+    });
     from = nextMonthStart;
   }
   return ranges;

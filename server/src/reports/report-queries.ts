@@ -18,13 +18,17 @@ export interface ReportScope {
 }
 
 export interface GroupTotal
-  extends Total,
+  extends
+    Total,
     Pick<typeof feedTotals.$inferSelect, 'type' | 'source' | 'method' | 'locationId' | 'feeMinor'> {
   locationName: string | null;
 }
 
 /** Sums the range for each combination of type, source, method and location. */
-export function selectGroupTotals(db: Executor, { businessId, currency, range }: ReportScope): Promise<GroupTotal[]> {
+export function selectGroupTotals(
+  db: Executor,
+  { businessId, currency, range }: ReportScope,
+): Promise<GroupTotal[]> {
   const { type, source, method, locationId } = feedTotals;
   const groups = db
     .select({
@@ -37,7 +41,13 @@ export function selectGroupTotals(db: Executor, { businessId, currency, range }:
       count: sumColumn(feedTotals.transactionCount).as('transaction_count'),
     })
     .from(feedTotals)
-    .where(and(eq(feedTotals.businessId, businessId), eq(feedTotals.currency, currency), matchDateRange(feedTotals, range)))
+    .where(
+      and(
+        eq(feedTotals.businessId, businessId),
+        eq(feedTotals.currency, currency),
+        matchDateRange(feedTotals, range),
+      ),
+    )
     .groupBy(type, source, method, locationId)
     .as('groups');
   return db
@@ -76,7 +86,10 @@ export async function selectBucketAmounts(
     )
     .groupBy(feedTotals.startDate);
   return listBucketRanges(range, interval).map(({ from, to }) =>
-    sumRows(rows.filter(({ startDate }) => startDate >= from && startDate <= to), 'amountMinor'),
+    sumRows(
+      rows.filter(({ startDate }) => startDate >= from && startDate <= to),
+      'amountMinor',
+    ),
   );
 }
 
@@ -93,7 +106,10 @@ export function selectTopCustomers(
   today: string,
 ): Promise<NamedTotal[]> {
   const { customerId, amountMinor, transactionCount, period, startDate } = customerTotals;
-  const scope = and(eq(customerTotals.businessId, businessId), eq(customerTotals.currency, currency));
+  const scope = and(
+    eq(customerTotals.businessId, businessId),
+    eq(customerTotals.currency, currency),
+  );
   const ranking = isWholeYear(range, today)
     ? db
         .select({ customerId, amountMinor, transactionCount })
@@ -112,7 +128,12 @@ export function selectTopCustomers(
         .orderBy(desc(sumColumn(amountMinor)), desc(customerId));
   const top = ranking.limit(TOP_CUSTOMER_COUNT).as('top');
   return db
-    .select({ id: top.customerId, name: customers.name, amountMinor: top.amountMinor, count: top.transactionCount })
+    .select({
+      id: top.customerId,
+      name: customers.name,
+      amountMinor: top.amountMinor,
+      count: top.transactionCount,
+    })
     .from(top)
     .innerJoin(customers, eq(customers.id, top.customerId))
     .orderBy(desc(top.amountMinor), desc(top.customerId));

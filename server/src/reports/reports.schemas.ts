@@ -25,7 +25,10 @@ const bucketSchema = dateRangeSchema
 export type ReportBucket = z.input<typeof bucketSchema>;
 
 /** A null `id` stands for the payments that no other entry of the breakdown covers. */
-const namedTotalSchema = totalSchema.extend({ id: z.uuid().nullable(), name: z.string().nullable() });
+const namedTotalSchema = totalSchema.extend({
+  id: z.uuid().nullable(),
+  name: z.string().nullable(),
+});
 export type NamedTotal = z.input<typeof namedTotalSchema>;
 
 const receivablesSchema = totalSchema

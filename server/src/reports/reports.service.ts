@@ -8,7 +8,12 @@ import { isKeptInBalance } from '../transactions/net-amount.js';
 import { sumRows } from '../transactions/totals.js';
 import { groupByAge, selectUnpaidTotals } from './receivables.js';
 import { listBucketRanges, resolvePeriod } from './report-period.js';
-import { selectBucketAmounts, selectGroupTotals, selectTopCustomers, type GroupTotal } from './report-queries.js';
+import {
+  selectBucketAmounts,
+  selectGroupTotals,
+  selectTopCustomers,
+  type GroupTotal,
+} from './report-queries.js';
 import type { NamedTotal, Report, ReportQuery, Total } from './reports.schemas.js';
 
 function sumTotals(totals: Total[]): Total {
@@ -28,15 +33,32 @@ function createBreakdown<Field extends 'source' | 'method' | 'locationId'>(
 /** Appends an entry for the part of `collected` that `topCustomers` did not pay. */
 function appendRemainder(topCustomers: NamedTotal[], collected: Total): NamedTotal[] {
   const top = sumTotals(topCustomers);
-  const remainder = { amountMinor: collected.amountMinor - top.amountMinor, count: collected.count - top.count };
-  return remainder.count > 0 ? [...topCustomers, { id: null, name: null, ...remainder }] : topCustomers;
+  const remainder = {
+    amountMinor: collected.amountMinor - top.amountMinor,
+    count: collected.count - top.count,
+  };
+  return remainder.count > 0
+    ? [...topCustomers, { id: null, name: null, ...remainder }]
+    : topCustomers;
 }
 
 function summarizeGroups(
   groups: GroupTotal[],
-): Pick<Report, 'collected' | 'refunded' | 'feesMinor' | 'settledToBankMinor' | 'keptInBalanceMinor' | 'bySource' | 'byMethod' | 'byLocation'> {
+): Pick<
+  Report,
+  | 'collected'
+  | 'refunded'
+  | 'feesMinor'
+  | 'settledToBankMinor'
+  | 'keptInBalanceMinor'
+  | 'bySource'
+  | 'byMethod'
+  | 'byLocation'
+> {
   const payments = groups.filter(({ type }) => type === 'payment');
-  const bankSettlements = groups.filter((group) => group.type === 'settlement' && !isKeptInBalance(group));
+  const bankSettlements = groups.filter(
+    (group) => group.type === 'settlement' && !isKeptInBalance(group),
+  );
   const locationNames = new Map(payments.map((group) => [group.locationId, group.locationName]));
   return {
     collected: sumTotals(payments),
@@ -46,7 +68,10 @@ function summarizeGroups(
     keptInBalanceMinor: sumRows(groups.filter(isKeptInBalance), 'amountMinor'),
     bySource: createBreakdown(payments, 'source'),
     byMethod: createBreakdown(payments, 'method'),
-    byLocation: createBreakdown(payments, 'locationId').map((total) => ({ ...total, name: locationNames.get(total.id) ?? null })),
+    byLocation: createBreakdown(payments, 'locationId').map((total) => ({
+      ...total,
+      name: locationNames.get(total.id) ?? null,
+    })),
   };
 }
 
@@ -65,16 +90,21 @@ export class ReportsService {
     const { range, previousRange, interval } = resolvePeriod(query, today);
     const currency = query.currency ?? business.baseCurrency;
     const scope = { businessId: business.id, currency, range };
-    const [groups, amounts, previousAmounts, topCustomers, unpaidTotals, wallets] = await Promise.all([
-      selectGroupTotals(db, scope),
-      selectBucketAmounts(db, scope, interval),
-      selectBucketAmounts(db, { ...scope, range: previousRange }, interval),
-      permissions.includes('customer.view') ? selectTopCustomers(db, scope, today) : [],
-      permissions.includes('invoice.view') ? selectUnpaidTotals(db, business.id, today) : undefined,
-      this.ledger.listWallets(db, business.id),
-    ]);
+    const [groups, amounts, previousAmounts, topCustomers, unpaidTotals, wallets] =
+      await Promise.all([
+        selectGroupTotals(db, scope),
+        selectBucketAmounts(db, scope, interval),
+        selectBucketAmounts(db, { ...scope, range: previousRange }, interval),
+        permissions.includes('customer.view') ? selectTopCustomers(db, scope, today) : [],
+        permissions.includes('invoice.view')
+          ? selectUnpaidTotals(db, business.id, today)
+          : undefined,
+        this.ledger.listWallets(db, business.id),
+      ]);
     const summary = summarizeGroups(groups);
-    const usedCurrencies = [...wallets, ...(unpaidTotals ?? [])].map((row) => row.currency).toSorted();
+    const usedCurrencies = [...wallets, ...(unpaidTotals ?? [])]
+      .map((row) => row.currency)
+      .toSorted();
     return {
       ...summary,
       currency,
@@ -89,7 +119,12 @@ export class ReportsService {
       })),
       previousCollectedMinor: previousAmounts.reduce((sum, amountMinor) => sum + amountMinor, 0),
       byCustomer: appendRemainder(topCustomers, summary.collected),
-      receivables: unpaidTotals && groupByAge(unpaidTotals.filter((total) => total.currency === currency), today),
+      receivables:
+        unpaidTotals &&
+        groupByAge(
+          unpaidTotals.filter((total) => total.currency === currency),
+          today,
+        ),
     };
   }
 }

@@ -1,6 +1,12 @@
 import { Controller, Get } from '@nestjs/common';
 import type { Member } from '../common/caller.js';
-import { BUSINESS_PATH, CurrentMember, IdParam, RequirePermission, Returns } from '../common/route.decorators.js';
+import {
+  BUSINESS_PATH,
+  CurrentMember,
+  IdParam,
+  RequirePermission,
+  Returns,
+} from '../common/route.decorators.js';
 import { transactionDetailSchema, type TransactionDetail } from './transaction-detail.schemas.js';
 import { TransactionDetailService } from './transaction-detail.service.js';
 

@@ -31,7 +31,9 @@ export class TransactionDetailService {
       .from(transactions)
       .leftJoin(payments, eq(payments.id, transactions.id))
       .leftJoin(locations, eq(locations.id, transactions.locationId))
-      .where(and(eq(transactions.id, transactionId), eq(transactions.businessId, member.business.id)));
+      .where(
+        and(eq(transactions.id, transactionId), eq(transactions.businessId, member.business.id)),
+      );
     if (!row) {
       throw Problem.notFound('transaction');
     }
@@ -40,7 +42,11 @@ export class TransactionDetailService {
     }
     const [settlement, refundPage] = await Promise.all([
       this.settlementStatus.findPaymentSettlement(member.business, row),
-      this.feed.listTransactions(member, { type: 'refund', sourceId: row.id, limit: MAX_REFUND_COUNT }),
+      this.feed.listTransactions(member, {
+        type: 'refund',
+        sourceId: row.id,
+        limit: MAX_REFUND_COUNT,
+      }),
     ]);
     return {
       ...row,

@@ -6,10 +6,7 @@ import { Database } from '../database/database.js';
 import type { Page } from '../database/pagination.js';
 import { locations } from '../locations/locations.tables.js';
 import { selectFeedPage, selectFilterValues } from './feed-query.js';
-import type {
-  TransactionFilterOptions,
-  TransactionQuery,
-} from './transactions.schemas.js';
+import type { TransactionFilterOptions, TransactionQuery } from './transactions.schemas.js';
 import type { TransactionRow } from './transactions.tables.js';
 
 export function canViewAllTypes(member: Member): boolean {

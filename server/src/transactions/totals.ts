@@ -60,6 +60,9 @@ export function sumColumn(column: Column): SQL<number> {
   return sql`coalesce(sum(${column}), 0)`.mapWith(Number);
 }
 
-export function sumRows<Field extends string>(rows: readonly Record<Field, number>[], field: Field): number {
+export function sumRows<Field extends string>(
+  rows: readonly Record<Field, number>[],
+  field: Field,
+): number {
   return rows.reduce((sum, row) => sum + row[field], 0);
 }

@@ -98,6 +98,9 @@ export const transactions = pgTable(
         table.businessId,
         table.searchText.op('gin_trgm_ops'),
       ),
+      index('transactions_settlement_index')
+        .on(table.businessId, ...feedOrder)
+        .where(sql`${table.type} = 'settlement'`),
       index('transactions_customer_index')
         .on(table.customerId, ...feedOrder)
         .where(isNotNull(table.customerId)),

@@ -1,0 +1,65 @@
+import { Readable } from 'node:stream';
+import { TZDate } from '@date-fns/tz';
+import { StreamableFile } from '@nestjs/common';
+import { stringify } from 'csv-stringify';
+import { CURRENCIES, type CurrencyCode } from '../common/currencies.js';
+import type { Page } from '../database/pagination.js';
+import { formatDecimal } from '../portable/money-text.js';
+
+const BATCH_SIZE = 1000;
+
+/** Options for one csv-stringify field. Without them, `-150.00` would be escaped as a formula. */
+interface AmountCell {
+  value: string;
+  escape_formulas: false;
+}
+
+/** Each column's heading, with the function that fills its cell. */
+export type CsvColumns<Row> = Record<string, (row: Row) => string | AmountCell | null | undefined>;
+
+export function createAmountCell(amountMinor: number, currency: CurrencyCode): AmountCell {
+  return {
+    value: formatDecimal(amountMinor, CURRENCIES[currency].decimalPlaces),
+    escape_formulas: false,
+  };
+}
+
+/** Formats as `2027-01-11 10:00:00`, which spreadsheets read as a date. */
+export function formatLocalTime(instant: Date, timeZone: string): string {
+  return new TZDate(instant, timeZone).toISOString().slice(0, 19).replace('T', ' ');
+}
+
+/** Yields every item of a keyset-paginated list, with one page in memory at a time. */
+export async function* readAllPages<Item>(
+  loadPage: (query: { cursor?: string; limit: number }) => Promise<Page<Item>>,
+): AsyncGenerator<Item> {
+  let cursor: string | undefined;
+  do {
+    const page = await loadPage({ cursor, limit: BATCH_SIZE });
+    yield* page.items;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}
+
+/** Streams `rows` as fast as the client reads them. The byte order mark makes Excel read UTF-8. */
+export function createCsvFile<Row>(
+  fileName: string,
+  columns: CsvColumns<Row>,
+  rows: AsyncIterable<Row>,
+): StreamableFile {
+  const cellGetters = Object.values(columns);
+  const records = Readable.from(rows).map((row: Row) => cellGetters.map((getCell) => getCell(row)));
+  const stringifier = stringify({
+    bom: true,
+    header: true,
+    columns: Object.keys(columns),
+    record_delimiter: 'windows',
+    quoted_match: /[\r\n;]/,
+    escape_formulas: true,
+    cast: { object: (cell) => cell as AmountCell },
+  });
+  return new StreamableFile(records.compose(stringifier), {
+    type: 'text/csv; charset=utf-8',
+    disposition: `attachment; filename="${fileName}"`,
+  });
+}
