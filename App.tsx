@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ConfirmProvider } from './src/components/common/ConfirmProvider';
+import { ErrorBoundary } from './src/components/common/ErrorBoundary';
 import { ToastProvider } from './src/components/common/ToastProvider';
 import { DeviceServicesContext } from './src/hooks/useDeviceServices';
 import { RootStack } from './src/navigation/RootStack';
@@ -58,7 +59,9 @@ export function AppProviders({
 export function App(props: AppProps): ReactNode {
   return (
     <AppProviders {...props}>
-      <SessionNavigation Navigator={RootStack} />
+      <ErrorBoundary>
+        <SessionNavigation Navigator={RootStack} />
+      </ErrorBoundary>
     </AppProviders>
   );
 }

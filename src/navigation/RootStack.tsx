@@ -2,8 +2,9 @@ import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, Suspense, type ComponentType, type ReactNode } from 'react';
 import { NoPermissionState, Screen } from '../components/common';
+import { ErrorBoundary } from '../components/common/ErrorBoundary';
 import { isBottomBarRoute } from '../constants/entries';
-import { usePermissions } from '../hooks';
+import { useAppNavigation, usePermissions } from '../hooks';
 import type { RouteAccess, RouteDefinition } from './RouteTable';
 import { routes } from './routes';
 
@@ -22,6 +23,7 @@ function createRouteComponent({ load, permission }: RouteDefinition<object>): Co
   const LazyScreen = lazy(load);
   return function RouteComponent(props): ReactNode {
     const { hasPermission } = usePermissions();
+    const navigation = useAppNavigation();
     if (!hasPermission(permission)) {
       return (
         <Screen title="No access">
@@ -30,9 +32,11 @@ function createRouteComponent({ load, permission }: RouteDefinition<object>): Co
       );
     }
     return (
-      <Suspense>
-        <LazyScreen {...props} />
-      </Suspense>
+      <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+        <Suspense>
+          <LazyScreen {...props} />
+        </Suspense>
+      </ErrorBoundary>
     );
   };
 }

@@ -1,6 +1,7 @@
 import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useState, type ComponentType, type ReactNode } from 'react';
+import { AppLock } from '../components/auth/AppLock';
 import { StartupScreen } from '../components/common/StartupScreen';
 import { MoneyProvider } from '../components/money/MoneyProvider';
 import { AccountContext } from '../hooks/useAccount';
@@ -26,30 +27,33 @@ export function SessionNavigation({
   }
   const { account } = startup;
   const business = account?.business;
+  const navigation = (
+    <NavigationContainer
+      key={`${account?.user.id}:${business?.id}`}
+      linking={linking}
+      initialState={hasOpenedBusiness ? HOME_STATE : undefined}
+      onReady={() => business && setHasOpenedBusiness(true)}
+      documentTitle={{ enabled: false }}
+      theme={{
+        ...DefaultTheme,
+        dark: scheme === 'dark',
+        colors: { ...DefaultTheme.colors, background: colors.canvas },
+      }}
+    >
+      {business ? (
+        <MoneyProvider>
+          <Navigator sessionAccess="member" />
+        </MoneyProvider>
+      ) : (
+        <PortalProvider>
+          <Navigator sessionAccess={account ? 'noBusiness' : 'signedOut'} />
+        </PortalProvider>
+      )}
+    </NavigationContainer>
+  );
   return (
     <AccountContext value={account}>
-      <NavigationContainer
-        key={`${account?.user.id}:${business?.id}`}
-        linking={linking}
-        initialState={hasOpenedBusiness ? HOME_STATE : undefined}
-        onReady={() => business && setHasOpenedBusiness(true)}
-        documentTitle={{ enabled: false }}
-        theme={{
-          ...DefaultTheme,
-          dark: scheme === 'dark',
-          colors: { ...DefaultTheme.colors, background: colors.canvas },
-        }}
-      >
-        {business ? (
-          <MoneyProvider>
-            <Navigator sessionAccess="member" />
-          </MoneyProvider>
-        ) : (
-          <PortalProvider>
-            <Navigator sessionAccess={account ? 'noBusiness' : 'signedOut'} />
-          </PortalProvider>
-        )}
-      </NavigationContainer>
+      {account ? <AppLock>{navigation}</AppLock> : navigation}
     </AccountContext>
   );
 }

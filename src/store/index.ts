@@ -7,10 +7,11 @@ import {
 } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { configureApiClient } from '../services/api/httpClient';
+import { appLockSlice } from './appLock';
 import { endSession, sessionSlice } from './session';
 import type { ThunkDependencies } from './types';
 
-const rootReducer = combineSlices(sessionSlice);
+const rootReducer = combineSlices(appLockSlice, sessionSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;

@@ -3,6 +3,7 @@ import { getMe, signOut } from '../services/api';
 import { removePersistedCache } from '../services/query/persistence';
 import { ALL_USERS_KEY, getMeKey } from '../services/query/queryKeys';
 import { createStoredValue } from '../services/storage';
+import { loadUnlockPreference, lockRequested } from './appLock';
 import type { AppThunk } from './types';
 
 interface Credentials {
@@ -63,14 +64,14 @@ export function restoreSession(): AppThunk {
         services.secureStorage.getSessionToken(),
         storedSession.read(),
       ]);
-      dispatch(
-        token && stored
-          ? sessionStarted({
-              credentials: { userId: stored.userId, token },
-              selectedBusinessId: stored.selectedBusinessId,
-            })
-          : sessionEnded(null),
-      );
+      if (!token || !stored) {
+        dispatch(sessionEnded(null));
+        return;
+      }
+      const { userId, selectedBusinessId } = stored;
+      await dispatch(loadUnlockPreference(userId));
+      dispatch(lockRequested());
+      dispatch(sessionStarted({ credentials: { userId, token }, selectedBusinessId }));
     } catch (error) {
       services.crashReporter.recordError(error as Error);
       dispatch(sessionEnded(null));
@@ -85,6 +86,7 @@ export function startSession(token: string): AppThunk {
     const userId = me.user.id;
     await services.secureStorage.setSessionToken(token);
     await storedSession.write({ userId, selectedBusinessId: null });
+    await dispatch(loadUnlockPreference(userId));
     queryClient.setQueryData(getMeKey(userId), me);
     dispatch(sessionStarted({ credentials: { userId, token }, selectedBusinessId: null }));
   };

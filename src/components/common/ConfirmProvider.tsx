@@ -1,6 +1,7 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { ConfirmContext, type Confirm, type ConfirmOptions } from '../../hooks/useConfirm';
+import { useAppSelector } from '../../store';
 import { createStyles, radii, spacing } from '../../theme';
 import { Button, ButtonRow, Stack, Text } from '../ui';
 
@@ -63,6 +64,14 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
       ),
     [],
   );
+
+  // A dialog is a native window above the lock screen, so locking cancels it.
+  const isLocked = useAppSelector((state) => state.appLock.isLocked);
+  const cancelDialog = useEffectEvent(() => dialogProps?.onAnswer(false));
+  useEffect(() => {
+    if (isLocked) cancelDialog();
+  }, [isLocked]);
+
   return (
     <ConfirmContext value={confirm}>
       {children}

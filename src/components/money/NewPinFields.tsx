@@ -1,14 +1,25 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { PasswordField, TextField } from '../form/TextField';
+import { CurrentPasswordField } from '../auth/CredentialFields';
+import { TextField } from '../form/TextField';
 import { Row, Stack } from '../ui';
 import { PIN_LENGTH } from './PinPad';
 
 export interface NewPinValues {
   password: string;
+  currentPin: string;
   pin: string;
   repeatedPin: string;
 }
+
+export const EMPTY_PIN_VALUES: NewPinValues = {
+  password: '',
+  currentPin: '',
+  pin: '',
+  repeatedPin: '',
+};
+
+const LENGTH_MESSAGE = `Enter ${PIN_LENGTH} digits.`;
 
 const PIN_INPUT_PROPS = {
   icon: 'dialpad',
@@ -16,27 +27,27 @@ const PIN_INPUT_PROPS = {
   keyboardType: 'number-pad',
   maxLength: PIN_LENGTH,
   autoComplete: 'off',
-  required: 'Enter 4 digits.',
+  required: LENGTH_MESSAGE,
+  validate: (pin: string) => (/^\d{4}$/.test(pin) ? undefined : LENGTH_MESSAGE),
 } as const;
 
-export function NewPinFields({ control }: { control: Control<NewPinValues> }): ReactNode {
+interface NewPinFieldsProps {
+  control: Control<NewPinValues>;
+  /** The field that authorizes the new PIN. */
+  credential?: 'password' | 'currentPin';
+}
+
+export function NewPinFields({ control, credential = 'password' }: NewPinFieldsProps): ReactNode {
   return (
     <>
-      <PasswordField
-        control={control}
-        name="password"
-        label="Your password"
-        required="Enter your password."
-      />
+      {credential === 'password' ? (
+        <CurrentPasswordField control={control} name="password" label="Your password" />
+      ) : (
+        <TextField {...PIN_INPUT_PROPS} control={control} name="currentPin" label="Current PIN" />
+      )}
       <Row align="flex-start">
         <Stack flex={1}>
-          <TextField
-            {...PIN_INPUT_PROPS}
-            control={control}
-            name="pin"
-            label="New PIN"
-            validate={(pin) => (/^\d{4}$/.test(pin) ? undefined : PIN_INPUT_PROPS.required)}
-          />
+          <TextField {...PIN_INPUT_PROPS} control={control} name="pin" label="New PIN" />
         </Stack>
         <Stack flex={1}>
           <TextField

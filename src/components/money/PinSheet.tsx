@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import {
@@ -7,13 +6,14 @@ import {
   useCountdown,
   useDeviceServices,
   useFormSubmit,
+  useOpenRoute,
 } from '../../hooks';
+import { useStoredPin } from '../../hooks/useStoredPin';
 import { hasErrorCode, setPin } from '../../services/api';
-import { getUserKey } from '../../services/query/queryKeys';
 import { formatCountdown } from '../../utils/dates';
 import { FormError } from '../form/FormError';
-import { Button, Sheet, Text } from '../ui';
-import { NewPinFields, type NewPinValues } from './NewPinFields';
+import { Button, Sheet, Text, TextButton } from '../ui';
+import { EMPTY_PIN_VALUES, NewPinFields, type NewPinValues } from './NewPinFields';
 import { PinPad } from './PinPad';
 
 export interface PinPrompt {
@@ -25,7 +25,7 @@ export interface PinPrompt {
 }
 
 function FirstPinForm({ onSaved }: { onSaved: (pin: string) => void }): ReactNode {
-  const form = useForm<NewPinValues>({ defaultValues: { password: '', pin: '', repeatedPin: '' } });
+  const form = useForm({ defaultValues: EMPTY_PIN_VALUES });
   const savePin = useApiMutation(({ password, pin }: NewPinValues) =>
     setPin({ body: { password, pin } }),
   );
@@ -50,12 +50,8 @@ export function PinSheet({ isOpen, prompt }: { isOpen: boolean; prompt: PinPromp
   const [errorMessage, setErrorMessage] = useState<string>();
   const [lockedUntil, setLockedUntil] = useState<number>();
   const lockedSecondCount = useCountdown(lockedUntil);
-  const storedPinQuery = useQuery({
-    queryKey: getUserKey(user.id, ['hasStoredPin']),
-    queryFn: () => secureStorage.hasPin(user.id),
-    networkMode: 'always',
-    gcTime: 0,
-  });
+  const storedPin = useStoredPin();
+  const openRoute = useOpenRoute();
 
   async function submitPin(pin: string, isStoredPin = false): Promise<void> {
     setHasPin(true);
@@ -68,7 +64,7 @@ export function PinSheet({ isOpen, prompt }: { isOpen: boolean; prompt: PinPromp
       if (hasErrorCode(error, 'pin_incorrect')) {
         setErrorMessage(error.message);
         // The PIN was changed on another device. The stored copy would use up the remaining tries.
-        if (isStoredPin) await secureStorage.clearPin(user.id).then(() => storedPinQuery.refetch());
+        if (isStoredPin) await storedPin.clearPin();
       } else if (hasErrorCode(error, 'pin_locked'))
         setLockedUntil(Date.now() + Number(error.meta.remainingSeconds) * 1000);
       else if (hasErrorCode(error, 'pin_not_set')) setHasPin(false);
@@ -81,6 +77,11 @@ export function PinSheet({ isOpen, prompt }: { isOpen: boolean; prompt: PinPromp
     const pin = await secureStorage.getPin(user.id, prompt.summary);
     if (pin === null) setIsPending(false);
     else await submitPin(pin, true);
+  }
+
+  function openPinReset(): void {
+    prompt.onCancel();
+    openRoute('ResetPin');
   }
 
   const isLocked = lockedSecondCount > 0;
@@ -98,7 +99,7 @@ export function PinSheet({ isOpen, prompt }: { isOpen: boolean; prompt: PinPromp
       {hasPin ? (
         <PinPad
           onComplete={submitPin}
-          onBiometricPress={storedPinQuery.data ? submitStoredPin : undefined}
+          onBiometricPress={storedPin.isStored ? submitStoredPin : undefined}
           error={
             isLocked
               ? `Too many wrong tries. Try again in ${formatCountdown(lockedSecondCount)}.`
@@ -110,6 +111,7 @@ export function PinSheet({ isOpen, prompt }: { isOpen: boolean; prompt: PinPromp
       ) : (
         <FirstPinForm onSaved={submitPin} />
       )}
+      {hasPin && <TextButton label="Forgot PIN?" disabled={isPending} onPress={openPinReset} />}
     </Sheet>
   );
 }

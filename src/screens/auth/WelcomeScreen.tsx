@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/common';
-import { Button, Logo, Row, Stack, Text } from '../../components/ui';
+import { Button, Logo, Row, Stack, Text, TextButton } from '../../components/ui';
 import { FixedColorScheme } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 import { WelcomeIllustration } from './WelcomeIllustration';
@@ -29,7 +29,19 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): R
               Invoices, payment links, in-store sales and transfers, in one business account.
             </Text>
           </Stack>
-          <Button variant="neutral" label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+          <Stack gap="sm">
+            <Button
+              variant="accent"
+              label="Create a business account"
+              onPress={() => navigation.navigate('SignUp')}
+            />
+            <Button
+              variant="neutral"
+              label="Sign in"
+              onPress={() => navigation.navigate('SignIn')}
+            />
+            <TextButton label="Join a team" onPress={() => navigation.navigate('JoinTeam')} />
+          </Stack>
         </Stack>
       </Screen>
     </FixedColorScheme>

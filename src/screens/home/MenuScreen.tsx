@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/common';
 import { Avatar, Card, IconButton, IconTile, Row, Section, Stack, Text } from '../../components/ui';
 import { MENU_SECTIONS, type Entry } from '../../constants/entries';
-import { useAccount, useBusiness, useOpenRoute, usePermissions, useSession } from '../../hooks';
+import { useAccount, useBusiness, useOpenRoute, usePermissions } from '../../hooks';
 import { spacing } from '../../theme';
 
 function MenuHeader(): ReactNode {
   const { user } = useAccount();
   const business = useBusiness();
-  const { confirmSignOut } = useSession();
+  const openRoute = useOpenRoute();
   return (
     <Row>
       <Avatar name={user.displayName || business.name} tone="inverse" />
@@ -21,7 +21,12 @@ function MenuHeader(): ReactNode {
           {user.displayName || user.email}
         </Text>
       </Stack>
-      <IconButton variant="outlined" icon="logout" label="Sign out" onPress={confirmSignOut} />
+      <IconButton
+        variant="outlined"
+        icon="settings"
+        label="Settings"
+        onPress={() => openRoute('Settings')}
+      />
     </Row>
   );
 }

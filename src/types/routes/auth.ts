@@ -1,5 +1,8 @@
 export type AuthRoutes = {
   Welcome: undefined;
+  SignUp: undefined;
+  JoinTeam: undefined;
   SignIn: undefined;
+  ResetPassword: { email: string };
   NoBusiness: undefined;
 };
