@@ -9,10 +9,7 @@ import { formatDecimal } from '../portable/money-text.js';
 const BATCH_SIZE = 1000;
 
 /** Options for one csv-stringify field. Without them, `-150.00` would be escaped as a formula. */
-interface AmountCell {
-  value: string;
-  escape_formulas: false;
-}
+type AmountCell = { value: string; escape_formulas: false };
 
 /** Each column's heading, with the function that fills its cell. */
 export type CsvColumns<Row> = Record<string, (row: Row) => string | AmountCell | null | undefined>;
