@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+// Paper's Babel plugin cannot rewrite MD3LightTheme or MD3DarkTheme; either would bundle all of Paper.
+import { configureFonts, DefaultTheme, ThemeProvider } from 'react-native-paper';
 import { enGB, registerTranslation } from 'react-native-paper-dates';
 import { fonts, useTheme } from '../../theme';
 
@@ -13,19 +14,25 @@ const pickerFonts = configureFonts({ config: { fontFamily: fonts.medium, fontWei
 export function PickerTheme({ children }: { children: ReactNode }): ReactNode {
   const { scheme, colors } = useTheme();
   const theme = useMemo(() => {
-    const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
     return {
-      ...baseTheme,
+      ...DefaultTheme,
+      dark: scheme === 'dark',
       fonts: pickerFonts,
       colors: {
-        ...baseTheme.colors,
+        ...DefaultTheme.colors,
         primary: colors.brand,
         onPrimary: colors.onBrand,
         primaryContainer: colors.brandTint,
         onPrimaryContainer: colors.onBrandTint,
         secondaryContainer: colors.brandTint,
         onSecondaryContainer: colors.onBrandTint,
+        tertiaryContainer: colors.brandTint,
+        onTertiaryContainer: colors.onBrandTint,
+        error: colors.danger,
         background: colors.card,
+        onBackground: colors.text,
+        surfaceDisabled: colors.field,
+        onSurfaceDisabled: colors.inactive,
         surface: colors.card,
         onSurface: colors.text,
         surfaceVariant: colors.field,
@@ -33,7 +40,7 @@ export function PickerTheme({ children }: { children: ReactNode }): ReactNode {
         outline: colors.inactive,
         outlineVariant: colors.outline,
         backdrop: colors.scrim,
-        elevation: { ...baseTheme.colors.elevation, level3: colors.card },
+        elevation: { ...DefaultTheme.colors.elevation, level3: colors.card },
       },
     };
   }, [scheme, colors]);
