@@ -1,5 +1,7 @@
-import { useAppDispatch } from '../store';
+import { useAppDispatch, useAppSelector } from '../store';
+import { discardDrafts, selectUserDrafts } from '../store/draftQueue';
 import { revokeSession, selectBusiness, startSession } from '../store/session';
+import { formatCount } from '../utils/text';
 import { useConfirm } from './useConfirm';
 
 interface SessionActions {
@@ -14,17 +16,18 @@ interface SessionActions {
 export function useSession(): SessionActions {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const drafts = useAppSelector(selectUserDrafts);
   return {
     startSession: (token) => dispatch(startSession(token)),
     switchBusiness: (businessId) => dispatch(selectBusiness(businessId)),
     async confirmSignOut() {
       const isConfirmed = await confirm({
         title: 'Sign out?',
-        message: 'Your saved balances and lists will be removed from this phone.',
+        message: drafts.length > 0 ? `${formatCount(drafts.length, 'draft has', 'drafts have')} not synced and will be lost. Check Customers and Invoices before you sign out.` : 'Your saved balances and lists will be removed from this phone.',
         confirmLabel: 'Sign out',
         isDestructive: true,
       });
-      if (isConfirmed) await dispatch(revokeSession());
+      if (isConfirmed) await Promise.all([dispatch(revokeSession()), dispatch(discardDrafts(drafts))]);
     },
   };
 }

@@ -5,6 +5,7 @@ import { AppLock } from '../components/auth/AppLock';
 import { StartupScreen } from '../components/common/StartupScreen';
 import { MoneyProvider } from '../components/money/MoneyProvider';
 import { AccountContext } from '../hooks/useAccount';
+import { useDraftSync } from '../hooks/useDraftQueue';
 import { useStartup } from '../hooks/useStartup';
 import { useTheme } from '../theme';
 import { linking, type RootStackProps } from './RootStack';
@@ -19,6 +20,7 @@ export function SessionNavigation({
 }): ReactNode {
   const { scheme, colors } = useTheme();
   const startup = useStartup();
+  useDraftSync();
   // The link that launched the app applies to the first business only.
   const [hasOpenedBusiness, setHasOpenedBusiness] = useState(false);
 

@@ -8,10 +8,11 @@ import {
 import { useDispatch, useSelector } from 'react-redux';
 import { configureApiClient } from '../services/api/httpClient';
 import { appLockSlice } from './appLock';
+import { draftQueueSlice } from './draftQueue';
 import { endSession, sessionSlice } from './session';
 import type { ThunkDependencies } from './types';
 
-const rootReducer = combineSlices(appLockSlice, sessionSlice);
+const rootReducer = combineSlices(draftQueueSlice, appLockSlice, sessionSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;

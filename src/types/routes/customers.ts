@@ -1,1 +1,5 @@
-export type CustomersRoutes = Record<never, never>;
+export type CustomersRoutes = {
+  Customers: undefined;
+  CustomerDetail: { customerId: string };
+  CustomerEditor: { customerId?: string } | undefined;
+};

@@ -1,1 +1,14 @@
-export type InvoicesRoutes = Record<never, never>;
+import type { ListInvoicesData } from '../../services/api';
+
+export type InvoiceFilters = Pick<
+  NonNullable<ListInvoicesData['query']>,
+  'status' | 'customerId' | 'currency' | 'dueFrom' | 'dueTo'
+>;
+
+export type InvoicesRoutes = {
+  Invoices: undefined;
+  FilteredInvoices: { title?: string; filters: InvoiceFilters };
+  InvoiceDetail: { invoiceId: string; opensSendSheet?: boolean };
+  /** Edits `invoiceId`, copies `duplicateOfId`, or starts a new invoice, for `customerId` if given. */
+  InvoiceEditor: { invoiceId?: string; duplicateOfId?: string; customerId?: string } | undefined;
+};

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { ListScreen } from '../../components/common';
+import { CustomerRow } from '../../components/customers/CustomerRow';
+import { SearchBar } from '../../components/ui';
+import { usePermissions, useSearch } from '../../hooks';
+import { useCustomerList } from '../../hooks/useCustomers';
+import type { ScreenProps } from '../../types/routes';
+
+export default function CustomersScreen({ navigation }: ScreenProps<'Customers'>): ReactNode {
+  const search = useSearch();
+  const { query, items } = useCustomerList(search.term);
+  const addAction = usePermissions().hasPermission('customer.manage')
+    ? { label: 'New customer', onPress: () => navigation.navigate('CustomerEditor') }
+    : undefined;
+  return (
+    <ListScreen
+      title="Customers"
+      query={query}
+      items={items}
+      isFiltered={Boolean(search.term)}
+      onClearFilters={search.clear}
+      addAction={addAction}
+      empty={{
+        icon: 'people',
+        title: 'No customers yet',
+        message: 'The people and companies that you invoice appear here.',
+        action: addAction && { ...addAction, label: 'Add a customer' },
+      }}
+      renderRow={(customer) => (
+        <CustomerRow
+          customer={customer}
+          onPress={() =>
+            navigation.navigate(customer.draft ? 'CustomerEditor' : 'CustomerDetail', {
+              customerId: customer.id,
+            })
+          }
+        />
+      )}
+    >
+      <SearchBar {...search.inputProps} placeholder="Name, email or phone" />
+    </ListScreen>
+  );
+}
