@@ -34,7 +34,14 @@ export const QUICK_ACTION_ENTRIES: Entry[] = [
 ];
 
 export const REQUEST_PAYMENT_ENTRIES: Entry[] = [
-  { label: 'Invoice', description: 'Bill a customer for items or work', icon: 'receipt-long', tone: 'brand', route: 'InvoiceEditor', permission: 'invoice.manage' },
+  {
+    label: 'Invoice',
+    description: 'Bill a customer for items or work',
+    icon: 'receipt-long',
+    tone: 'brand',
+    route: 'InvoiceEditor',
+    permission: 'invoice.manage',
+  },
 
   // { label: 'Payment link', description: 'One link that many people can pay', icon: 'link', tone: 'info', route: 'PaymentLinkEditor', permission: 'payment_link.manage' },
 
@@ -45,7 +52,13 @@ export const MENU_SECTIONS: { title: string; entries: Entry[] }[] = [
   {
     title: 'Get paid',
     entries: [
-      { label: 'Customers', icon: 'people', tone: 'brand', route: 'Customers', permission: 'customer.view' },
+      {
+        label: 'Customers',
+        icon: 'people',
+        tone: 'brand',
+        route: 'Customers',
+        permission: 'customer.view',
+      },
 
       // { label: 'Payment links', icon: 'link', tone: 'info', route: 'PaymentLinks', permission: 'payment.view' },
 

@@ -23,11 +23,15 @@ export function useSession(): SessionActions {
     async confirmSignOut() {
       const isConfirmed = await confirm({
         title: 'Sign out?',
-        message: drafts.length > 0 ? `${formatCount(drafts.length, 'draft has', 'drafts have')} not synced and will be lost. Check Customers and Invoices before you sign out.` : 'Your saved balances and lists will be removed from this phone.',
+        message:
+          drafts.length > 0
+            ? `${formatCount(drafts.length, 'draft has', 'drafts have')} not synced and will be lost. Check Customers and Invoices before you sign out.`
+            : 'Your saved balances and lists will be removed from this phone.',
         confirmLabel: 'Sign out',
         isDestructive: true,
       });
-      if (isConfirmed) await Promise.all([dispatch(revokeSession()), dispatch(discardDrafts(drafts))]);
+      if (isConfirmed)
+        await Promise.all([dispatch(revokeSession()), dispatch(discardDrafts(drafts))]);
     },
   };
 }

@@ -36,10 +36,7 @@ const { draftsRestored, draftQueued, draftRemoved } = draftQueueSlice.actions;
 
 /** The signed-in user's drafts in all of their businesses, oldest first. */
 export const selectUserDrafts = createSelector(
-  [
-    (state: RootState) => state.draftQueue,
-    (state: RootState) => state.session.credentials?.userId,
-  ],
+  [(state: RootState) => state.draftQueue, (state: RootState) => state.session.credentials?.userId],
   (queue, userId) =>
     adapter
       .getSelectors()

@@ -3,7 +3,9 @@ import type { Queued } from '../../services/drafts';
 import { Banner, type Status } from '../ui';
 
 export function getDraftStatus({ rejection }: Queued): Status {
-  return rejection ? { label: 'Not synced', tone: 'danger' } : { label: 'Will sync', tone: 'warning' };
+  return rejection
+    ? { label: 'Not synced', tone: 'danger' }
+    : { label: 'Will sync', tone: 'warning' };
 }
 
 /** Says where a queued draft is, or why the server refused it. */

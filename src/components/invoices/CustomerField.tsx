@@ -26,7 +26,12 @@ export function CustomerField({ form }: InvoiceFormProps): ReactNode {
   return (
     <Stack gap="xs">
       {field.value ? (
-        <CounterpartyCard title="Customer" name={name} description={contact} onChange={openPicker} />
+        <CounterpartyCard
+          title="Customer"
+          name={name}
+          description={contact}
+          onChange={openPicker}
+        />
       ) : (
         <Card tone="brand" onPress={openPicker}>
           <Row>

@@ -25,6 +25,11 @@ export function InvoiceCurrencyField({ form }: InvoiceFormProps): ReactNode {
   }
 
   return (
-    <CurrencyField control={form.control} name="currency" label="Currency" onSelect={changeCurrency} />
+    <CurrencyField
+      control={form.control}
+      name="currency"
+      label="Currency"
+      onSelect={changeCurrency}
+    />
   );
 }

@@ -42,7 +42,11 @@ function validateItems(items: InvoiceItem[], values: InvoiceFormValues): string 
 /** A line is typed in a sheet with its own form, so typing renders none of the rows. */
 export function ItemsField({ form: { control } }: InvoiceFormProps): ReactNode {
   const currency = useWatch({ control, name: 'currency' });
-  const { value: items, error, onChange } = useFormField<InvoiceFormValues, InvoiceItem[]>({
+  const {
+    value: items,
+    error,
+    onChange,
+  } = useFormField<InvoiceFormValues, InvoiceItem[]>({
     control,
     name: 'items',
     validate: validateItems,
@@ -76,7 +80,13 @@ export function ItemsField({ form: { control } }: InvoiceFormProps): ReactNode {
     <Section title="Items">
       <ListCard>
         {items.map((item, index) => (
-          <EditableItemRow key={index} {...item} currency={currency} index={index} onEdit={openSheet} />
+          <EditableItemRow
+            key={index}
+            {...item}
+            currency={currency}
+            index={index}
+            onEdit={openSheet}
+          />
         ))}
         <Row style={styles.addRow}>
           <TextButton

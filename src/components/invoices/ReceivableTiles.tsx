@@ -16,7 +16,8 @@ export function ReceivableTiles({ totals, currency, onSelect }: ReceivableTilesP
   const formatMoney = useMoneyFormatter();
   const { baseCurrency } = useBusiness();
   const sortedTotals = [...totals].sort(
-    (first, second) => Number(second.currency === baseCurrency) - Number(first.currency === baseCurrency),
+    (first, second) =>
+      Number(second.currency === baseCurrency) - Number(first.currency === baseCurrency),
   );
 
   function describeTotals(group: 'outstanding' | 'overdue'): { value: string[]; caption: string } {

@@ -68,7 +68,15 @@ export function toInvoiceTax({
 
 export function toInvoiceBody(values: InvoiceFormValues): InvoiceBody {
   const { customerId, items, currency, dueDate, note, allowsPartPayments } = values;
-  return { customerId, items, currency, dueDate, note, allowsPartPayments, tax: toInvoiceTax(values) };
+  return {
+    customerId,
+    items,
+    currency,
+    dueDate,
+    note,
+    allowsPartPayments,
+    tax: toInvoiceTax(values),
+  };
 }
 
 /**

@@ -2,8 +2,23 @@ import type { InvoicesRoutes } from '../../types/routes/invoices';
 import type { RouteTable } from '../RouteTable';
 
 export const invoicesRoutes: RouteTable<InvoicesRoutes> = {
-  Invoices: { load: () => import('../../screens/invoices/InvoicesScreen'), permission: 'invoice.view', path: 'invoices' },
-  FilteredInvoices: { load: () => import('../../screens/invoices/FilteredInvoicesScreen'), permission: 'invoice.view' },
-  InvoiceDetail: { load: () => import('../../screens/invoices/InvoiceDetailScreen'), permission: 'invoice.view', path: 'invoices/:invoiceId' },
-  InvoiceEditor: { load: () => import('../../screens/invoices/InvoiceEditorScreen'), permission: 'invoice.manage', path: 'invoices/new' },
+  Invoices: {
+    load: () => import('../../screens/invoices/InvoicesScreen'),
+    permission: 'invoice.view',
+    path: 'invoices',
+  },
+  FilteredInvoices: {
+    load: () => import('../../screens/invoices/FilteredInvoicesScreen'),
+    permission: 'invoice.view',
+  },
+  InvoiceDetail: {
+    load: () => import('../../screens/invoices/InvoiceDetailScreen'),
+    permission: 'invoice.view',
+    path: 'invoices/:invoiceId',
+  },
+  InvoiceEditor: {
+    load: () => import('../../screens/invoices/InvoiceEditorScreen'),
+    permission: 'invoice.manage',
+    path: 'invoices/new',
+  },
 };

@@ -8,6 +8,7 @@ import { useQueuedDrafts } from '../../hooks/useDraftQueue';
 import type { Customer } from '../../services/api';
 import type { ScreenProps } from '../../types/routes';
 import { CustomerInvoices } from './CustomerInvoices';
+import { CustomerPayments } from './CustomerPayments';
 
 function ContactRow({ label, value }: { label: string; value: string | null }): ReactNode {
   const copyText = useCopyText();
@@ -74,6 +75,7 @@ export default function CustomerDetailScreen({
           <QueuedDraftBanner draft={queuedDraft} onPress={openEditor} />
           <CustomerProfile customer={customer} />
           {hasPermission('invoice.view') && <CustomerInvoices customer={customer} />}
+          {hasPermission('payment.view') && <CustomerPayments customer={customer} />}
         </>
       )}
     </QueryScreen>

@@ -58,7 +58,12 @@ export function DeliveryForm({ invoice, kind, onDone }: DeliveryFormProps): Reac
   return (
     <>
       <Text color="textSubtle">{`${invoice.customerName} gets a link to pay ${balance}.${draftNotice}`}</Text>
-      <SegmentedField control={form.control} name="channel" label="Send by" options={CHANNEL_OPTIONS} />
+      <SegmentedField
+        control={form.control}
+        name="channel"
+        label="Send by"
+        options={CHANNEL_OPTIONS}
+      />
       {channel === 'email' && (
         <EmailField
           control={form.control}

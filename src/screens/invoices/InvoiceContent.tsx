@@ -33,7 +33,11 @@ export function InvoiceContent({ invoice }: { invoice: Invoice }): ReactNode {
         <Divider isDashed />
         <InvoiceTotalRows invoice={invoice} />
         {amountPaidMinor > 0 && (
-          <DetailRow label="Amount paid" value={formatMoney(amountPaidMinor, currency)} valueColor="brand" />
+          <DetailRow
+            label="Amount paid"
+            value={formatMoney(amountPaidMinor, currency)}
+            valueColor="brand"
+          />
         )}
         {amountPaidMinor > 0 && isUnpaid(invoice) && (
           <DetailRow label="Balance" value={formatMoney(invoice.balanceMinor, currency)} />

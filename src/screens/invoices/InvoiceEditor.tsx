@@ -50,7 +50,11 @@ function EditorButtons({
   });
   return (
     <ButtonRow>
-      <Button variant={isOnline ? 'secondary' : 'primary'} label="Save draft" {...getProps('save')} />
+      <Button
+        variant={isOnline ? 'secondary' : 'primary'}
+        label="Save draft"
+        {...getProps('save')}
+      />
       <Button label="Send invoice" disabled={!isOnline} {...getProps('send')} />
     </ButtonRow>
   );
@@ -64,7 +68,12 @@ interface InvoiceEditorProps {
   defaultValues: InvoiceFormValues;
 }
 
-export function InvoiceEditor({ title, isNew, defaultValues, ...props }: InvoiceEditorProps): ReactNode {
+export function InvoiceEditor({
+  title,
+  isNew,
+  defaultValues,
+  ...props
+}: InvoiceEditorProps): ReactNode {
   const navigation = useAppNavigation();
   const { saveDraft } = useDraftActions();
   const [id] = useState(() => props.id ?? createUuid());

@@ -48,7 +48,11 @@ function DuplicateEditor({ sourceId }: { sourceId: string }): ReactNode {
   return (
     <QueryGate title={NEW_TITLE} query={useInvoice(sourceId)}>
       {(source) => (
-        <InvoiceEditor title={NEW_TITLE} isNew defaultValues={{ ...getInvoiceValues(source), dueDate }} />
+        <InvoiceEditor
+          title={NEW_TITLE}
+          isNew
+          defaultValues={{ ...getInvoiceValues(source), dueDate }}
+        />
       )}
     </QueryGate>
   );
@@ -58,7 +62,12 @@ function SavedDraftEditor({ invoiceId }: { invoiceId: string }): ReactNode {
   return (
     <QueryGate title={EDIT_TITLE} query={useInvoice(invoiceId)}>
       {(invoice) => (
-        <InvoiceEditor title={EDIT_TITLE} id={invoiceId} isNew={false} defaultValues={getInvoiceValues(invoice)} />
+        <InvoiceEditor
+          title={EDIT_TITLE}
+          id={invoiceId}
+          isNew={false}
+          defaultValues={getInvoiceValues(invoice)}
+        />
       )}
     </QueryGate>
   );
@@ -70,7 +79,14 @@ export default function InvoiceEditorScreen({ route }: ScreenProps<'InvoiceEdito
   const [draft] = useState(useQueuedDrafts('invoice').find(({ id }) => id === invoiceId));
   if (draft) {
     const defaultValues = toFormValues({ ...draft.body, customerName: draft.customerName });
-    return <InvoiceEditor title={EDIT_TITLE} id={draft.id} isNew={draft.isNew} defaultValues={defaultValues} />;
+    return (
+      <InvoiceEditor
+        title={EDIT_TITLE}
+        id={draft.id}
+        isNew={draft.isNew}
+        defaultValues={defaultValues}
+      />
+    );
   }
   if (invoiceId) return <SavedDraftEditor invoiceId={invoiceId} />;
   if (duplicateOfId) return <DuplicateEditor sourceId={duplicateOfId} />;

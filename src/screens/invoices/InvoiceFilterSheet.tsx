@@ -72,7 +72,11 @@ interface InvoiceFilterSheetProps {
 export function InvoiceFilterSheet({ filters, ...sheetProps }: InvoiceFilterSheetProps): ReactNode {
   const { status, customerId } = filters;
   return (
-    <FilterSheet<InvoiceFilters> {...sheetProps} value={filters} defaultValue={{ status, customerId }}>
+    <FilterSheet<InvoiceFilters>
+      {...sheetProps}
+      value={filters}
+      defaultValue={{ status, customerId }}
+    >
       {(draft, updateDraft) => <FilterControls filters={draft} onChange={updateDraft} />}
     </FilterSheet>
   );

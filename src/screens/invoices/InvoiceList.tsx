@@ -10,8 +10,9 @@ import { describeDueRange, InvoiceFilterSheet } from './InvoiceFilterSheet';
 
 const STATUS_OPTIONS: Option<InvoiceFilters['status']>[] = [
   { value: undefined, label: 'All' },
-  { value: 'draft', label: 'Draft' },
   { value: 'unpaid', label: 'Unpaid' },
+  { value: 'draft', label: 'Draft' },
+  { value: 'sent', label: 'Sent' },
   { value: 'overdue', label: 'Overdue' },
   { value: 'paid', label: 'Paid' },
   { value: 'cancelled', label: 'Cancelled' },
@@ -23,7 +24,10 @@ interface InvoiceListProps {
   initialFilters?: InvoiceFilters;
 }
 
-export function InvoiceList({ title = 'Invoices', initialFilters = {} }: InvoiceListProps): ReactNode {
+export function InvoiceList({
+  title = 'Invoices',
+  initialFilters = {},
+}: InvoiceListProps): ReactNode {
   const navigation = useAppNavigation();
   const search = useSearch();
   const [filters, setFilters] = useState(initialFilters);

@@ -1,7 +1,16 @@
 import type { ReactNode } from 'react';
 import { CopyField } from '../../components/common';
 import { getInvoiceBadge } from '../../components/invoices/invoiceLabels';
-import { Card, IconButton, Money, ProgressBar, Row, Stack, StatusBadge, Text } from '../../components/ui';
+import {
+  Card,
+  IconButton,
+  Money,
+  ProgressBar,
+  Row,
+  Stack,
+  StatusBadge,
+  Text,
+} from '../../components/ui';
 import { useDates, useMoneyFormatter } from '../../hooks';
 import type { Invoice } from '../../services/api';
 import { formatDate } from '../../utils/dates';

@@ -1,7 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
-import { AmountField, Field, FormError, TextField, useFormField } from '../../components/form';
+import {
+  AmountField,
+  Field,
+  FieldError,
+  FormError,
+  TextField,
+  useFormField,
+} from '../../components/form';
 import { OUTSIDE_METHOD_LABELS } from '../../components/invoices/invoiceLabels';
 import { Banner, Button, DetailRow, Pills, Text } from '../../components/ui';
 import { useFormSubmit, useMoneyFormatter, useToast } from '../../hooks';
@@ -33,19 +40,16 @@ export function OutsidePaymentForm({ invoice, onDone }: OutsidePaymentFormProps)
     defaultValues: { amountMinor: invoice.balanceMinor, method: 'cash', note: '' },
   });
   const { control } = form;
-  const { isSubmitting } = useFormState({ control });
+  const { errors, isSubmitting } = useFormState({ control });
   const method = useFormField<PaymentValues, string>({ control, name: 'method' });
   const payment = useInvoiceMutation(invoice.id, (path, values: PaymentValues) =>
     recordOutsidePayment({ path, body: { ...values, id } }),
   );
-  const submit = useFormSubmit(
-    form,
-    async (values) => {
-      const { status } = await payment.mutateAsync(values);
-      onDone();
-      showToast(status === 'paid' ? 'Marked as paid' : 'Payment recorded');
-    },
-  );
+  const submit = useFormSubmit(form, async (values) => {
+    const { status } = await payment.mutateAsync(values);
+    onDone();
+    showToast(status === 'paid' ? 'Marked as paid' : 'Payment recorded');
+  });
 
   const balance = formatMoney(invoice.balanceMinor, invoice.currency);
   return (
@@ -70,7 +74,10 @@ export function OutsidePaymentForm({ invoice, onDone }: OutsidePaymentFormProps)
           required="Enter the amount that you received."
         />
       ) : (
-        <DetailRow label="Amount received" value={balance} isEmphasized />
+        <>
+          <DetailRow label="Amount received" value={balance} isEmphasized />
+          <FieldError message={errors.amountMinor?.message} />
+        </>
       )}
       <Field label="Paid by">
         <Pills

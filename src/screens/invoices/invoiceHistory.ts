@@ -40,5 +40,7 @@ export function listHistoryEvents(invoice: Invoice, formatMoney: FormatMoney): H
       ? [{ title: 'Cancelled', occurredAt: closedAt, isFailure: true }]
       : []),
   ];
-  return events.sort((first, second) => Date.parse(first.occurredAt) - Date.parse(second.occurredAt));
+  return events.sort(
+    (first, second) => Date.parse(first.occurredAt) - Date.parse(second.occurredAt),
+  );
 }
