@@ -88,7 +88,21 @@ export const MENU_SECTIONS: { title: string; entries: Entry[] }[] = [
   {
     title: 'Business',
     entries: [
-      // { label: 'Settlements', icon: 'account-balance', tone: 'warning', route: 'Settlements', permission: 'settlement.view' },
+      {
+        label: 'Balances',
+        icon: 'account-balance-wallet',
+        tone: 'purple',
+        route: 'Balances',
+        permission: 'balance.view',
+      },
+
+      {
+        label: 'Settlements',
+        icon: 'account-balance',
+        tone: 'warning',
+        route: 'Settlements',
+        permission: 'settlement.view',
+      },
 
       // { label: 'Reports', icon: 'bar-chart', tone: 'brand', route: 'Reports', permission: 'report.view' },
 

@@ -4,5 +4,7 @@ import type { RouteTarget } from '../types/routes';
 /** The screen that shows a record, by the `subject.type` of a notification or a money request. */
 export const SUBJECT_ROUTES: Partial<Record<Subject['type'], (id: string) => RouteTarget>> = {
   invoice: (id) => ({ name: 'InvoiceDetail', params: { invoiceId: id } }),
+  settlement: (id) => ({ name: 'SettlementDetail', params: { settlementId: id } }),
+  settlement_account: () => ({ name: 'SettlementAccounts', params: undefined }),
   transaction: (id) => ({ name: 'TransactionDetail', params: { transactionId: id } }),
 };

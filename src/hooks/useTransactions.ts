@@ -13,6 +13,13 @@ import { useBusinessList, useBusinessQuery, type ListQuery } from './useScopedQu
 
 const IN_PROGRESS_POLL_INTERVAL_MS = 4000;
 
+/** The `refetchInterval` of a record that is polled until it has an outcome. */
+export function getPollInterval(
+  record: Pick<TransactionDetail, 'status'> | undefined,
+): number | false {
+  return record && isInProgress(record) ? IN_PROGRESS_POLL_INTERVAL_MS : false;
+}
+
 export function useTransactions(filters: TransactionFilters): ListQuery<ListTransactionsResponse> {
   return useBusinessList(['transactions', filters], (businessId, cursor) =>
     listTransactions({ path: { businessId }, query: { ...filters, cursor } }),
@@ -30,9 +37,6 @@ export function useTransaction(transactionId: string): UseQueryResult<Transactio
   return useBusinessQuery(
     ['transaction', transactionId],
     (businessId) => getTransaction({ path: { businessId, transactionId } }),
-    {
-      refetchInterval: ({ state }) =>
-        state.data && isInProgress(state.data) ? IN_PROGRESS_POLL_INTERVAL_MS : false,
-    },
+    { refetchInterval: ({ state }) => getPollInterval(state.data) },
   );
 }

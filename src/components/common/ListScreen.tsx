@@ -25,6 +25,8 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   /** With a search or a filter active, an empty list shows the no-results state. */
   isFiltered?: boolean;
   onClearFilters?: () => void;
+  /** Refetches the data of `children` when the user pulls to refresh. */
+  onRefresh?: () => Promise<unknown>;
   /** Scrolls above the rows: total tiles, search bar, pills. Sheets can be placed here too. */
   children?: ReactNode;
 }
@@ -58,11 +60,12 @@ export function ListScreen<Item extends { id: string }>({
   empty,
   isFiltered,
   onClearFilters,
+  onRefresh,
   children,
   ...frameProps
 }: ListScreenProps<Item>): ReactNode {
   const styles = useStyles();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
   useRefetchOnFocus(
     query,
     query.isEnabled && (query.data?.pageCount ?? 0) <= MAX_PAGE_COUNT_FOR_FOCUS_REFETCH,
