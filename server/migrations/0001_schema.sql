@@ -343,6 +343,31 @@ CREATE TABLE "invitations" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "terminal_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"quantity" integer NOT NULL,
+	"delivery_address" text NOT NULL,
+	"rejection_reason" text,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"approved_at" timestamp (3) with time zone,
+	"rejected_at" timestamp (3) with time zone,
+	"shipped_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "terminals" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"request_id" uuid NOT NULL,
+	"location_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"serial" text,
+	"serial_key" text,
+	"activated_at" timestamp (3) with time zone,
+	CONSTRAINT "terminals_serialKey_unique" UNIQUE("serial_key")
+);
+--> statement-breakpoint
 CREATE TABLE "customer_totals" (
 	"business_id" uuid NOT NULL,
 	"currency" text NOT NULL,
@@ -444,6 +469,10 @@ ALTER TABLE "settlements" ADD CONSTRAINT "settlements_settlement_account_id_sett
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_role_id_roles_id_fk" FOREIGN KEY ("role_id") REFERENCES "public"."roles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "terminal_requests" ADD CONSTRAINT "terminal_requests_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "terminals" ADD CONSTRAINT "terminals_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "terminals" ADD CONSTRAINT "terminals_request_id_terminal_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."terminal_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "terminals" ADD CONSTRAINT "terminals_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "roles_business_id_index" ON "roles" USING btree ("business_id");--> statement-breakpoint
@@ -492,6 +521,11 @@ CREATE INDEX "settlements_business_id_currency_created_at_id_index" ON "settleme
 CREATE UNIQUE INDEX "invitations_business_id_email_index" ON "invitations" USING btree ("business_id","email") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "invitations_role_id_index" ON "invitations" USING btree ("role_id");--> statement-breakpoint
+CREATE INDEX "terminal_requests_status_requested_at_index" ON "terminal_requests" USING btree ("status","requested_at");--> statement-breakpoint
+CREATE INDEX "terminal_requests_business_id_index" ON "terminal_requests" USING btree ("business_id");--> statement-breakpoint
+CREATE INDEX "terminals_business_id_index" ON "terminals" USING btree ("business_id");--> statement-breakpoint
+CREATE INDEX "terminals_request_id_index" ON "terminals" USING btree ("request_id");--> statement-breakpoint
+CREATE INDEX "terminals_location_id_index" ON "terminals" USING btree ("location_id");--> statement-breakpoint
 CREATE INDEX "customer_totals_ranking_index" ON "customer_totals" USING btree ("business_id","currency","start_date","amount_minor","customer_id") WHERE "customer_totals"."period" = 'year';--> statement-breakpoint
 CREATE INDEX "transactions_feed_index" ON "transactions" USING btree ("business_id","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "transactions_filter_index" ON "transactions" USING btree ("business_id","filter_key","occurred_at","id");--> statement-breakpoint

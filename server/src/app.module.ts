@@ -12,6 +12,7 @@ import { HealthModule } from './health/health.module.js';
 import { HomeModule } from './home/home.module.js';
 import { IdempotencyModule } from './idempotency/idempotency.module.js';
 import { InvoicesModule } from './invoices/invoices.module.js';
+import { LocationsModule } from './locations/locations.module.js';
 import { PaymentLinksModule } from './payment-links/payment-links.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PaymentsModule } from './payments/payments.module.js';
@@ -42,6 +43,7 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
     HomeModule,
     IdempotencyModule,
     InvoicesModule,
+    LocationsModule,
     PaymentLinksModule,
     NotificationsModule,
     PaymentsModule,
