@@ -1,4 +1,5 @@
 export { ActionSheet, type SheetAction } from './ActionSheet';
+export { CurrencyPicker } from './CurrencyPicker';
 export { FilterSheet } from './FilterSheet';
 export { FormScreen } from './FormScreen';
 export { ListScreen } from './ListScreen';

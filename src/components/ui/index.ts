@@ -1,5 +1,6 @@
 export { Avatar, IconTile } from './Avatar';
 export { Banner } from './Banner';
+export { Bars } from './Bars';
 export { Button, ButtonRow, TextButton, type Action } from './Button';
 export { Card, Divider, ListCard } from './Card';
 export type { ChoiceProps, Option } from './choice';

@@ -1,12 +1,34 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../../components/common';
+import { NoDataState, Screen } from '../../components/common';
+import { RefetchErrorBanner, useRefetchOnFocus } from '../../components/common/queryStatus';
+import { ListSkeleton, Skeleton } from '../../components/ui';
+import { useIsOnline } from '../../hooks';
+import { useHome } from '../../hooks/useHome';
+import { BalanceCard } from './BalanceCard';
 import { HomeHeader } from './HomeHeader';
 import { QuickActions } from './QuickActions';
+import { RecentTransactions } from './RecentTransactions';
 
+const BALANCE_CARD_HEIGHT = 180;
+
+/** The header and the quick actions need no data, so they work in every state. */
 export default function HomeScreen(): ReactNode {
+  const query = useHome();
+  useRefetchOnFocus(query, true);
+  const home = query.data;
+  const isLoading = useIsOnline() && !home && !query.error;
   return (
-    <Screen header={<HomeHeader />}>
+    <Screen
+      header={<HomeHeader unreadNotificationCount={home?.unreadNotificationCount ?? 0} />}
+      updatedAt={query.dataUpdatedAt}
+      onRefresh={query.refetch}
+    >
+      <RefetchErrorBanner query={query} />
+      {isLoading && <Skeleton height={BALANCE_CARD_HEIGHT} />}
+      {home && <BalanceCard home={home} />}
       <QuickActions />
+      {home?.recentTransactions && <RecentTransactions transactions={home.recentTransactions} />}
+      {!home && <NoDataState query={query} skeleton={<ListSkeleton rowCount={3} />} />}
     </Screen>
   );
 }

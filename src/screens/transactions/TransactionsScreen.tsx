@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ListScreen } from '../../components/common';
+import { ExportButton } from '../../components/exports/ExportButton';
 import { TransactionRow } from '../../components/transactions/TransactionRow';
 import { Pills, SearchBar } from '../../components/ui';
 import { useDates, usePermissions, useSearch } from '../../hooks';
@@ -32,6 +33,7 @@ export default function TransactionsScreen({ route }: ScreenProps<'Transactions'
   return (
     <ListScreen
       title={title}
+      actions={<ExportButton path="transactions" query={activeFilters} />}
       query={query}
       items={query.data?.items}
       getSectionTitle={(transaction) => formatDay(transaction.occurredAt)}

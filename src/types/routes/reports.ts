@@ -1,1 +1,3 @@
-export type ReportsRoutes = Record<never, never>;
+export type ReportsRoutes = {
+  Reports: undefined;
+};
