@@ -104,7 +104,13 @@ export const MENU_SECTIONS: { title: string; entries: Entry[] }[] = [
         permission: 'settlement.view',
       },
 
-      { label: 'Reports', icon: 'bar-chart', tone: 'brand', route: 'Reports', permission: 'report.view' },
+      {
+        label: 'Reports',
+        icon: 'bar-chart',
+        tone: 'brand',
+        route: 'Reports',
+        permission: 'report.view',
+      },
 
       // { label: 'Team', icon: 'badge', tone: 'info', route: 'Team', permission: 'team.manage' },
     ],

@@ -5,5 +5,7 @@ import { useBusinessQuery } from './useScopedQuery';
 export type ReportQuery = NonNullable<GetReportData['query']>;
 
 export function useReport(query: ReportQuery): UseQueryResult<Report> {
-  return useBusinessQuery(['report', query], (businessId) => getReport({ path: { businessId }, query }));
+  return useBusinessQuery(['report', query], (businessId) =>
+    getReport({ path: { businessId }, query }),
+  );
 }

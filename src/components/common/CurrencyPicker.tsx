@@ -14,13 +14,22 @@ interface CurrencyPickerProps {
 }
 
 /** A pill in the corner of a card that chooses the currency of the card's figures. */
-export function CurrencyPicker({ currencies, value, onChange, getDescription }: CurrencyPickerProps): ReactNode {
+export function CurrencyPicker({
+  currencies,
+  value,
+  onChange,
+  getDescription,
+}: CurrencyPickerProps): ReactNode {
   const styles = useStyles();
   const { getCurrency } = useReference();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Touchable aria-label={`Currency, ${value}`} onPress={() => setIsOpen(true)} style={styles.target}>
+      <Touchable
+        aria-label={`Currency, ${value}`}
+        onPress={() => setIsOpen(true)}
+        style={styles.target}
+      >
         <View style={styles.pill}>
           <Text variant="label" color="text" maxFontSizeMultiplier={1.4}>
             {value}

@@ -22,7 +22,12 @@ export function ExportButton({ path, query, fileStem = path }: ExportButtonProps
 
   function shareExport(): void {
     if (isOnline) {
-      download.share({ path: `exports/${path}`, query, fileName: `${fileStem}-${today}.csv`, mimeType: 'text/csv' });
+      download.share({
+        path: `exports/${path}`,
+        query,
+        fileName: `${fileStem}-${today}.csv`,
+        mimeType: 'text/csv',
+      });
     } else {
       showToast('Exports need a connection.', 'error');
     }

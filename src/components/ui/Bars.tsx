@@ -14,10 +14,16 @@ interface BarsProps {
 }
 
 /** The drawing of a bar chart. The parent supplies its text alternative and touch handling. */
-export function Bars({ values, comparisonValues = [], highlightedIndex, height }: BarsProps): ReactNode {
+export function Bars({
+  values,
+  comparisonValues = [],
+  highlightedIndex,
+  height,
+}: BarsProps): ReactNode {
   const styles = useStyles();
   const maxValue = Math.max(1, ...values, ...comparisonValues);
-  const getHeight = (value: number): number => Math.max(MIN_BAR_HEIGHT, (value / maxValue) * height);
+  const getHeight = (value: number): number =>
+    Math.max(MIN_BAR_HEIGHT, (value / maxValue) * height);
   return (
     <View aria-hidden style={[styles.chart, { height }]}>
       {values.map((value, index) => {
@@ -33,7 +39,9 @@ export function Bars({ values, comparisonValues = [], highlightedIndex, height }
               ]}
             />
             {comparisonValue > 0 && (
-              <View style={[styles.marker, { bottom: getHeight(comparisonValue) - MARKER_HEIGHT }]} />
+              <View
+                style={[styles.marker, { bottom: getHeight(comparisonValue) - MARKER_HEIGHT }]}
+              />
             )}
           </View>
         );
@@ -50,5 +58,11 @@ const useStyles = createStyles((colors) => ({
   bar: { ...barWidth, borderRadius: spacing.xs, backgroundColor: colors.brandMuted },
   emptyBar: { backgroundColor: colors.muted },
   highlightedBar: { backgroundColor: colors.brand },
-  marker: { ...barWidth, position: 'absolute', height: MARKER_HEIGHT, borderRadius: MARKER_HEIGHT, backgroundColor: colors.inactive },
+  marker: {
+    ...barWidth,
+    position: 'absolute',
+    height: MARKER_HEIGHT,
+    borderRadius: MARKER_HEIGHT,
+    backgroundColor: colors.inactive,
+  },
 }));

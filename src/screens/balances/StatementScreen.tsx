@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ListScreen } from '../../components/common';
+import { ExportButton } from '../../components/exports/ExportButton';
 import { DateRangeInput } from '../../components/form';
 import {
   IconTile,
@@ -68,6 +69,13 @@ export default function StatementScreen({ route }: ScreenProps<'Statement'>): Re
   return (
     <ListScreen
       title={`${currency} statement`}
+      actions={
+        <ExportButton
+          path="statement"
+          query={{ currency, account, from, to }}
+          fileStem={`statement-${currency}`}
+        />
+      }
       query={query}
       items={query.data?.items}
       renderRow={(entry) => <StatementRow entry={entry} currency={currency} />}

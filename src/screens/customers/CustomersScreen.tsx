@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ListScreen } from '../../components/common';
+import { ExportButton } from '../../components/exports/ExportButton';
 import { CustomerRow } from '../../components/customers/CustomerRow';
 import { SearchBar } from '../../components/ui';
 import { usePermissions, useSearch } from '../../hooks';
@@ -15,6 +16,7 @@ export default function CustomersScreen({ navigation }: ScreenProps<'Customers'>
   return (
     <ListScreen
       title="Customers"
+      actions={<ExportButton path="customers" query={{ search: search.term }} />}
       query={query}
       items={items}
       isFiltered={Boolean(search.term)}

@@ -2,7 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CurrencyPicker } from '../../components/common';
 import { Bars, Card, Divider, Money, Row, Stack, Text, Touchable } from '../../components/ui';
-import { useBusiness, useDates, useMoneyFormatter, useOpenRoute, usePermissions } from '../../hooks';
+import {
+  useBusiness,
+  useDates,
+  useMoneyFormatter,
+  useOpenRoute,
+  usePermissions,
+} from '../../hooks';
 import type { CurrencyCode, Home } from '../../services/api';
 import { createStyles, radii, sizes } from '../../theme';
 import type { ParameterlessRouteName } from '../../types/routes';
@@ -12,7 +18,10 @@ const CORNER_CIRCLE_SIZE = 112;
 const CHART_SIZE = { width: 88, height: 36 };
 
 /** An agent's card leads with in-store takings. A role without balances leads with collections. */
-function orderFigures({ balance, collected, collectedInStore }: HomeFigures, isAgent: boolean): [Figure, Figure | undefined] {
+function orderFigures(
+  { balance, collected, collectedInStore }: HomeFigures,
+  isAgent: boolean,
+): [Figure, Figure | undefined] {
   if (isAgent) return [collectedInStore, balance ?? collected];
   return balance ? [balance, collected] : [collected, undefined];
 }
@@ -28,10 +37,17 @@ export function BalanceCard({ home }: { home: Home }): ReactNode {
   const currencies = listCurrencies(home);
   const currency = currencies.find((code) => code === selectedCurrency) ?? baseCurrency;
 
-  const getFigures = (code: CurrencyCode): HomeFigures => getHomeFigures(home, code, { ...dates, formatMoney });
+  const getFigures = (code: CurrencyCode): HomeFigures =>
+    getHomeFigures(home, code, { ...dates, formatMoney });
   const figures = getFigures(currency);
-  const dailyAmounts = home.collections?.find((item) => item.currency === currency)?.days.map((day) => day.amountMinor) ?? [];
-  const weekFigure: Figure = { label: 'Last 7 days', amountMinor: dailyAmounts.reduce((sum, amount) => sum + amount, 0) };
+  const dailyAmounts =
+    home.collections
+      ?.find((item) => item.currency === currency)
+      ?.days.map((day) => day.amountMinor) ?? [];
+  const weekFigure: Figure = {
+    label: 'Last 7 days',
+    amountMinor: dailyAmounts.reduce((sum, amount) => sum + amount, 0),
+  };
   const [primary, secondary = weekFigure] = orderFigures(figures, isAgent);
 
   function getRoute(figure: Figure): ParameterlessRouteName {
@@ -54,7 +70,12 @@ export function BalanceCard({ home }: { home: Home }): ReactNode {
           <Text variant="secondary" style={styles.fill}>
             {primary.label}
           </Text>
-          <CurrencyPicker currencies={currencies} value={currency} onChange={setSelectedCurrency} getDescription={describeCurrency} />
+          <CurrencyPicker
+            currencies={currencies}
+            value={currency}
+            onChange={setSelectedCurrency}
+            getDescription={describeCurrency}
+          />
         </Row>
         <Touchable onPress={() => openRoute(getRoute(primary))} style={styles.target}>
           <Money amountMinor={primary.amountMinor} currency={currency} />
@@ -70,7 +91,11 @@ export function BalanceCard({ home }: { home: Home }): ReactNode {
           </Stack>
           {weekFigure.amountMinor > 0 && secondary !== figures.balance && (
             <View style={CHART_SIZE}>
-              <Bars values={dailyAmounts} highlightedIndex={dailyAmounts.length - 1} height={CHART_SIZE.height} />
+              <Bars
+                values={dailyAmounts}
+                highlightedIndex={dailyAmounts.length - 1}
+                height={CHART_SIZE.height}
+              />
             </View>
           )}
         </Row>

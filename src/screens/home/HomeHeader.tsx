@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { Avatar, Row, Stack, Text } from '../../components/ui';
 import { useAccount, useBusiness, useDates } from '../../hooks';
 
@@ -8,7 +9,7 @@ function getGreeting(time: string): string {
   return time < '17:00' ? 'Good afternoon' : 'Good evening';
 }
 
-export function HomeHeader(): ReactNode {
+export function HomeHeader({ unreadCount }: { unreadCount: number | undefined }): ReactNode {
   const { user } = useAccount();
   const business = useBusiness();
   const greeting = getGreeting(useDates().formatTime(new Date()));
@@ -24,6 +25,7 @@ export function HomeHeader(): ReactNode {
           {business.name}
         </Text>
       </Stack>
+      <NotificationBell unreadCount={unreadCount} />
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { NoDataState, Screen } from '../../components/common';
 import { RefetchErrorBanner, useRefetchOnFocus } from '../../components/common/queryStatus';
+import { MissingAccountBanner } from '../../components/settlements/MissingAccountBanner';
 import { ListSkeleton, Skeleton } from '../../components/ui';
 import { useIsOnline } from '../../hooks';
 import { useHome } from '../../hooks/useHome';
@@ -19,11 +20,12 @@ export default function HomeScreen(): ReactNode {
   const isLoading = useIsOnline() && !home && !query.error;
   return (
     <Screen
-      header={<HomeHeader unreadNotificationCount={home?.unreadNotificationCount ?? 0} />}
+      header={<HomeHeader unreadCount={home?.unreadNotificationCount} />}
       updatedAt={query.dataUpdatedAt}
       onRefresh={query.refetch}
     >
       <RefetchErrorBanner query={query} />
+      {home?.balances && <MissingAccountBanner balances={home.balances.items} />}
       {isLoading && <Skeleton height={BALANCE_CARD_HEIGHT} />}
       {home && <BalanceCard home={home} />}
       <QuickActions />

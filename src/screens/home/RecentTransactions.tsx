@@ -15,7 +15,9 @@ function NoTransactionsCard(): ReactNode {
             No payments yet
           </Text>
           <Text variant="secondary" align="center">
-            {canRequestPayment ? 'Send an invoice or share a link to get paid.' : 'They’ll show here as soon as they arrive.'}
+            {canRequestPayment
+              ? 'Send an invoice or share a link to get paid.'
+              : 'They’ll show here as soon as they arrive.'}
           </Text>
         </Stack>
       </Stack>

@@ -1,5 +1,6 @@
 import type { FormatMoney } from '../../hooks/useReference';
 import type { Balance, CurrencyCode, Home } from '../../services/api';
+import { getSettlingAmount } from '../../utils/balances';
 import { formatRelativeDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 
@@ -27,26 +28,35 @@ function toAdverb(day: string): string {
 }
 
 function describePending(balance: Balance, nextRunAt: string, context: FigureContext): string {
-  const { pendingMinor, heldMinor, currency, isBlocked } = balance;
-  const settlingMinor = pendingMinor - heldMinor;
+  const { heldMinor, currency, isBlocked } = balance;
+  const settlingMinor = getSettlingAmount(balance);
   if (settlingMinor <= 0) {
-    return heldMinor > 0 ? `${context.formatMoney(heldMinor, currency)} is on hold` : 'Nothing waiting to settle';
+    return heldMinor > 0
+      ? `${context.formatMoney(heldMinor, currency)} is on hold`
+      : 'Nothing waiting to settle';
   }
   const amount = context.formatMoney(settlingMinor, currency);
-  return isBlocked ? `${amount} is waiting for a bank account` : `${amount} settles ${toAdverb(context.formatDay(nextRunAt))}`;
+  return isBlocked
+    ? `${amount} is waiting for a bank account`
+    : `${amount} settles ${toAdverb(context.formatDay(nextRunAt))}`;
 }
 
 export function listCurrencies({ balances, collections = [] }: Home): CurrencyCode[] {
   return [...new Set([...(balances?.items ?? []), ...collections].map((item) => item.currency))];
 }
 
-export function getHomeFigures(home: Home, currency: CurrencyCode, context: FigureContext): HomeFigures {
+export function getHomeFigures(
+  home: Home,
+  currency: CurrencyCode,
+  context: FigureContext,
+): HomeFigures {
   const balance = home.balances?.items.find((item) => item.currency === currency);
   const collections = home.collections?.find((item) => item.currency === currency);
   // A response from the cache can be from an earlier day.
   const date = home.collections?.[0]?.days.slice(-1)[0]?.date ?? context.today;
   const day = date < context.today ? toAdverb(formatRelativeDate(date, context.today)) : 'today';
-  const describeCount = (count = 0): string => (count > 0 ? formatCount(count, 'payment') : 'No payments yet');
+  const describeCount = (count = 0): string =>
+    count > 0 ? formatCount(count, 'payment') : 'No payments yet';
   return {
     balance: home.balances && {
       label: 'Available balance',

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ListScreen } from '../../components/common';
+import { ExportButton } from '../../components/exports/ExportButton';
 import { InvoiceRow } from '../../components/invoices/InvoiceRow';
 import { ReceivableTiles } from '../../components/invoices/ReceivableTiles';
 import { Pills, SearchBar, Text, type Option } from '../../components/ui';
@@ -54,6 +55,7 @@ export function InvoiceList({
   return (
     <ListScreen
       title={title}
+      actions={<ExportButton path="invoices" query={{ ...filters, search: search.term }} />}
       query={query}
       items={items}
       isFiltered={isFiltered}

@@ -18,17 +18,29 @@ interface BreakdownCardProps {
   onChangeDimension: (dimension: Dimension) => void;
 }
 
-export function BreakdownCard({ report, dimension, onChangeDimension }: BreakdownCardProps): ReactNode {
+export function BreakdownCard({
+  report,
+  dimension,
+  onChangeDimension,
+}: BreakdownCardProps): ReactNode {
   const { currency, range, collected } = report;
   const navigation = useAppNavigation();
 
   function openPayments({ label, filters }: BreakdownEntry): void {
-    navigation.push('Transactions', { title: label, filters: { ...filters, ...range, currency, type: 'payment' } });
+    navigation.push('Transactions', {
+      title: label,
+      filters: { ...filters, ...range, currency, type: 'payment' },
+    });
   }
 
   return (
     <Card>
-      <SegmentedControl label="Break down by" options={DIMENSION_OPTIONS} value={dimension} onChange={onChangeDimension} />
+      <SegmentedControl
+        label="Break down by"
+        options={DIMENSION_OPTIONS}
+        value={dimension}
+        onChange={onChangeDimension}
+      />
       <Stack gap="xxs">
         {listBreakdownEntries(report, dimension).map((entry) => (
           <ShareRow

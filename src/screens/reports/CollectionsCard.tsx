@@ -1,7 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CurrencyPicker } from '../../components/common';
-import { Card, DetailRow, Money, Row, Sheet, Stack, StatusBadge, Text, TextButton } from '../../components/ui';
+import {
+  Card,
+  DetailRow,
+  Money,
+  Row,
+  Sheet,
+  Stack,
+  StatusBadge,
+  Text,
+  TextButton,
+} from '../../components/ui';
 import { useMoneyFormatter } from '../../hooks';
 import type { CurrencyCode, Report } from '../../services/api';
 import { spacing } from '../../theme';
@@ -22,7 +32,10 @@ function FiguresButton({ report }: { report: Report }): ReactNode {
         <Text variant="secondary">Compared with {formatDateRange(previousRange)}</Text>
         {buckets.map((bucket) => (
           <Stack key={bucket.from} accessible gap="none">
-            <DetailRow label={formatBucket(bucket, interval)} value={formatMoney(bucket.amountMinor, currency)} />
+            <DetailRow
+              label={formatBucket(bucket, interval)}
+              value={formatMoney(bucket.amountMinor, currency)}
+            />
             <Text variant="secondary" align="right">
               was {formatMoney(bucket.previousAmountMinor, currency)}
             </Text>
@@ -48,7 +61,9 @@ export function CollectionsCard({ report, onChangeCurrency }: CollectionsCardPro
           <Text variant="secondary" style={styles.fill}>
             Collected · {currency}
           </Text>
-          {currencies.length > 1 && <CurrencyPicker currencies={currencies} value={currency} onChange={onChangeCurrency} />}
+          {currencies.length > 1 && (
+            <CurrencyPicker currencies={currencies} value={currency} onChange={onChangeCurrency} />
+          )}
         </Row>
         <Row gap="sm">
           <Stack flex={1}>
@@ -61,7 +76,9 @@ export function CollectionsCard({ report, onChangeCurrency }: CollectionsCardPro
         </Text>
       </Stack>
       {collected.count === 0 && previousCollectedMinor === 0 ? (
-        <Text color="textSubtle">Nothing was collected in this period. Try a longer one, or request a payment from Home.</Text>
+        <Text color="textSubtle">
+          Nothing was collected in this period. Try a longer one, or request a payment from Home.
+        </Text>
       ) : (
         <>
           <CollectionsChart report={report} />

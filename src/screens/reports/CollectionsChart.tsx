@@ -40,7 +40,9 @@ export function CollectionsChart({ report }: { report: Report }): ReactNode {
         aria-valuenow={selectedIndex}
         aria-valuetext={`${selectedLabel}: ${amount}. Previous period: ${previousAmount}`}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) => setRequestedIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          setRequestedIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
         onResponderGrant={selectTouchedBar}
@@ -87,8 +89,18 @@ export function CollectionsChart({ report }: { report: Report }): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  readout: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.field, backgroundColor: colors.field },
-  barKey: { width: spacing.sm, height: spacing.sm, borderRadius: spacing.xxs, backgroundColor: colors.brand },
+  readout: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.field,
+    backgroundColor: colors.field,
+  },
+  barKey: {
+    width: spacing.sm,
+    height: spacing.sm,
+    borderRadius: spacing.xxs,
+    backgroundColor: colors.brand,
+  },
   markerKey: { width: spacing.sm, height: spacing.xxs, backgroundColor: colors.inactive },
   fill: { flex: 1 },
 }));

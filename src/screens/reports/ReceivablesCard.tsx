@@ -25,14 +25,21 @@ export function ReceivablesCard({ receivables, currency }: ReceivablesCardProps)
   const invoiceCount = receivables.reduce((sum, { count }) => sum + count, 0);
 
   function openInvoices({ age, dueFrom, dueTo }: AgedReceivables): void {
-    navigation.push('FilteredInvoices', { title: AGES[age].label, filters: { status: 'unpaid', currency, dueFrom, dueTo } });
+    navigation.push('FilteredInvoices', {
+      title: AGES[age].label,
+      filters: { status: 'unpaid', currency, dueFrom, dueTo },
+    });
   }
 
   return (
     <Card title="Owed to you today">
       <Stack gap="none">
         <Money variant="figure" amountMinor={totalMinor} currency={currency} />
-        <Text variant="secondary">{invoiceCount > 0 ? formatCount(invoiceCount, 'unpaid invoice') : `No unpaid invoices in ${currency}`}</Text>
+        <Text variant="secondary">
+          {invoiceCount > 0
+            ? formatCount(invoiceCount, 'unpaid invoice')
+            : `No unpaid invoices in ${currency}`}
+        </Text>
       </Stack>
       {invoiceCount > 0 && (
         <Stack gap="xxs">

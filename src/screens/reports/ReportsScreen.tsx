@@ -1,6 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { NoDataState, Screen } from '../../components/common';
-import { isAccessLost, RefetchErrorBanner, useRefetchOnFocus } from '../../components/common/queryStatus';
+import {
+  isAccessLost,
+  RefetchErrorBanner,
+  useRefetchOnFocus,
+} from '../../components/common/queryStatus';
 import { ExportButton } from '../../components/exports/ExportButton';
 import { DateRangeModal } from '../../components/form';
 import { Pills, Skeleton, Stack, type Option } from '../../components/ui';
@@ -33,7 +37,9 @@ function ReportSkeleton(): ReactNode {
 
 export default function ReportsScreen(): ReactNode {
   const { today } = useDates();
-  const [selection, setSelection] = useState<Omit<ReportQuery, 'currency'>>({ period: 'last_30_days' });
+  const [selection, setSelection] = useState<Omit<ReportQuery, 'currency'>>({
+    period: 'last_30_days',
+  });
   const [currency, setCurrency] = useState<CurrencyCode>();
   const [dimension, setDimension] = useState<Dimension>('source');
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
@@ -44,7 +50,15 @@ export default function ReportsScreen(): ReactNode {
   return (
     <Screen
       title="Reports"
-      actions={report && <ExportButton path="transactions" query={{ ...report.range, currency: report.currency }} fileStem={`transactions-${report.currency}`} />}
+      actions={
+        report && (
+          <ExportButton
+            path="transactions"
+            query={{ ...report.range, currency: report.currency }}
+            fileStem={`transactions-${report.currency}`}
+          />
+        )
+      }
       updatedAt={query.dataUpdatedAt}
       onRefresh={query.refetch}
     >
@@ -52,7 +66,9 @@ export default function ReportsScreen(): ReactNode {
         label="Period"
         options={PERIOD_OPTIONS}
         value={selection.period}
-        onChange={(period) => (period === 'custom' ? setIsCalendarOpen(true) : setSelection({ period }))}
+        onChange={(period) =>
+          period === 'custom' ? setIsCalendarOpen(true) : setSelection({ period })
+        }
       />
       {isCalendarOpen && (
         <DateRangeModal
@@ -65,10 +81,18 @@ export default function ReportsScreen(): ReactNode {
       <RefetchErrorBanner query={query} />
       {report ? (
         <>
-          <CollectionsCard key={`${report.range.from}/${report.range.to}`} report={report} onChangeCurrency={setCurrency} />
+          <CollectionsCard
+            key={`${report.range.from}/${report.range.to}`}
+            report={report}
+            onChangeCurrency={setCurrency}
+          />
           <TotalTiles report={report} />
-          {report.collected.count > 0 && <BreakdownCard report={report} dimension={dimension} onChangeDimension={setDimension} />}
-          {report.receivables && <ReceivablesCard receivables={report.receivables} currency={report.currency} />}
+          {report.collected.count > 0 && (
+            <BreakdownCard report={report} dimension={dimension} onChangeDimension={setDimension} />
+          )}
+          {report.receivables && (
+            <ReceivablesCard receivables={report.receivables} currency={report.currency} />
+          )}
         </>
       ) : (
         <NoDataState query={query} skeleton={<ReportSkeleton />} />

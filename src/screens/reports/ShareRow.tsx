@@ -14,7 +14,14 @@ interface ShareRowProps {
 }
 
 /** An amount with a bar for its share of `totalMinor`. */
-export function ShareRow({ label, amountMinor, totalMinor, currency, color, onPress }: ShareRowProps): ReactNode {
+export function ShareRow({
+  label,
+  amountMinor,
+  totalMinor,
+  currency,
+  color,
+  onPress,
+}: ShareRowProps): ReactNode {
   const formatMoney = useMoneyFormatter();
   const Container = onPress ? Touchable : View;
   return (

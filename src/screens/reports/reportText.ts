@@ -15,11 +15,16 @@ export interface BreakdownEntry {
 }
 
 /** Undefined if there is nothing to compare with. */
-export function getChangeStatus(amountMinor: number, previousAmountMinor: number): Status | undefined {
+export function getChangeStatus(
+  amountMinor: number,
+  previousAmountMinor: number,
+): Status | undefined {
   if (previousAmountMinor === 0) return undefined;
   const percent = Math.round(((amountMinor - previousAmountMinor) / previousAmountMinor) * 100);
   if (percent === 0) return { label: 'No change', tone: 'neutral' };
-  return percent > 0 ? { label: `+${percent}%`, tone: 'brand' } : { label: `−${-percent}%`, tone: 'danger' };
+  return percent > 0
+    ? { label: `+${percent}%`, tone: 'brand' }
+    : { label: `−${-percent}%`, tone: 'danger' };
 }
 
 /** `25 Jan` for a day, and `Jan 2027` for a month. */
@@ -30,9 +35,17 @@ export function formatBucket({ from }: ReportBucket, interval: Report['interval'
 export function listBreakdownEntries(report: Report, dimension: Dimension): BreakdownEntry[] {
   switch (dimension) {
     case 'source':
-      return report.bySource.map(({ id, amountMinor }) => ({ key: String(id), label: id ? PAYMENT_SOURCES[id].label : 'Other', amountMinor }));
+      return report.bySource.map(({ id, amountMinor }) => ({
+        key: String(id),
+        label: id ? PAYMENT_SOURCES[id].label : 'Other',
+        amountMinor,
+      }));
     case 'method':
-      return report.byMethod.map(({ id, amountMinor }) => ({ key: String(id), label: id ? PAYMENT_METHOD_LABELS[id] : 'Other', amountMinor }));
+      return report.byMethod.map(({ id, amountMinor }) => ({
+        key: String(id),
+        label: id ? PAYMENT_METHOD_LABELS[id] : 'Other',
+        amountMinor,
+      }));
     case 'location':
       return report.byLocation.map(({ id, name, amountMinor }) => ({
         key: String(id),

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ListScreen, QueryScreen } from '../../components/common';
+import { ExportButton } from '../../components/exports/ExportButton';
 import { IconTile, ListRow } from '../../components/ui';
 import { TRANSACTION_TYPES } from '../../constants/transactions';
 import { useMoneyFormatter } from '../../hooks';
@@ -45,6 +46,12 @@ export default function SettlementDetailScreen({
   return (
     <ListScreen
       title="Settlement"
+      actions={
+        <ExportButton
+          path={`settlements/${settlementId}`}
+          fileStem={`settlement-${settlement.reference}`}
+        />
+      }
       query={itemsQuery}
       onRefresh={settlementQuery.refetch}
       items={itemsQuery.data?.items}

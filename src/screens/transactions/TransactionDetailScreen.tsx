@@ -1,26 +1,49 @@
 import type { ReactNode } from 'react';
 import { QueryScreen, Receipt } from '../../components/common';
+import { RefundOrKeepCard } from '../../components/refunds/RefundOrKeepCard';
 import { Button, ButtonRow, Card, Timeline } from '../../components/ui';
 import { TRANSACTION_TYPES } from '../../constants/transactions';
-import { useDates, useShareReceipt } from '../../hooks';
+import { useDates, useMoneyFormatter, usePermissions, useShareReceipt } from '../../hooks';
 import { useTransaction } from '../../hooks/useTransactions';
 import type { TransactionDetail } from '../../services/api';
 import type { ScreenProps } from '../../types/routes';
-import { getDirection, getStatusAppearance, isCompleted } from '../../utils/transactions';
+import {
+  getDirection,
+  getStatusAppearance,
+  isCompleted,
+  isInProgress,
+} from '../../utils/transactions';
+import { SettlementLink } from './SettlementLink';
 import { createTimeline } from './timeline';
 import { TransactionFacts } from './TransactionFacts';
 
 export default function TransactionDetailScreen({
   route,
+  navigation,
 }: ScreenProps<'TransactionDetail'>): ReactNode {
   const query = useTransaction(route.params.transactionId);
   const receipt = useShareReceipt(`receipt-${query.data?.reference}.png`);
   const dates = useDates();
+  const formatMoney = useMoneyFormatter();
+  const { hasPermission } = usePermissions();
 
   function renderFooter(transaction: TransactionDetail): ReactNode {
+    const { id, type, status, requiresRefund } = transaction;
+    const canRefund =
+      type === 'payment' &&
+      status === 'success' &&
+      !requiresRefund &&
+      hasPermission('refund.create');
     return (
       isCompleted(transaction) && (
         <ButtonRow>
+          {canRefund && (
+            <Button
+              variant="secondary"
+              label="Refund"
+              onPress={() => navigation.navigate('Refund', { transactionId: id })}
+            />
+          )}
           <Button
             label="Share receipt"
             icon="ios-share"
@@ -37,6 +60,7 @@ export default function TransactionDetailScreen({
     const preposition = getDirection(transaction) === 'in' ? 'from' : 'to';
     return (
       <>
+        {transaction.requiresRefund && <RefundOrKeepCard payment={transaction} />}
         <Receipt
           ref={receipt.ref}
           icon={status.icon}
@@ -47,8 +71,17 @@ export default function TransactionDetailScreen({
         >
           <TransactionFacts transaction={transaction} />
         </Receipt>
-        <Card title="Where this money is">
-          <Timeline steps={createTimeline(transaction, dates)} />
+        <Card
+          title={
+            isCompleted(transaction) || isInProgress(transaction)
+              ? 'Where this money is'
+              : 'What happened'
+          }
+        >
+          <Timeline steps={createTimeline(transaction, { ...dates, formatMoney })} />
+          {transaction.settlement && (
+            <SettlementLink settlement={transaction.settlement} currency={transaction.currency} />
+          )}
         </Card>
       </>
     );

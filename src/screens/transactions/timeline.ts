@@ -1,6 +1,11 @@
 import type { TimelineStep } from '../../components/ui';
 import type { FormatMoney } from '../../hooks/useReference';
-import type { PaymentSettlement, Transaction, TransactionDetail, TransactionType } from '../../services/api';
+import type {
+  PaymentSettlement,
+  Transaction,
+  TransactionDetail,
+  TransactionType,
+} from '../../services/api';
 import { isCompleted, isInProgress } from '../../utils/transactions';
 
 export interface TimelineFormatters {
@@ -56,7 +61,10 @@ function createOutcomeStep(
   return { title: STEP_TITLES[type].end, state: 'done', time: formatDayAndTime(completedAt) };
 }
 
-function createRefundStep(refund: Transaction, { formatDayAndTime, formatMoney }: TimelineFormatters): TimelineStep {
+function createRefundStep(
+  refund: Transaction,
+  { formatDayAndTime, formatMoney }: TimelineFormatters,
+): TimelineStep {
   const amount = formatMoney(refund.amountMinor, refund.currency);
   const time = formatDayAndTime(refund.occurredAt);
   if (isCompleted(refund)) return { title: `${amount} refunded`, state: 'done', time };
@@ -65,8 +73,12 @@ function createRefundStep(refund: Transaction, { formatDayAndTime, formatMoney }
     : { title: `Refund of ${amount} failed`, state: 'failed', time };
 }
 
-function createSettlementStep(settlement: PaymentSettlement, { formatDayAndTime }: TimelineFormatters): TimelineStep {
-  const target = settlement.destination === 'wallet' ? 'your balance' : (settlement.accountLabel ?? 'your bank');
+function createSettlementStep(
+  settlement: PaymentSettlement,
+  { formatDayAndTime }: TimelineFormatters,
+): TimelineStep {
+  const target =
+    settlement.destination === 'wallet' ? 'your balance' : (settlement.accountLabel ?? 'your bank');
   const time = settlement.settlesAt ? formatDayAndTime(settlement.settlesAt) : undefined;
   switch (settlement.state) {
     case 'settled':
@@ -76,20 +88,37 @@ function createSettlementStep(settlement: PaymentSettlement, { formatDayAndTime 
     case 'scheduled':
       return { title: `Settles to ${target}`, state: 'upcoming', time };
     case 'account_missing':
-      return { title: 'Waiting for a bank account', state: 'current', description: 'It settles once a settlement account is added for this currency.' };
+      return {
+        title: 'Waiting for a bank account',
+        state: 'current',
+        description: 'It settles once a settlement account is added for this currency.',
+      };
     case 'held':
-      return { title: 'On hold', state: 'current', description: 'It won’t settle until it’s refunded or kept.' };
+      return {
+        title: 'On hold',
+        state: 'current',
+        description: 'It won’t settle until it’s refunded or kept.',
+      };
     case 'offset_by_refunds':
-      return { title: 'Nothing left to settle', state: 'done', description: 'Refunds used the money that was waiting to settle.' };
+      return {
+        title: 'Nothing left to settle',
+        state: 'done',
+        description: 'Refunds used the money that was waiting to settle.',
+      };
   }
 }
 
 /** A payment's refunds and settlement in time order. A fully refunded payment has no settlement to wait for. */
-function createPayoutSteps({ settlement, refunds, status }: TransactionDetail, formatters: TimelineFormatters): TimelineStep[] {
+function createPayoutSteps(
+  { settlement, refunds, status }: TransactionDetail,
+  formatters: TimelineFormatters,
+): TimelineStep[] {
   const steps = [...refunds].reverse().map((refund) => createRefundStep(refund, formatters));
   if (!settlement || (status === 'refunded' && !settlement.settlementId)) return steps;
   const settledAt = settlement.settlementId && settlement.settlesAt;
-  const earlierCount = refunds.filter(({ occurredAt }) => !settledAt || occurredAt < settledAt).length;
+  const earlierCount = refunds.filter(
+    ({ occurredAt }) => !settledAt || occurredAt < settledAt,
+  ).length;
   steps.splice(earlierCount, 0, createSettlementStep(settlement, formatters));
   return steps;
 }
@@ -105,5 +134,9 @@ export function createTimeline(
     state: 'done',
     time: formatters.formatDayAndTime(createdAt),
   };
-  return [startStep, createOutcomeStep(transaction, formatters), ...createPayoutSteps(transaction, formatters)];
+  return [
+    startStep,
+    createOutcomeStep(transaction, formatters),
+    ...createPayoutSteps(transaction, formatters),
+  ];
 }
