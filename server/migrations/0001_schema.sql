@@ -422,6 +422,112 @@ CREATE TABLE "transactions" (
 	"status_changed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "approval_policies" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"is_required_for_schedules" boolean NOT NULL,
+	"thresholds" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "approvals" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"subject_type" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"destination" jsonb NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"fee_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"frequency" text,
+	"created_by" uuid NOT NULL,
+	"requested_by" uuid NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"reviewed_by" uuid,
+	"rejection_reason" text,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "quotes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"recipient_id" uuid,
+	"approval_id" uuid,
+	"destination" jsonb NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"fee_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"fx_rate" text,
+	"received_minor" bigint NOT NULL,
+	"received_currency" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"used_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "recipients" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"destination_key" text NOT NULL,
+	"destination" jsonb NOT NULL,
+	"is_saved" boolean DEFAULT false NOT NULL,
+	"search_text" text NOT NULL,
+	"listed_at" timestamp (3) with time zone,
+	CONSTRAINT "recipients_businessId_destinationKey_unique" UNIQUE("business_id","destination_key")
+);
+--> statement-breakpoint
+CREATE TABLE "schedules" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"pause_reason" text,
+	"recipient_id" uuid NOT NULL,
+	"destination" jsonb NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"fee_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"note" text,
+	"frequency" text NOT NULL,
+	"start_date" date NOT NULL,
+	"local_time" text NOT NULL,
+	"end_date" date,
+	"next_run_date" date,
+	"next_run_at" timestamp (3) with time zone,
+	"last_run_date" date,
+	"next_forecast_at" timestamp (3) with time zone,
+	"consecutive_failure_count" integer DEFAULT 0 NOT NULL,
+	"approval_id" uuid,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"status_changed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "transfers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"recipient_id" uuid,
+	"destination" jsonb NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	"fee_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"fx_rate" text,
+	"received_minor" bigint NOT NULL,
+	"received_currency" text NOT NULL,
+	"note" text,
+	"failure_reason" text,
+	"transaction_id" uuid,
+	"approval_id" uuid,
+	"schedule_id" uuid,
+	"occurrence_date" date,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"status_changed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "transfers_transactionId_unique" UNIQUE("transaction_id"),
+	CONSTRAINT "transfers_one_run_per_occurrence" UNIQUE("schedule_id","occurrence_date")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"email" text NOT NULL,
@@ -474,6 +580,17 @@ ALTER TABLE "terminals" ADD CONSTRAINT "terminals_business_id_businesses_id_fk" 
 ALTER TABLE "terminals" ADD CONSTRAINT "terminals_request_id_terminal_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."terminal_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terminals" ADD CONSTRAINT "terminals_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approval_policies" ADD CONSTRAINT "approval_policies_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipients" ADD CONSTRAINT "recipients_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedules" ADD CONSTRAINT "schedules_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedules" ADD CONSTRAINT "schedules_recipient_id_recipients_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."recipients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedules" ADD CONSTRAINT "schedules_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_recipient_id_recipients_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."recipients"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_schedule_id_schedules_id_fk" FOREIGN KEY ("schedule_id") REFERENCES "public"."schedules"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "roles_business_id_index" ON "roles" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -535,6 +652,18 @@ CREATE INDEX "transactions_search_index" ON "transactions" USING gin ("business_
 CREATE INDEX "transactions_settlement_index" ON "transactions" USING btree ("business_id","occurred_at","id") WHERE "transactions"."type" = 'settlement';--> statement-breakpoint
 CREATE INDEX "transactions_customer_index" ON "transactions" USING btree ("customer_id","occurred_at","id") WHERE "transactions"."customer_id" is not null;--> statement-breakpoint
 CREATE INDEX "transactions_source_index" ON "transactions" USING btree ("source_id","occurred_at","id") WHERE "transactions"."source_id" is not null;--> statement-breakpoint
+CREATE INDEX "approvals_queue_index" ON "approvals" USING btree ("business_id","expires_at","id") WHERE "approvals"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "approvals_expiry_index" ON "approvals" USING btree ("expires_at") WHERE "approvals"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "quotes_expires_at_index" ON "quotes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "recipients_list_index" ON "recipients" USING btree ("business_id","listed_at","id") WHERE "recipients"."listed_at" is not null;--> statement-breakpoint
+CREATE INDEX "recipients_type_index" ON "recipients" USING btree ("business_id","type","listed_at","id") WHERE "recipients"."listed_at" is not null;--> statement-breakpoint
+CREATE INDEX "recipients_saved_index" ON "recipients" USING btree ("business_id","is_saved","listed_at","id") WHERE "recipients"."listed_at" is not null;--> statement-breakpoint
+CREATE INDEX "recipients_search_index" ON "recipients" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "schedules_status_index" ON "schedules" USING btree ("business_id","status");--> statement-breakpoint
+CREATE INDEX "schedules_history_index" ON "schedules" USING btree ("business_id","status_changed_at","id");--> statement-breakpoint
+CREATE INDEX "schedules_due_index" ON "schedules" USING btree ("next_run_at","id") WHERE "schedules"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "schedules_forecast_index" ON "schedules" USING btree ("next_forecast_at") WHERE "schedules"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "transfers_runs_index" ON "transfers" USING btree ("schedule_id","created_at","id") WHERE "transfers"."schedule_id" is not null;--> statement-breakpoint
 CREATE FUNCTION reject_ledger_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
 	RAISE EXCEPTION 'ledger_entries is append-only: % is not allowed', TG_OP;

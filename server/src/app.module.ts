@@ -25,6 +25,7 @@ import { SettlementsModule } from './settlements/settlements.module.js';
 import { TeamModule } from './team/team.module.js';
 import { TransactionDetailModule } from './transaction-detail/transaction-detail.module.js';
 import { TransactionsModule } from './transactions/transactions.module.js';
+import { TransfersModule } from './transfers/transfers.module.js';
 import { UsersModule } from './users/users.module.js';
 import { WebhooksModule } from './webhooks/webhooks.module.js';
 
@@ -55,6 +56,7 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
     TeamModule,
     TransactionDetailModule,
     TransactionsModule,
+    TransfersModule,
     UsersModule,
     WebhooksModule,
   ],

@@ -1,0 +1,115 @@
+import { Injectable } from '@nestjs/common';
+import { subHours } from 'date-fns/subHours';
+import { and, eq } from 'drizzle-orm';
+import { AuditService } from '../../audit/audit.service.js';
+import { Clock } from '../../common/clock.js';
+import { Problem } from '../../common/problem.js';
+import type { Occurrence } from '../../common/recurrence.js';
+import type { DbTransaction } from '../../database/database.js';
+import { NotifierService, type Audience } from '../../notifications/notifier.service.js';
+import { describeTerms } from '../terms.js';
+import { schedules, type ScheduleRow, type ScheduleStatus } from './schedules.tables.js';
+
+const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
+
+export const SHORTFALL_NOTICE_HOURS = 24;
+
+type NextRunColumns = Pick<ScheduleRow, 'nextRunDate' | 'nextRunAt' | 'nextForecastAt'>;
+
+export function buildNextRunColumns(nextRun: Occurrence | null): NextRunColumns {
+  return {
+    nextRunDate: nextRun?.date ?? null,
+    nextRunAt: nextRun?.runAt ?? null,
+    nextForecastAt: nextRun && subHours(nextRun.runAt, SHORTFALL_NOTICE_HOURS),
+  };
+}
+
+/** Status changes that members' requests and runs share. */
+@Injectable()
+export class ScheduleStateService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly audit: AuditService,
+    private readonly notifier: NotifierService,
+  ) {}
+
+  async lockRow(tx: DbTransaction, businessId: string, scheduleId: string): Promise<ScheduleRow> {
+    const [schedule] = await tx
+      .select()
+      .from(schedules)
+      .where(and(eq(schedules.businessId, businessId), eq(schedules.id, scheduleId)))
+      .for('no key update');
+    if (!schedule) {
+      throw Problem.notFound('schedule');
+    }
+    return schedule;
+  }
+
+  /** Clears the next run and the pause reason, unless `changes` sets them. */
+  async changeStatus(
+    tx: DbTransaction,
+    scheduleId: string,
+    status: ScheduleStatus,
+    changes: Partial<ScheduleRow> = {},
+  ): Promise<void> {
+    await tx
+      .update(schedules)
+      .set({
+        ...buildNextRunColumns(null),
+        pauseReason: null,
+        ...changes,
+        status,
+        statusChangedAt: this.clock.now(),
+      })
+      .where(eq(schedules.id, scheduleId));
+  }
+
+  async recordRunOutcome(
+    tx: DbTransaction,
+    businessId: string,
+    scheduleId: string,
+    isSuccess: boolean,
+  ): Promise<void> {
+    const schedule = await this.lockRow(tx, businessId, scheduleId);
+    const consecutiveFailureCount = isSuccess ? 0 : schedule.consecutiveFailureCount + 1;
+    await tx.update(schedules).set({ consecutiveFailureCount }).where(eq(schedules.id, scheduleId));
+    if (!isSuccess && schedule.frequency === 'once' && schedule.status === 'completed') {
+      await this.changeStatus(tx, scheduleId, 'failed');
+    }
+    if (consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURE_COUNT && schedule.status === 'active') {
+      await this.pauseAutomatically(tx, schedule, 'repeated_failures');
+    }
+  }
+
+  async pauseAutomatically(
+    tx: DbTransaction,
+    schedule: ScheduleRow,
+    pauseReason: 'repeated_failures' | 'permission_lost',
+  ): Promise<void> {
+    const { id, businessId, createdBy } = schedule;
+    const [audience, cause]: [Audience, string] =
+      pauseReason === 'repeated_failures'
+        ? [{ userIds: [createdBy] }, `${MAX_CONSECUTIVE_FAILURE_COUNT} runs in a row failed`]
+        : [{ permission: 'owner.manage' }, 'the person who set it up can no longer send money'];
+    const subject = { type: 'schedule', id } as const;
+    await this.changeStatus(tx, id, 'paused', { pauseReason });
+    await this.audit.recordEvent(
+      tx,
+      { userId: null, business: { id: businessId } },
+      {
+        category: 'money',
+        action: 'schedule.paused',
+        summary: `Paused the schedule of ${describeTerms(schedule)}, because ${cause}`,
+        subject,
+      },
+    );
+    await this.notifier.notifyMembers(tx, {
+      businessId,
+      audience,
+      category: 'transfers',
+      title: 'Scheduled transfer paused',
+      body: `We paused ${describeTerms(schedule)}, because ${cause}. Open it to start it again.`,
+      subject,
+    });
+  }
+}
