@@ -5,6 +5,7 @@ export { Button, ButtonRow, TextButton, type Action } from './Button';
 export { Card, Divider, ListCard } from './Card';
 export type { ChoiceProps, Option } from './choice';
 export { CounterpartyCard } from './CounterpartyCard';
+export { DetailHeader } from './DetailHeader';
 export { DetailRow } from './DetailRow';
 export { FittedText, useFittedFontSize } from './FittedText';
 export { Icon } from './Icon';
