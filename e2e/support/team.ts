@@ -1,7 +1,20 @@
-import { acceptInvitation, createInvitation, listRoles, setPin, signUpMember, updateProfile, verifyMemberSignUp, type Invitation } from '../../src/services/api/generated';
+import {
+  acceptInvitation,
+  createInvitation,
+  listRoles,
+  setPin,
+  signUpMember,
+  updateProfile,
+  verifyMemberSignUp,
+  type Invitation,
+} from '../../src/services/api/generated';
 import { createEmail, loadAccount, PASSWORD, PIN, readEmailedCode, type Account } from './api';
 
-export async function inviteByEmail(owner: Account, email: string, roleName: string): Promise<Invitation> {
+export async function inviteByEmail(
+  owner: Account,
+  email: string,
+  roleName: string,
+): Promise<Invitation> {
   const { headers, path } = owner;
   const { roles } = (await listRoles({ headers, path })).data;
   const roleId = roles.find(({ name }) => name === roleName)!.id;
@@ -17,7 +30,11 @@ export async function signUpWithoutBusiness(email: string): Promise<string> {
 }
 
 /** Adds a new user with `PASSWORD` and `PIN` to the business of `owner`. */
-export async function addTeamMember(owner: Account, roleName: string, displayName?: string): Promise<Account> {
+export async function addTeamMember(
+  owner: Account,
+  roleName: string,
+  displayName?: string,
+): Promise<Account> {
   const email = createEmail();
   const token = await signUpWithoutBusiness(email);
   const headers = { Authorization: `Bearer ${token}` };

@@ -26,8 +26,36 @@ export const VERIFICATION_STATUSES: Record<Verification['state'], Status> = {
 
 /** `shortLabel` completes the sentence "Next: …" on Home's banner. */
 export const PROFILE_STEPS: Record<ProfileStep['key'], Entry & { shortLabel: string }> = {
-  name: { label: 'Your name', shortLabel: 'your name', description: 'So your team knows who did what', icon: 'person', tone: 'info', route: 'Profile' },
-  business_details: { label: 'Business details', shortLabel: 'business details', description: 'Legal name, type and address', icon: 'storefront', tone: 'warning', route: 'BusinessDetails' },
-  pin: { label: 'PIN', shortLabel: 'your PIN', description: 'Confirms money going out', icon: 'dialpad', tone: 'purple', route: 'Pin' },
-  settlement_account: { label: 'Settlement account', shortLabel: 'settlement account', description: 'The bank account we pay you into', icon: 'account-balance', tone: 'info', route: 'SettlementAccounts' },
+  name: {
+    label: 'Your name',
+    shortLabel: 'your name',
+    description: 'So your team knows who did what',
+    icon: 'person',
+    tone: 'info',
+    route: 'Profile',
+  },
+  business_details: {
+    label: 'Business details',
+    shortLabel: 'business details',
+    description: 'Legal name, type and address',
+    icon: 'storefront',
+    tone: 'warning',
+    route: 'BusinessDetails',
+  },
+  pin: {
+    label: 'PIN',
+    shortLabel: 'your PIN',
+    description: 'Confirms money going out',
+    icon: 'dialpad',
+    tone: 'purple',
+    route: 'Pin',
+  },
+  settlement_account: {
+    label: 'Settlement account',
+    shortLabel: 'settlement account',
+    description: 'The bank account we pay you into',
+    icon: 'account-balance',
+    tone: 'info',
+    route: 'SettlementAccounts',
+  },
 };

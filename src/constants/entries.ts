@@ -112,7 +112,15 @@ export const MENU_SECTIONS: { title: string; entries: Entry[] }[] = [
         permission: 'report.view',
       },
 
-      // { label: 'Team', icon: 'badge', tone: 'info', route: 'Team', permission: 'team.manage' },
+      { label: 'Team', icon: 'badge', tone: 'info', route: 'Team', permission: 'team.manage' },
+      { label: 'Roles', icon: 'tune', tone: 'purple', route: 'Roles', permission: 'role.manage' },
+      {
+        label: 'Activity log',
+        icon: 'history',
+        tone: 'warning',
+        route: 'AuditLog',
+        permission: 'audit.view',
+      },
     ],
   },
 ];

@@ -10,9 +10,27 @@ export const SETTINGS_SECTIONS: { title: string; entries: SettingsEntry[] }[] = 
   {
     title: 'Business',
     entries: [
-      // { label: 'Business details', icon: 'storefront', route: 'BusinessDetails', permission: 'business.manage' },
+      {
+        label: 'Business details',
+        icon: 'storefront',
+        route: 'BusinessDetails',
+        permission: 'business.manage',
+      },
 
-      // { label: 'Verification', icon: 'verified-user', tone: 'info', route: 'Verification', permission: 'business.manage' },
+      {
+        label: 'Verification',
+        icon: 'verified-user',
+        tone: 'info',
+        route: 'Verification',
+        permission: 'business.manage',
+      },
+      {
+        label: 'Your role',
+        icon: 'badge',
+        tone: 'warning',
+        route: 'Membership',
+        requires: 'business',
+      },
 
       // { label: 'Approval policy', icon: 'rule', tone: 'purple', route: 'ApprovalPolicy', permission: 'business.manage' },
 

@@ -3,6 +3,9 @@ import type { RouteTarget } from '../types/routes';
 
 /** The screen that shows a record, by the `subject.type` of a notification or a money request. */
 export const SUBJECT_ROUTES: Partial<Record<Subject['type'], (id: string) => RouteTarget>> = {
+  invitation: () => ({ name: 'Team', params: undefined }),
+  team: () => ({ name: 'Team', params: undefined }),
+  verification: () => ({ name: 'Verification', params: undefined }),
   invoice: (id) => ({ name: 'InvoiceDetail', params: { invoiceId: id } }),
   settlement: (id) => ({ name: 'SettlementDetail', params: { settlementId: id } }),
   settlement_account: () => ({ name: 'SettlementAccounts', params: undefined }),

@@ -1,16 +1,27 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { getBusinessDetails, getProfileChecklist, listReceivedInvitations, type BusinessDetails, type ListReceivedInvitationsResponse, type ProfileChecklist } from '../services/api';
+import {
+  getBusinessDetails,
+  getProfileChecklist,
+  listReceivedInvitations,
+  type BusinessDetails,
+  type ListReceivedInvitationsResponse,
+  type ProfileChecklist,
+} from '../services/api';
 import { getMeKey } from '../services/query/queryKeys';
 import { useAccount } from './useAccount';
 import { useBusinessQuery, useUserQuery } from './useScopedQuery';
 import { useSession } from './useSession';
 
 export function useBusinessDetails(): UseQueryResult<BusinessDetails> {
-  return useBusinessQuery(['businessDetails'], (businessId) => getBusinessDetails({ path: { businessId } }));
+  return useBusinessQuery(['businessDetails'], (businessId) =>
+    getBusinessDetails({ path: { businessId } }),
+  );
 }
 
 export function useProfileChecklist(): UseQueryResult<ProfileChecklist> {
-  return useBusinessQuery(['profileChecklist'], (businessId) => getProfileChecklist({ path: { businessId } }));
+  return useBusinessQuery(['profileChecklist'], (businessId) =>
+    getProfileChecklist({ path: { businessId } }),
+  );
 }
 
 export function useReceivedInvitations(): UseQueryResult<ListReceivedInvitationsResponse> {

@@ -1,5 +1,5 @@
 import { skipToken, useIsRestoring, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { getMe } from '../services/api';
 import { getMeKey, parseBusinessKey } from '../services/query/queryKeys';
 import { useAppSelector } from '../store';
@@ -21,6 +21,16 @@ function useAccountEffects(account: Account | null): void {
     () => crashReporter.setBusinessId(account?.business?.id ?? null),
     [crashReporter, account],
   );
+
+  // Otherwise the app would move to another business without saying why.
+  const showToast = useToast();
+  const previousAccountRef = useRef(account);
+  useEffect(() => {
+    const previousBusiness = previousAccountRef.current?.business;
+    previousAccountRef.current = account;
+    if (previousBusiness && account?.businesses.every(({ id }) => id !== previousBusiness.id))
+      showToast(`You’re no longer part of ${previousBusiness.name}`);
+  }, [account, showToast]);
 
   // Evicts the cached data of each business that the user no longer belongs to.
   useEffect(() => {

@@ -1,5 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { getTeam, listAuditEvents, listRoles, type ListAuditEventsData, type ListAuditEventsResponse, type RoleList, type Team } from '../services/api';
+import {
+  getTeam,
+  listAuditEvents,
+  listRoles,
+  type ListAuditEventsData,
+  type ListAuditEventsResponse,
+  type RoleList,
+  type Team,
+} from '../services/api';
 import { useBusinessList, useBusinessQuery, type ListQuery } from './useScopedQuery';
 
 export function useTeam(): UseQueryResult<Team> {

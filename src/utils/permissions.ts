@@ -7,11 +7,18 @@ export interface PermissionGroup {
 
 export function groupPermissions(catalogue: PermissionInfo[]): PermissionGroup[] {
   const titles = [...new Set(catalogue.map(({ group }) => group))];
-  return titles.map((title) => ({ title, entries: catalogue.filter(({ group }) => group === title) }));
+  return titles.map((title) => ({
+    title,
+    entries: catalogue.filter(({ group }) => group === title),
+  }));
 }
 
 /** Granting `entry` grants its prerequisites; withdrawing it withdraws whatever requires it. */
-export function togglePermission(catalogue: PermissionInfo[], granted: Permission[], entry: PermissionInfo): Permission[] {
+export function togglePermission(
+  catalogue: PermissionInfo[],
+  granted: Permission[],
+  entry: PermissionInfo,
+): Permission[] {
   const isGranting = !granted.includes(entry.permission);
   function isGrantedAfterToggle({ permission, requires }: PermissionInfo): boolean {
     if (permission === entry.permission) return isGranting;

@@ -7,7 +7,18 @@ import { useAppDispatch, useAppSelector } from '../../store';
 import { selectBusiness } from '../../store/session';
 import { sizes, spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
-import { Avatar, Button, Icon, RadioRow, Section, Sheet, Stack, StatusBadge, Text, Touchable } from '../ui';
+import {
+  Avatar,
+  Button,
+  Icon,
+  RadioRow,
+  Section,
+  Sheet,
+  Stack,
+  StatusBadge,
+  Text,
+  Touchable,
+} from '../ui';
 import { InvitationCard } from './InvitationCard';
 
 function BusinessOptions({ onSelect }: { onSelect: (businessId: string) => void }): ReactNode {
@@ -72,9 +83,15 @@ export function BusinessSwitcher(): ReactNode {
           {business.name}
         </Text>
         <Icon name="expand-more" />
-        {invitations.length > 0 && <StatusBadge label={formatCount(invitations.length, 'invite')} tone="info" />}
+        {invitations.length > 0 && (
+          <StatusBadge label={formatCount(invitations.length, 'invite')} tone="info" />
+        )}
       </Touchable>
-      <Sheet title="Your businesses" isOpen={isRequested || (isSelectionPending && hasAlternatives && isFocused)} onClose={() => closeSheet()}>
+      <Sheet
+        title="Your businesses"
+        isOpen={isRequested || (isSelectionPending && hasAlternatives && isFocused)}
+        onClose={() => closeSheet()}
+      >
         <BusinessOptions onSelect={closeSheet} />
         {invitations.length > 0 && (
           <Section title="Invitations">

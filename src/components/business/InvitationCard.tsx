@@ -33,12 +33,27 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
         <Avatar name={businessName} />
         <Stack flex={1} gap="xxs">
           <Text variant="rowTitle">{businessName}</Text>
-          <Text variant="secondary">Invited as {roleName} by {inviterEmail}</Text>
+          <Text variant="secondary">
+            Invited as {roleName} by {inviterEmail}
+          </Text>
         </Stack>
       </Row>
       <ButtonRow>
-        <Button variant="neutral" size="small" label="Decline" onPress={confirmDecline} isLoading={decline.isPending} disabled={accept.isPending} />
-        <Button size="small" label="Accept" onPress={() => accept.mutate(undefined, () => showToast(`Welcome to ${businessName}`))} isLoading={accept.isPending} disabled={decline.isPending} />
+        <Button
+          variant="neutral"
+          size="small"
+          label="Decline"
+          onPress={confirmDecline}
+          isLoading={decline.isPending}
+          disabled={accept.isPending}
+        />
+        <Button
+          size="small"
+          label="Accept"
+          onPress={() => accept.mutate(undefined, () => showToast(`Welcome to ${businessName}`))}
+          isLoading={accept.isPending}
+          disabled={decline.isPending}
+        />
       </ButtonRow>
     </Card>
   );

@@ -14,8 +14,21 @@ export default function NoBusinessScreen({ navigation }: ScreenProps<'NoBusiness
       title="Your businesses"
       query={useReceivedInvitations()}
       skeleton={<ListSkeleton />}
-      actions={<IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />}
-      footer={<Button variant="secondary" icon="add" label="Add a business" onPress={() => navigation.navigate('AddBusiness')} />}
+      actions={
+        <IconButton
+          icon="settings"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+      footer={
+        <Button
+          variant="secondary"
+          icon="add"
+          label="Add a business"
+          onPress={() => navigation.navigate('AddBusiness')}
+        />
+      }
     >
       {({ items }) =>
         items.length === 0 ? (
@@ -27,7 +40,11 @@ export default function NoBusinessScreen({ navigation }: ScreenProps<'NoBusiness
           />
         ) : (
           <>
-            <DetailHeader leading={<IconTile icon="mail" size={60} isRound />} title="You’re invited" message="Accept to start working with the team." />
+            <DetailHeader
+              leading={<IconTile icon="mail" size={60} isRound />}
+              title="You’re invited"
+              message="Accept to start working with the team."
+            />
             {items.map((invitation) => (
               <InvitationCard key={invitation.id} invitation={invitation} />
             ))}

@@ -10,17 +10,31 @@ import { addBusiness, type CurrencyCode } from '../../services/api';
 export default function AddBusinessScreen(): ReactNode {
   const { platform } = useDeviceServices();
   const openNewBusiness = useOpenNewBusiness();
-  const form = useForm<NewBusinessValues>({ defaultValues: { businessName: '', country: '', currency: '' } });
+  const form = useForm<NewBusinessValues>({
+    defaultValues: { businessName: '', country: '', currency: '' },
+  });
   const add = useApiMutation((values: NewBusinessValues) =>
-    addBusiness({ body: { ...values, currency: values.currency as CurrencyCode, timeZone: platform.getTimeZone() } }),
+    addBusiness({
+      body: {
+        ...values,
+        currency: values.currency as CurrencyCode,
+        timeZone: platform.getTimeZone(),
+      },
+    }),
   );
   const submit = useFormSubmit(form, async (values) => {
     const { businessId } = await add.mutateAsync(values);
     await openNewBusiness(businessId);
   });
   return (
-    <FormScreen title="Add a business" form={form} submit={{ label: 'Create business', onPress: submit }}>
-      <Text color="textSubtle">Each business has its own money, customers and team. You’ll be its owner.</Text>
+    <FormScreen
+      title="Add a business"
+      form={form}
+      submit={{ label: 'Create business', onPress: submit }}
+    >
+      <Text color="textSubtle">
+        Each business has its own money, customers and team. You’ll be its owner.
+      </Text>
       <NewBusinessFields form={form} />
     </FormScreen>
   );

@@ -1,6 +1,16 @@
 import type { ReactNode } from 'react';
 import { QueryScreen } from '../../components/common';
-import { Button, Card, IconTile, ListCard, ListRow, ListSkeleton, ProgressBar, Section, Text } from '../../components/ui';
+import {
+  Button,
+  Card,
+  IconTile,
+  ListCard,
+  ListRow,
+  ListSkeleton,
+  ProgressBar,
+  Section,
+  Text,
+} from '../../components/ui';
 import { PROFILE_STEPS, VERIFICATION_STATUSES } from '../../constants/business';
 import { useOpenRoute } from '../../hooks';
 import { useProfileChecklist } from '../../hooks/useBusinesses';
@@ -16,7 +26,9 @@ function ProgressCard({ steps }: { steps: ProfileStep[] }): ReactNode {
       </Text>
       <ProgressBar label="Profile completion" value={doneCount} max={steps.length} />
       <Text color="textSubtle">
-        {isComplete ? 'You can change any of this later in Settings.' : 'You can use Tillwell already, and finish this whenever you like.'}
+        {isComplete
+          ? 'You can change any of this later in Settings.'
+          : 'You can use Tillwell already, and finish this whenever you like.'}
       </Text>
     </Card>
   );
@@ -29,7 +41,9 @@ function StepRow({ step }: { step: ProfileStep }): ReactNode {
     <ListRow
       title={label}
       subtitle={step.isDone ? 'Done' : description}
-      leading={step.isDone ? <IconTile icon="check" tone="solid" /> : <IconTile icon={icon} tone={tone} />}
+      leading={
+        step.isDone ? <IconTile icon="check" tone="solid" /> : <IconTile icon={icon} tone={tone} />
+      }
       onPress={() => openRoute(route)}
     />
   );
@@ -44,11 +58,18 @@ export default function CompleteProfileScreen(): ReactNode {
       const { shortLabel, route } = PROFILE_STEPS[nextStep.key];
       return <Button label={`Add ${shortLabel}`} onPress={() => openRoute(route)} />;
     }
-    return verificationState === 'not_submitted' ? <Button label="Verify your business" onPress={() => openRoute('Verification')} /> : null;
+    return verificationState === 'not_submitted' ? (
+      <Button label="Verify your business" onPress={() => openRoute('Verification')} />
+    ) : null;
   }
 
   return (
-    <QueryScreen title="Complete profile" query={useProfileChecklist()} skeleton={<ListSkeleton />} renderFooter={renderFooter}>
+    <QueryScreen
+      title="Complete profile"
+      query={useProfileChecklist()}
+      skeleton={<ListSkeleton />}
+      renderFooter={renderFooter}
+    >
       {({ steps, verificationState }) => (
         <>
           <ProgressCard steps={steps} />
@@ -60,7 +81,17 @@ export default function CompleteProfileScreen(): ReactNode {
           {verificationState && (
             <Section title="For card terminals">
               <ListCard>
-                <ListRow title="Verification" subtitle={VERIFICATION_STATUSES[verificationState].label} leading={<IconTile icon="verified-user" tone={VERIFICATION_STATUSES[verificationState].tone} />} onPress={() => openRoute('Verification')} />
+                <ListRow
+                  title="Verification"
+                  subtitle={VERIFICATION_STATUSES[verificationState].label}
+                  leading={
+                    <IconTile
+                      icon="verified-user"
+                      tone={VERIFICATION_STATUSES[verificationState].tone}
+                    />
+                  }
+                  onPress={() => openRoute('Verification')}
+                />
               </ListCard>
             </Section>
           )}

@@ -1,7 +1,10 @@
 import { LEGAL_FIELD_LABELS } from '../../constants/business';
 import type { BusinessDetails, BusinessType, LegalField } from '../../services/api';
 
-export type BusinessDetailsValues = Record<'name' | 'handle' | 'timeZone' | Exclude<LegalField, 'businessType'>, string> & {
+export type BusinessDetailsValues = Record<
+  'name' | 'handle' | 'timeZone' | Exclude<LegalField, 'businessType'>,
+  string
+> & {
   businessType: BusinessType | '';
 };
 
@@ -25,8 +28,14 @@ export function hasPassedOrAwaitsReview({ verification }: BusinessDetails): bool
 }
 
 /** True if saving `values` would end the approval or the review of `details`. */
-export function willResetVerification(details: BusinessDetails, values: BusinessDetailsValues): boolean {
-  return hasPassedOrAwaitsReview(details) && LEGAL_FIELDS.some((field) => values[field].trim() !== (details[field] ?? ''));
+export function willResetVerification(
+  details: BusinessDetails,
+  values: BusinessDetailsValues,
+): boolean {
+  return (
+    hasPassedOrAwaitsReview(details) &&
+    LEGAL_FIELDS.some((field) => values[field].trim() !== (details[field] ?? ''))
+  );
 }
 
 /** `America/Argentina/Buenos_Aires` gives `Buenos Aires (America)`. */

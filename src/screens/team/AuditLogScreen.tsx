@@ -1,7 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListScreen } from '../../components/common';
-import { IconTile, Icon, Pills, Row, Stack, Text, Touchable, type Option } from '../../components/ui';
+import {
+  IconTile,
+  Icon,
+  Pills,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+  type Option,
+} from '../../components/ui';
 import { SUBJECT_ROUTES } from '../../constants/subjects';
 import { useDates, useOpenSubject } from '../../hooks';
 import { useAuditEvents } from '../../hooks/useTeam';
@@ -41,7 +50,9 @@ function AuditRow({ entry }: { entry: AuditEntry }): ReactNode {
         <Stack flex={1} gap="xxs">
           <Text variant="strong">{summary}</Text>
           {targetName && <Text>{targetName}</Text>}
-          <Text variant="secondary">{formatTime(createdAt)} · by {actorName}</Text>
+          <Text variant="secondary">
+            {formatTime(createdAt)} · by {actorName}
+          </Text>
         </Stack>
         {onPress && <Icon name="chevron-right" color="textSubtle" />}
       </Row>
@@ -63,10 +74,19 @@ export default function AuditLogScreen({ route }: ScreenProps<'AuditLog'>): Reac
       onClearFilters={() => setCategory(undefined)}
       getSectionTitle={(entry) => formatDay(entry.createdAt)}
       renderRow={(entry) => <AuditRow entry={entry} />}
-      empty={{ icon: 'history', title: 'No activity yet', message: 'Changes to money, the team and settings will appear here, with who made them.' }}
+      empty={{
+        icon: 'history',
+        title: 'No activity yet',
+        message: 'Changes to money, the team and settings will appear here, with who made them.',
+      }}
     >
       {actorName && <Text color="textSubtle">Everything done by {actorName}</Text>}
-      <Pills label="Kind of activity" options={CATEGORY_OPTIONS} value={category} onChange={setCategory} />
+      <Pills
+        label="Kind of activity"
+        options={CATEGORY_OPTIONS}
+        value={category}
+        onChange={setCategory}
+      />
     </ListScreen>
   );
 }

@@ -2,9 +2,21 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormScreen, QueryGate } from '../../components/common';
 import { CounterpartyCard } from '../../components/ui';
-import { useAccount, useAppNavigation, useBusinessMutation, useConfirm, useFormSubmit, useToast } from '../../hooks';
+import {
+  useAccount,
+  useAppNavigation,
+  useBusinessMutation,
+  useConfirm,
+  useFormSubmit,
+  useToast,
+} from '../../hooks';
 import { useRoles } from '../../hooks/useTeam';
-import { changeMemberRole, type ChangeMemberRoleData, type RoleList, type TeamMember } from '../../services/api';
+import {
+  changeMemberRole,
+  type ChangeMemberRoleData,
+  type RoleList,
+  type TeamMember,
+} from '../../services/api';
 import type { ScreenProps } from '../../types/routes';
 import { MemberGate } from './MemberGate';
 import { getMemberName } from './members';
@@ -12,13 +24,21 @@ import { RoleField } from './RoleField';
 
 const TITLE = 'Change role';
 
-function RoleChangeForm({ member, roleList }: { member: TeamMember; roleList: RoleList }): ReactNode {
+function RoleChangeForm({
+  member,
+  roleList,
+}: {
+  member: TeamMember;
+  roleList: RoleList;
+}): ReactNode {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
   const isSelf = useAccount().user.id === member.userId;
   const form = useForm({ defaultValues: { roleId: member.roleId } });
-  const change = useBusinessMutation((businessId, body: ChangeMemberRoleData['body']) => changeMemberRole({ path: { businessId, userId: member.userId }, body }));
+  const change = useBusinessMutation((businessId, body: ChangeMemberRoleData['body']) =>
+    changeMemberRole({ path: { businessId, userId: member.userId }, body }),
+  );
 
   function confirmOwnChange(): Promise<boolean> {
     return confirm({
@@ -39,7 +59,11 @@ function RoleChangeForm({ member, roleList }: { member: TeamMember; roleList: Ro
   });
 
   return (
-    <FormScreen title={TITLE} form={form} submit={{ label: 'Save', onPress: submit, disabled: !form.formState.isDirty }}>
+    <FormScreen
+      title={TITLE}
+      form={form}
+      submit={{ label: 'Save', onPress: submit, disabled: !form.formState.isDirty }}
+    >
       <CounterpartyCard name={getMemberName(member)} description={`Now ${member.roleName}`} />
       <RoleField control={form.control} name="roleId" roleList={roleList} />
     </FormScreen>

@@ -23,22 +23,53 @@ function OwnershipForm({ member }: { member: TeamMember }): ReactNode {
   const showToast = useToast();
   const form = useForm<Values>({ defaultValues: { mode: 'share', password: '' } });
   const { field: mode } = useController({ control: form.control, name: 'mode' });
-  const grant = useBusinessMutation((businessId, body: Values) => grantOwnership({ path: { businessId, userId: member.userId }, body }));
+  const grant = useBusinessMutation((businessId, body: Values) =>
+    grantOwnership({ path: { businessId, userId: member.userId }, body }),
+  );
   const submit = useFormSubmit(form, async (values) => {
     await grant.mutateAsync(values);
     showToast(`${getMemberName(member)} is now an owner`);
     navigation.goBack();
   });
   return (
-    <FormScreen title={TITLE} form={form} confirmsDiscard={false} submit={{ label: mode.value === 'share' ? 'Add as owner' : 'Transfer ownership', onPress: submit }}>
-      <CounterpartyCard name={getMemberName(member)} description={member.displayName && member.email} />
-      <Banner icon="warning" message="An owner controls all the money, and can remove you or delete the business." />
-      <RadioList label="Ownership" options={MODE_OPTIONS} value={mode.value} onChange={mode.onChange} />
-      <PasswordField control={form.control} name="password" label="Your password" required="Enter your password." onSubmit={submit} />
+    <FormScreen
+      title={TITLE}
+      form={form}
+      confirmsDiscard={false}
+      submit={{
+        label: mode.value === 'share' ? 'Add as owner' : 'Transfer ownership',
+        onPress: submit,
+      }}
+    >
+      <CounterpartyCard
+        name={getMemberName(member)}
+        description={member.displayName && member.email}
+      />
+      <Banner
+        icon="warning"
+        message="An owner controls all the money, and can remove you or delete the business."
+      />
+      <RadioList
+        label="Ownership"
+        options={MODE_OPTIONS}
+        value={mode.value}
+        onChange={mode.onChange}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Your password"
+        required="Enter your password."
+        onSubmit={submit}
+      />
     </FormScreen>
   );
 }
 
 export default function GrantOwnershipScreen({ route }: ScreenProps<'GrantOwnership'>): ReactNode {
-  return <MemberGate title={TITLE} userId={route.params.userId}>{(member) => <OwnershipForm member={member} />}</MemberGate>;
+  return (
+    <MemberGate title={TITLE} userId={route.params.userId}>
+      {(member) => <OwnershipForm member={member} />}
+    </MemberGate>
+  );
 }

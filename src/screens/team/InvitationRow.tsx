@@ -10,8 +10,12 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
   const { formatDay } = useDates();
   const confirm = useConfirm();
   const showToast = useToast();
-  const resend = useBusinessMutation((businessId) => resendInvitation({ path: { businessId, invitationId } }));
-  const revoke = useBusinessMutation((businessId) => revokeInvitation({ path: { businessId, invitationId } }));
+  const resend = useBusinessMutation((businessId) =>
+    resendInvitation({ path: { businessId, invitationId } }),
+  );
+  const revoke = useBusinessMutation((businessId) =>
+    revokeInvitation({ path: { businessId, invitationId } }),
+  );
   const isPending = resend.isPending || revoke.isPending;
 
   async function confirmRevoke(): Promise<void> {
@@ -40,7 +44,12 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         actions={[
-          { label: 'Resend invitation', icon: 'send', tone: 'info', onPress: () => resend.mutate(undefined, () => showToast('Invitation sent again')) },
+          {
+            label: 'Resend invitation',
+            icon: 'send',
+            tone: 'info',
+            onPress: () => resend.mutate(undefined, () => showToast('Invitation sent again')),
+          },
           { label: 'Cancel invitation', icon: 'cancel', tone: 'danger', onPress: confirmRevoke },
         ]}
       />

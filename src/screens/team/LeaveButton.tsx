@@ -19,5 +19,13 @@ export function LeaveButton(): ReactNode {
     if (isConfirmed) leave.mutate();
   }
 
-  return <Button variant="dangerSecondary" icon="logout" label="Leave this business" onPress={confirmLeave} isLoading={leave.isPending} />;
+  return (
+    <Button
+      variant="dangerSecondary"
+      icon="logout"
+      label="Leave this business"
+      onPress={confirmLeave}
+      isLoading={leave.isPending}
+    />
+  );
 }

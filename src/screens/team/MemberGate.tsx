@@ -16,7 +16,9 @@ export function MemberGate({ title, userId, children }: MemberGateProps): ReactN
     <QueryGate title={title} query={useTeam()}>
       {(team) => {
         const member = findMember(team, userId);
-        return member ? children(member) : (
+        return member ? (
+          children(member)
+        ) : (
           <Screen title={title}>
             <EmptyState {...MISSING_MEMBER_STATE} />
           </Screen>

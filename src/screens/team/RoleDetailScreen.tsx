@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { QueryScreen } from '../../components/common';
 import { Banner, Button, ButtonRow } from '../../components/ui';
-import { useAppNavigation, useBusinessMutation, useConfirm, usePermissions, useToast } from '../../hooks';
+import {
+  useAppNavigation,
+  useBusinessMutation,
+  useConfirm,
+  usePermissions,
+  useToast,
+} from '../../hooks';
 import { useRoles } from '../../hooks/useTeam';
 import { deleteRole, type Role } from '../../services/api';
 import type { ScreenProps } from '../../types/routes';
@@ -12,7 +18,9 @@ function DeleteButton({ role }: { role: Role }): ReactNode {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const remove = useBusinessMutation((businessId) => deleteRole({ path: { businessId, roleId: role.id } }));
+  const remove = useBusinessMutation((businessId) =>
+    deleteRole({ path: { businessId, roleId: role.id } }),
+  );
 
   async function confirmDelete(): Promise<void> {
     const isConfirmed = await confirm({
@@ -28,10 +36,20 @@ function DeleteButton({ role }: { role: Role }): ReactNode {
     });
   }
 
-  return <Button variant="dangerSecondary" label="Delete" onPress={confirmDelete} isLoading={remove.isPending} />;
+  return (
+    <Button
+      variant="dangerSecondary"
+      label="Delete"
+      onPress={confirmDelete}
+      isLoading={remove.isPending}
+    />
+  );
 }
 
-export default function RoleDetailScreen({ navigation, route }: ScreenProps<'RoleDetail'>): ReactNode {
+export default function RoleDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'RoleDetail'>): ReactNode {
   const { roleId } = route.params;
   const query = useRoles();
   const canManageRoles = usePermissions().hasPermission('role.manage');
@@ -40,12 +58,23 @@ export default function RoleDetailScreen({ navigation, route }: ScreenProps<'Rol
   function renderFooter(): ReactNode {
     if (!role || !canManageRoles) return null;
     if (!role.isEditable) {
-      return <Button variant="secondary" icon="content-copy" label="Make a custom copy" onPress={() => navigation.navigate('RoleEditor', { copyOfId: roleId })} />;
+      return (
+        <Button
+          variant="secondary"
+          icon="content-copy"
+          label="Make a custom copy"
+          onPress={() => navigation.navigate('RoleEditor', { copyOfId: roleId })}
+        />
+      );
     }
     return (
       <ButtonRow>
         {role.usageCount === 0 && <DeleteButton role={role} />}
-        <Button icon="edit" label="Edit" onPress={() => navigation.navigate('RoleEditor', { roleId })} />
+        <Button
+          icon="edit"
+          label="Edit"
+          onPress={() => navigation.navigate('RoleEditor', { roleId })}
+        />
       </ButtonRow>
     );
   }
@@ -56,7 +85,11 @@ export default function RoleDetailScreen({ navigation, route }: ScreenProps<'Rol
         <>
           <RoleOverview role={role} catalogue={catalogue} />
           {role?.isEditable && role.usageCount > 0 && (
-            <Banner icon="info" tone="info" message={`In use by ${formatCount(role.usageCount, 'person', 'people')}, counting invitations. You can delete it once nobody has it.`} />
+            <Banner
+              icon="info"
+              tone="info"
+              message={`In use by ${formatCount(role.usageCount, 'person', 'people')}, counting invitations. You can delete it once nobody has it.`}
+            />
           )}
         </>
       )}

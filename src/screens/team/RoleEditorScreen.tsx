@@ -3,23 +3,47 @@ import { useController, useForm, type Control } from 'react-hook-form';
 import { FormScreen, QueryGate } from '../../components/common';
 import { TextField } from '../../components/form';
 import { Banner, ListCard, Section, SwitchRow } from '../../components/ui';
-import { useAppNavigation, useBusinessMutation, useFormSubmit, usePermissions, useToast } from '../../hooks';
+import {
+  useAppNavigation,
+  useBusinessMutation,
+  useFormSubmit,
+  usePermissions,
+  useToast,
+} from '../../hooks';
 import { useRoles } from '../../hooks/useTeam';
-import { createRole, updateRole, type CreateRoleData, type PermissionInfo, type Role } from '../../services/api';
+import {
+  createRole,
+  updateRole,
+  type CreateRoleData,
+  type PermissionInfo,
+  type Role,
+} from '../../services/api';
 import type { ScreenProps } from '../../types/routes';
 import { groupPermissions, togglePermission } from '../../utils/permissions';
 import { formatCount } from '../../utils/text';
 
 type Values = CreateRoleData['body'];
 
-function PermissionSwitches({ control, catalogue }: { control: Control<Values>; catalogue: PermissionInfo[] }): ReactNode {
+function PermissionSwitches({
+  control,
+  catalogue,
+}: {
+  control: Control<Values>;
+  catalogue: PermissionInfo[];
+}): ReactNode {
   const { hasPermission } = usePermissions();
   const { field } = useController({ control, name: 'permissions' });
 
-  function describeEntry({ permission, requires, isAlwaysGranted }: PermissionInfo): string | undefined {
+  function describeEntry({
+    permission,
+    requires,
+    isAlwaysGranted,
+  }: PermissionInfo): string | undefined {
     if (isAlwaysGranted) return 'Every role has this';
     if (!hasPermission(permission)) return 'Your own role doesn’t have this';
-    const labels = catalogue.filter((entry) => requires.includes(entry.permission)).map(({ label }) => label);
+    const labels = catalogue
+      .filter((entry) => requires.includes(entry.permission))
+      .map(({ label }) => label);
     return labels.length > 0 ? `Needs: ${labels.join(' · ')}` : undefined;
   }
 
@@ -58,10 +82,15 @@ function RoleForm({ title, catalogue, role, template = role }: RoleFormProps): R
     .filterPermitted(catalogue)
     .filter((entry) => entry.isAlwaysGranted || template?.permissions.includes(entry.permission));
   const form = useForm<Values>({
-    defaultValues: { name: role?.name ?? '', permissions: initialEntries.map(({ permission }) => permission) },
+    defaultValues: {
+      name: role?.name ?? '',
+      permissions: initialEntries.map(({ permission }) => permission),
+    },
   });
   const save = useBusinessMutation((businessId, body: Values) =>
-    role ? updateRole({ path: { businessId, roleId: role.id }, body }) : createRole({ path: { businessId }, body }),
+    role
+      ? updateRole({ path: { businessId, roleId: role.id }, body })
+      : createRole({ path: { businessId }, body }),
   );
   const submit = useFormSubmit(form, async (values) => {
     await save.mutateAsync(values);
@@ -71,8 +100,22 @@ function RoleForm({ title, catalogue, role, template = role }: RoleFormProps): R
   });
   return (
     <FormScreen title={title} form={form} submit={{ label: 'Save role', onPress: submit }}>
-      {role && role.usageCount > 0 && <Banner icon="info" tone="info" message={`Changes apply at once to ${formatCount(role.usageCount, 'person', 'people')}.`} />}
-      <TextField control={form.control} name="name" label="Role name" icon="badge" placeholder="For example, Cashier" autoCapitalize="words" required="Enter a name for the role." />
+      {role && role.usageCount > 0 && (
+        <Banner
+          icon="info"
+          tone="info"
+          message={`Changes apply at once to ${formatCount(role.usageCount, 'person', 'people')}.`}
+        />
+      )}
+      <TextField
+        control={form.control}
+        name="name"
+        label="Role name"
+        icon="badge"
+        placeholder="For example, Cashier"
+        autoCapitalize="words"
+        required="Enter a name for the role."
+      />
       <PermissionSwitches control={form.control} catalogue={catalogue} />
     </FormScreen>
   );

@@ -17,7 +17,11 @@ function RoleSection({ title, roles }: { title: string; roles: Role[] }): ReactN
         {roles.map((role) => (
           <ListRow
             key={role.id}
-            title={role.usageCount > 0 ? `${role.name} · ${formatCount(role.usageCount, 'person', 'people')}` : role.name}
+            title={
+              role.usageCount > 0
+                ? `${role.name} · ${formatCount(role.usageCount, 'person', 'people')}`
+                : role.name
+            }
             subtitle={role.description}
             subtitleLineCount={3}
             leading={<RoleIcon role={role} />}
@@ -33,13 +37,24 @@ export default function RolesScreen({ navigation }: ScreenProps<'Roles'>): React
   const canManageRoles = usePermissions().hasPermission('role.manage');
   const openEditor = (): void => navigation.navigate('RoleEditor');
   return (
-    <QueryScreen title="Roles" query={useRoles()} skeleton={<ListSkeleton />} addAction={canManageRoles ? { label: 'New role', onPress: openEditor } : undefined}>
+    <QueryScreen
+      title="Roles"
+      query={useRoles()}
+      skeleton={<ListSkeleton />}
+      addAction={canManageRoles ? { label: 'New role', onPress: openEditor } : undefined}
+    >
       {({ roles }) => (
         <>
           <RoleSection title="Custom" roles={roles.filter((role) => !role.isBuiltIn)} />
           <RoleSection title="Built in" roles={roles.filter((role) => role.isBuiltIn)} />
           {canManageRoles && roles.every((role) => role.isBuiltIn) && (
-            <Banner icon="tune" tone="purple" title="Make your own role" message="Choose exactly what it can do" onPress={openEditor} />
+            <Banner
+              icon="tune"
+              tone="purple"
+              title="Make your own role"
+              message="Choose exactly what it can do"
+              onPress={openEditor}
+            />
           )}
         </>
       )}

@@ -1,7 +1,25 @@
 import type { ReactNode } from 'react';
 import { EmptyState, QueryScreen } from '../../components/common';
-import { Avatar, Banner, Button, Card, DetailHeader, DetailRow, IconTile, ListCard, ListRow } from '../../components/ui';
-import { useAccount, useAppNavigation, useBusinessMutation, useConfirm, useDates, usePermissions, useToast } from '../../hooks';
+import {
+  Avatar,
+  Banner,
+  Button,
+  Card,
+  DetailHeader,
+  DetailRow,
+  IconTile,
+  ListCard,
+  ListRow,
+} from '../../components/ui';
+import {
+  useAccount,
+  useAppNavigation,
+  useBusinessMutation,
+  useConfirm,
+  useDates,
+  usePermissions,
+  useToast,
+} from '../../hooks';
 import { useTeam } from '../../hooks/useTeam';
 import { removeMember, type TeamMember } from '../../services/api';
 import type { ScreenProps } from '../../types/routes';
@@ -12,12 +30,15 @@ function RemoveButton({ member }: { member: TeamMember }): ReactNode {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const remove = useBusinessMutation((businessId) => removeMember({ path: { businessId, userId: member.userId } }));
+  const remove = useBusinessMutation((businessId) =>
+    removeMember({ path: { businessId, userId: member.userId } }),
+  );
 
   async function confirmRemove(): Promise<void> {
     const isConfirmed = await confirm({
       title: `Remove ${getMemberName(member)}?`,
-      message: 'They lose access at once, and transfers they scheduled will pause. Their past work stays in your records.',
+      message:
+        'They lose access at once, and transfers they scheduled will pause. Their past work stays in your records.',
       confirmLabel: 'Remove',
       isDestructive: true,
     });
@@ -28,7 +49,15 @@ function RemoveButton({ member }: { member: TeamMember }): ReactNode {
     });
   }
 
-  return <Button variant="dangerSecondary" icon="person-remove" label="Remove from team" onPress={confirmRemove} isLoading={remove.isPending} />;
+  return (
+    <Button
+      variant="dangerSecondary"
+      icon="person-remove"
+      label="Remove from team"
+      onPress={confirmRemove}
+      isLoading={remove.isPending}
+    />
+  );
 }
 
 function MemberDetails({ member }: { member: TeamMember }): ReactNode {
@@ -42,25 +71,59 @@ function MemberDetails({ member }: { member: TeamMember }): ReactNode {
   const canViewActivity = hasPermission('audit.view');
   return (
     <>
-      <DetailHeader leading={<Avatar name={name} size={72} tone={isSelf ? 'inverse' : undefined} />} title={name} message={member.displayName && member.email} />
+      <DetailHeader
+        leading={<Avatar name={name} size={72} tone={isSelf ? 'inverse' : undefined} />}
+        title={name}
+        message={member.displayName && member.email}
+      />
       <Card>
-        <DetailRow label="Role" value={member.roleName} onPress={() => navigation.navigate('RoleDetail', { roleId })} />
+        <DetailRow
+          label="Role"
+          value={member.roleName}
+          onPress={() => navigation.navigate('RoleDetail', { roleId })}
+        />
         <DetailRow label="Joined" value={formatDateAndTime(member.joinedAt)} />
       </Card>
       {(isManageable || canViewActivity) && (
         <ListCard>
-          {isManageable && <ListRow title="Change role" leading={<IconTile icon="badge" tone="info" size={36} />} onPress={() => navigation.navigate('ChangeRole', { userId })} />}
-          {canGrantOwnership && <ListRow title="Make owner" leading={<IconTile icon="key" tone="warning" size={36} />} onPress={() => navigation.navigate('GrantOwnership', { userId })} />}
-          {canViewActivity && <ListRow title="See activity" leading={<IconTile icon="history" tone="purple" size={36} />} onPress={() => navigation.push('AuditLog', { actorId: userId, actorName: name })} />}
+          {isManageable && (
+            <ListRow
+              title="Change role"
+              leading={<IconTile icon="badge" tone="info" size={36} />}
+              onPress={() => navigation.navigate('ChangeRole', { userId })}
+            />
+          )}
+          {canGrantOwnership && (
+            <ListRow
+              title="Make owner"
+              leading={<IconTile icon="key" tone="warning" size={36} />}
+              onPress={() => navigation.navigate('GrantOwnership', { userId })}
+            />
+          )}
+          {canViewActivity && (
+            <ListRow
+              title="See activity"
+              leading={<IconTile icon="history" tone="purple" size={36} />}
+              onPress={() => navigation.push('AuditLog', { actorId: userId, actorName: name })}
+            />
+          )}
         </ListCard>
       )}
       {isManageable ? (
-        isSelf ? <LeaveButton /> : <RemoveButton member={member} />
+        isSelf ? (
+          <LeaveButton />
+        ) : (
+          <RemoveButton member={member} />
+        )
       ) : (
         <Banner
           icon="info"
           tone="info"
-          message={isSelf ? 'You’re the only owner. To change your role or leave, make someone else an owner first.' : 'Their role can do more than yours, so you can’t change or remove them.'}
+          message={
+            isSelf
+              ? 'You’re the only owner. To change your role or leave, make someone else an owner first.'
+              : 'Their role can do more than yours, so you can’t change or remove them.'
+          }
         />
       )}
     </>
@@ -72,7 +135,11 @@ export default function TeamMemberScreen({ route }: ScreenProps<'TeamMember'>): 
     <QueryScreen title="Team member" query={useTeam()}>
       {(team) => {
         const member = findMember(team, route.params.userId);
-        return member ? <MemberDetails member={member} /> : <EmptyState {...MISSING_MEMBER_STATE} />;
+        return member ? (
+          <MemberDetails member={member} />
+        ) : (
+          <EmptyState {...MISSING_MEMBER_STATE} />
+        );
       }}
     </QueryScreen>
   );

@@ -12,7 +12,12 @@ export default function TeamScreen({ navigation }: ScreenProps<'Team'>): ReactNo
   const { user } = useAccount();
   const openInvite = (): void => navigation.navigate('InviteMember');
   return (
-    <QueryScreen title="Team" query={useTeam()} skeleton={<ListSkeleton />} addAction={{ label: 'Invite someone', onPress: openInvite }}>
+    <QueryScreen
+      title="Team"
+      query={useTeam()}
+      skeleton={<ListSkeleton />}
+      addAction={{ label: 'Invite someone', onPress: openInvite }}
+    >
       {({ members, invitations }) => (
         <>
           <Section title={formatCount(members.length, 'member')}>
@@ -21,8 +26,15 @@ export default function TeamScreen({ navigation }: ScreenProps<'Team'>): ReactNo
                 <ListRow
                   key={member.userId}
                   title={getMemberName(member)}
-                  subtitle={member.userId === user.id ? `${member.roleName} · You` : member.roleName}
-                  leading={<Avatar name={getMemberName(member)} tone={member.userId === user.id ? 'inverse' : undefined} />}
+                  subtitle={
+                    member.userId === user.id ? `${member.roleName} · You` : member.roleName
+                  }
+                  leading={
+                    <Avatar
+                      name={getMemberName(member)}
+                      tone={member.userId === user.id ? 'inverse' : undefined}
+                    />
+                  }
                   onPress={() => navigation.navigate('TeamMember', { userId: member.userId })}
                 />
               ))}
