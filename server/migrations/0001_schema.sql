@@ -84,6 +84,15 @@ CREATE TABLE "customers" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deletion_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text DEFAULT 'received' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	CONSTRAINT "deletion_requests_userId_unique" UNIQUE("user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"business_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -553,6 +562,7 @@ ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_business_id_businesses_i
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_counters" ADD CONSTRAINT "invoice_counters_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_deliveries" ADD CONSTRAINT "invoice_deliveries_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -601,6 +611,7 @@ CREATE INDEX "audit_events_business_id_category_created_at_id_index" ON "audit_e
 CREATE INDEX "businesses_kyc_status_id_index" ON "businesses" USING btree ("kyc_status","id");--> statement-breakpoint
 CREATE INDEX "customers_name_index" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "customers_search_index" ON "customers" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "deletion_requests_created_at_index" ON "deletion_requests" USING btree ("created_at") WHERE "deletion_requests"."status" = 'received';--> statement-breakpoint
 CREATE INDEX "invoice_deliveries_invoice_id_created_at_index" ON "invoice_deliveries" USING btree ("invoice_id","created_at");--> statement-breakpoint
 CREATE INDEX "invoices_list_index" ON "invoices" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invoices_status_index" ON "invoices" USING btree ("business_id","status","created_at","id");--> statement-breakpoint

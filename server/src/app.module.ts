@@ -6,6 +6,7 @@ import { BalancesModule } from './balances/balances.module.js';
 import { BanksModule } from './banks/banks.module.js';
 import { BusinessesModule } from './businesses/businesses.module.js';
 import { CustomersModule } from './customers/customers.module.js';
+import { DeletionModule } from './deletion/deletion.module.js';
 import { DepositsModule } from './deposits/deposits.module.js';
 import { ExportsModule } from './exports/exports.module.js';
 import { HealthModule } from './health/health.module.js';
@@ -38,6 +39,7 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
     BanksModule,
     BusinessesModule,
     CustomersModule,
+    DeletionModule,
     DepositsModule,
     ExportsModule,
     HealthModule,

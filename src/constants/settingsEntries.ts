@@ -62,4 +62,22 @@ export const SETTINGS_SECTIONS: { title: string; entries: SettingsEntry[] }[] = 
       { label: 'Email notifications', icon: 'mail', tone: 'info', route: 'EmailPreferences' },
     ],
   },
+  {
+    title: 'Your data',
+    entries: [
+      {
+        label: 'Delete this business',
+        icon: 'domain-disabled',
+        tone: 'danger',
+        route: 'DeleteBusiness',
+        permission: 'business.delete',
+      },
+      {
+        label: 'Delete your account',
+        icon: 'person-remove',
+        tone: 'danger',
+        route: 'DeleteAccount',
+      },
+    ],
+  },
 ];

@@ -1,6 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { businesses } from '../businesses/businesses.tables.js';
+import { isBusinessDeleted } from '../businesses/is-business-deleted.js';
 import { Clock } from '../common/clock.js';
 import { formatAmount } from '../common/currencies.js';
 import { getLocalDate } from '../common/local-date.js';
@@ -140,11 +141,12 @@ export class ChargeResultsService {
   ): Promise<void> {
     const { attempt, timeZone, businessDeletedAt } = locked;
     const { amountMinor, currency } = result;
-    const account = businessDeletedAt
-      ? 'suspense'
-      : attempt.type === 'deposit'
-        ? 'available'
-        : 'pending';
+    // A pending attempt blocks a deletion, so only late money needs the lock on the business.
+    const isDeleted =
+      attempt.status === 'pending'
+        ? businessDeletedAt !== null
+        : await isBusinessDeleted(tx, attempt.businessId);
+    const account = isDeleted ? 'suspense' : attempt.type === 'deposit' ? 'available' : 'pending';
     const isCollection = account === 'pending';
     const feeMinor = isCollection ? calculateCollectionFee(attempt, result) : 0;
     const requiresRefund = isCollection && !(await this.acceptPayment(tx, attempt, result));

@@ -18,3 +18,16 @@ export function createOperationPosting(operation: RailOperationRow, step: Operat
   const legs = [{ businessId, transactionId, changes: changesByStep[step] }];
   return { sourceId: id, kind: step, currency, legs };
 }
+
+/** Replaces the `reverse` step for a business that was deleted after the operation succeeded. */
+export function createSuspenseReversal(operation: RailOperationRow): Posting {
+  const { id, businessId, transactionId, currency, feeMinor } = operation;
+  const suspense = operation.fromAvailableMinor + operation.fromPendingMinor;
+  const changes = { rail: feeMinor - suspense, fees: -feeMinor, suspense };
+  return {
+    sourceId: id,
+    kind: 'reverse',
+    currency,
+    legs: [{ businessId, transactionId, changes }],
+  };
+}

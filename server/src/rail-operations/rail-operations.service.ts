@@ -1,5 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { eq, inArray, lte } from 'drizzle-orm';
+import { isBusinessDeleted } from '../businesses/is-business-deleted.js';
 import { Clock } from '../common/clock.js';
 import { LOGGER, type Logger } from '../common/logger.js';
 import { Database, getOnlyRow, type DbTransaction } from '../database/database.js';
@@ -13,7 +14,11 @@ import {
   type TransactionChanges,
 } from '../transactions/transactions.service.js';
 import type { TransactionRow } from '../transactions/transactions.tables.js';
-import { createOperationPosting, type OperationStep } from './operation-postings.js';
+import {
+  createOperationPosting,
+  createSuspenseReversal,
+  type OperationStep,
+} from './operation-postings.js';
 import {
   railOperations,
   type OperationKind,
@@ -152,6 +157,11 @@ export class RailOperationsService {
         .returning();
       const operation = getOnlyRow(rows);
       const transaction = await this.transactions.lockTransaction(tx, operation.transactionId);
+      if (step === 'reverse' && (await isBusinessDeleted(tx, operation.businessId))) {
+        await this.transactions.updateTransaction(tx, transaction, { status: 'reversed' });
+        await this.ledger.post(tx, createSuspenseReversal(operation));
+        return;
+      }
       const overrides = await this.outcomeHandlers.get(operation.kind)?.(
         tx,
         operation,

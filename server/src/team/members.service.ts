@@ -119,23 +119,25 @@ export class MembersService {
   }
 
   leaveBusiness(member: Member): Promise<void> {
-    return this.database.runInTransaction(async (tx) => {
-      const actor = await lockTeam(tx, member);
-      const businessId = actor.business.id;
-      await this.updateMembership(tx, actor, actor.userId, { status: 'removed' });
-      await this.audit.recordEvent(tx, actor, {
-        category: 'team',
-        action: 'member.left',
-        summary: 'Left the team',
-      });
-      await this.notifier.notifyMembers(tx, {
-        businessId,
-        audience: { permission: 'team.manage' },
-        category: 'business',
-        title: 'Someone left your team',
-        body: `They no longer have access to ${actor.business.name}.`,
-        subject: { type: 'team', id: businessId },
-      });
+    return this.database.runInTransaction((tx) => this.endOwnMembership(tx, member));
+  }
+
+  async endOwnMembership(tx: DbTransaction, member: Member): Promise<void> {
+    const actor = await lockTeam(tx, member);
+    const businessId = actor.business.id;
+    await this.updateMembership(tx, actor, actor.userId, { status: 'removed' });
+    await this.audit.recordEvent(tx, actor, {
+      category: 'team',
+      action: 'member.left',
+      summary: 'Left the team',
+    });
+    await this.notifier.notifyMembers(tx, {
+      businessId,
+      audience: { permission: 'team.manage' },
+      category: 'business',
+      title: 'Someone left your team',
+      body: `They no longer have access to ${actor.business.name}.`,
+      subject: { type: 'team', id: businessId },
     });
   }
 

@@ -18,5 +18,6 @@ import { RolesService } from './roles.service.js';
     RolesController,
   ],
   providers: [InvitationsService, MembersService, ReceivedInvitationsService, RolesService],
+  exports: [MembersService],
 })
 export class TeamModule {}

@@ -43,6 +43,16 @@ export const settingsRoutes: RouteTable<SettingsRoutes> = {
     path: 'settings/emails',
   },
   Fees: { load: () => import('../../screens/settings/FeesScreen'), path: 'settings/fees' },
+  DeleteAccount: {
+    load: () => import('../../screens/settings/DeleteAccountScreen'),
+    access: 'signedIn',
+    path: 'settings/delete-account',
+  },
+  DeleteBusiness: {
+    load: () => import('../../screens/settings/DeleteBusinessScreen'),
+    permission: 'business.delete',
+    path: 'settings/delete-business',
+  },
   Plan: {
     load: () => import('../../screens/settings/PlanScreen'),
     permission: 'business.manage',

@@ -10,4 +10,6 @@ export type SettingsRoutes = {
   EmailPreferences: undefined;
   Fees: undefined;
   Plan: undefined;
+  DeleteAccount: undefined;
+  DeleteBusiness: undefined;
 };
