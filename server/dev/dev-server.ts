@@ -7,6 +7,7 @@ import { registerDevRoutes } from './console/dev-routes.js';
 import { loadDevConfig } from './dev-config.js';
 import { FakeRail } from './fake-rail/fake-rail.js';
 import { Inbox } from './inbox.js';
+import { registerStandInCheckout } from './stand-in-checkout/routes.js';
 
 /** The real API with its stand-ins. The dev entry point and the tests share it. */
 export interface DevServer {
@@ -52,6 +53,7 @@ export async function startDevServer({
     },
   };
   registerDevRoutes(server);
+  registerStandInCheckout(server);
   await app.listen(config.PORT, config.HOST);
   server.url = await app.getUrl();
   rail.webhooks.apiUrl = server.url;

@@ -168,6 +168,21 @@ CREATE TABLE "outside_payments" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "reminder_settings" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"days_before" smallint,
+	"reminds_on_due_date" boolean NOT NULL,
+	"days_after" smallint,
+	"next_run_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sent_reminders" (
+	"business_id" uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"stage" text NOT NULL,
+	CONSTRAINT "sent_reminders_invoice_id_stage_pk" PRIMARY KEY("invoice_id","stage")
+);
+--> statement-breakpoint
 CREATE TABLE "ledger_entries" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"source_id" uuid NOT NULL,
@@ -569,6 +584,8 @@ ALTER TABLE "invoice_deliveries" ADD CONSTRAINT "invoice_deliveries_invoice_id_i
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outside_payments" ADD CONSTRAINT "outside_payments_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminder_settings" ADD CONSTRAINT "reminder_settings_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_reminders" ADD CONSTRAINT "sent_reminders_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -624,6 +641,7 @@ CREATE UNIQUE INDEX "invoices_pay_token_index" ON "invoices" USING btree ("pay_t
 CREATE INDEX "item_suggestions_recent_index" ON "item_suggestions" USING btree ("business_id","currency","last_used_at");--> statement-breakpoint
 CREATE INDEX "item_suggestions_search_index" ON "item_suggestions" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "outside_payments_invoice_id_created_at_index" ON "outside_payments" USING btree ("invoice_id","created_at");--> statement-breakpoint
+CREATE INDEX "reminder_settings_next_run_at_index" ON "reminder_settings" USING btree ("next_run_at") WHERE "reminder_settings"."next_run_at" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_entries_statement_index" ON "ledger_entries" USING btree ("business_id","currency","account","id") WHERE "ledger_entries"."balance_after_minor" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_entries_statement_debit_index" ON "ledger_entries" USING btree ("business_id","currency","account","id") WHERE "ledger_entries"."balance_after_minor" is not null and "ledger_entries"."amount_minor" < 0;--> statement-breakpoint
 CREATE INDEX "ledger_entries_statement_date_index" ON "ledger_entries" USING btree ("business_id","currency","account","created_at","id") WHERE "ledger_entries"."balance_after_minor" is not null;--> statement-breakpoint
@@ -637,6 +655,7 @@ CREATE INDEX "payment_links_status_index" ON "payment_links" USING btree ("busin
 CREATE INDEX "payment_links_search_index" ON "payment_links" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_provider_ref_index" ON "payments" USING btree ("provider_ref") WHERE "payments"."provider_ref" is not null;--> statement-breakpoint
 CREATE INDEX "payments_next_poll_at_index" ON "payments" USING btree ("next_poll_at") WHERE "payments"."next_poll_at" is not null;--> statement-breakpoint
+CREATE INDEX "payments_payer_key_hash_index" ON "payments" USING btree ("payer_key_hash") WHERE "payments"."next_poll_at" is not null;--> statement-breakpoint
 CREATE INDEX "unsettled_items_business_id_currency_created_at_index" ON "unsettled_items" USING btree ("business_id","currency","created_at");--> statement-breakpoint
 CREATE INDEX "unsettled_items_held_index" ON "unsettled_items" USING btree ("business_id","currency") WHERE "unsettled_items"."is_held";--> statement-breakpoint
 CREATE INDEX "rail_operations_transaction_id_index" ON "rail_operations" USING btree ("transaction_id");--> statement-breakpoint

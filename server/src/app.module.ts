@@ -5,6 +5,7 @@ import { AuthModule } from './auth/auth.module.js';
 import { BalancesModule } from './balances/balances.module.js';
 import { BanksModule } from './banks/banks.module.js';
 import { BusinessesModule } from './businesses/businesses.module.js';
+import { CheckoutModule } from './checkout/checkout.module.js';
 import { CustomersModule } from './customers/customers.module.js';
 import { DeletionModule } from './deletion/deletion.module.js';
 import { DepositsModule } from './deposits/deposits.module.js';
@@ -38,6 +39,7 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
     BalancesModule,
     BanksModule,
     BusinessesModule,
+    CheckoutModule,
     CustomersModule,
     DeletionModule,
     DepositsModule,

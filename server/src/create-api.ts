@@ -2,7 +2,7 @@ import { StandardSchemaSerializerInterceptor } from '@nestjs/common';
 import { NestFactory, Reflector } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module.js';
-import { ProblemFilter } from './common/problem.filter.js';
+import { PageProblemFilter } from './checkout/page-problem.filter.js';
 import { ValidationPipe } from './common/validation.pipe.js';
 import type { Dependencies } from './platform.module.js';
 
@@ -44,6 +44,6 @@ export async function createApi(dependencies: Dependencies): Promise<NestFastify
   });
   app.useGlobalPipes(new ValidationPipe());
   app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
-  app.useGlobalFilters(new ProblemFilter(logger));
+  app.useGlobalFilters(new PageProblemFilter(logger));
   return app;
 }

@@ -33,13 +33,16 @@ export class ProblemFilter implements ExceptionFilter {
   constructor(private readonly logger: Logger) {}
 
   catch(error: unknown, host: ArgumentsHost): void {
-    const { status, code, message, extensions } = convertToProblem(error);
-    if (status === 500) {
+    const problem = convertToProblem(error);
+    if (problem.status === 500) {
       this.logger.error({ err: error }, 'Request failed');
     }
+    this.sendProblem(host.switchToHttp().getResponse<FastifyReply>(), problem);
+  }
+
+  protected sendProblem(reply: FastifyReply, { status, code, message, extensions }: Problem): void {
     const title = STATUS_CODES[status] ?? 'Error';
     const body: ProblemDetails = { status, code, title, detail: message, ...extensions };
-    const reply = host.switchToHttp().getResponse<FastifyReply>();
     void reply.status(status).type('application/problem+json').send(body);
   }
 }

@@ -6,9 +6,11 @@ import { CONFIG, type Config } from '../config/config.js';
 import { Database, getOnlyRow, type DbTransaction } from '../database/database.js';
 import { JobsService, type JobDefinition } from '../jobs/jobs.service.js';
 import { MailService } from '../mail/mail.service.js';
+import { buildPayUrl } from '../payments/pay-url.js';
 import { buildInvoiceMail } from './invoice-mail.js';
+import { InvoicePdfService } from './invoice-pdf.service.js';
 import { findInvoice } from './invoice-queries.js';
-import { getInvoiceStatus, getPayUrl } from './invoice-state.js';
+import { getInvoiceStatus } from './invoice-state.js';
 import { invoiceDeliveries, type InvoiceDeliveryRow, type InvoiceRow } from './invoices.tables.js';
 
 export type NewDelivery = Pick<InvoiceDeliveryRow, 'kind' | 'channel' | 'recipient' | 'createdBy'>;
@@ -23,6 +25,7 @@ export class InvoiceDeliveriesService {
     private readonly clock: Clock,
     private readonly jobs: JobsService,
     private readonly mail: MailService,
+    private readonly pdfs: InvoicePdfService,
   ) {
     jobs.registerJob(SEND_INVOICE_MAIL_JOB, ({ deliveryId }) => this.sendMail(deliveryId));
   }
@@ -62,9 +65,9 @@ export class InvoiceDeliveriesService {
       businessName: business.name,
       kind,
       recipient,
-      payUrl: getPayUrl(this.config.PUBLIC_URL, found.invoice.payToken),
+      payUrl: buildPayUrl(this.config, 'invoice', found.invoice.payToken),
       isOverdue: getInvoiceStatus(invoice, this.clock.now(), business.timeZone) === 'overdue',
     });
-    await this.mail.sendMail(mail);
+    await this.mail.sendMail(mail, [await this.pdfs.createAttachment(invoice)]);
   }
 }

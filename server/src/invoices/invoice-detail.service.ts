@@ -13,7 +13,8 @@ import {
   type TransactionType,
 } from '../transactions/transactions.tables.js';
 import { findRecipient, requireInvoice } from './invoice-queries.js';
-import { getBalanceMinor, getInvoiceStatus, getPayUrl } from './invoice-state.js';
+import { buildPayUrl } from '../payments/pay-url.js';
+import { getBalanceMinor, getInvoiceStatus } from './invoice-state.js';
 import type { Invoice } from './invoices.schemas.js';
 import { invoiceDeliveries, outsidePayments } from './invoices.tables.js';
 
@@ -59,7 +60,7 @@ export class InvoiceDetailService {
           .filter((payment) => payment.currency === invoice.currency)
           .map((payment) => payment.refundedMinor),
       ),
-      payUrl: invoice.payToken && getPayUrl(this.config.PUBLIC_URL, invoice.payToken),
+      payUrl: invoice.payToken && buildPayUrl(this.config, 'invoice', invoice.payToken),
       recipient,
       isPaymentInProgress,
       deliveries,

@@ -19,7 +19,3 @@ export function getBalanceMinor(
 ): number {
   return invoice.totalMinor - invoice.amountPaidMinor;
 }
-
-export function getPayUrl(publicUrl: string, payToken: string): string {
-  return `${publicUrl}/i/${payToken}`;
-}

@@ -7,12 +7,16 @@ import { InvoicesController } from './invoices.controller.js';
 import { InvoiceDetailService } from './invoice-detail.service.js';
 import { InvoiceDraftsService } from './invoice-drafts.service.js';
 import { InvoiceListService } from './invoice-list.service.js';
+import { InvoicePdfController } from './invoice-pdf.controller.js';
+import { InvoicePdfService } from './invoice-pdf.service.js';
 import { InvoicesService } from './invoices.service.js';
 import { ItemSuggestionsService } from './item-suggestions.service.js';
+import { RemindersController } from './reminders.controller.js';
+import { RemindersService } from './reminders.service.js';
 
 @Module({
   imports: [CustomersModule, PaymentsModule],
-  controllers: [InvoicesController],
+  controllers: [InvoicesController, InvoicePdfController, RemindersController],
   providers: [
     InvoiceDetailService,
     InvoiceDraftsService,
@@ -21,7 +25,15 @@ import { ItemSuggestionsService } from './item-suggestions.service.js';
     ItemSuggestionsService,
     InvoiceDeliveriesService,
     InvoicePaymentsService,
+    InvoicePdfService,
+    RemindersService,
   ],
-  exports: [InvoiceListService, InvoiceDraftsService, InvoicesService, InvoiceDeliveriesService],
+  exports: [
+    InvoiceListService,
+    InvoiceDraftsService,
+    InvoicesService,
+    InvoiceDeliveriesService,
+    InvoicePdfService,
+  ],
 })
 export class InvoicesModule {}

@@ -174,7 +174,7 @@ export class PaymentLinksService {
     summary: string,
   ): Promise<void> {
     return this.audit.recordEvent(tx, member, {
-      category: 'money',
+      category: 'sales',
       action: `payment_link.${action}`,
       summary,
       subject: { type: 'payment_link', id: linkId },

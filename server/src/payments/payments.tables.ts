@@ -40,6 +40,7 @@ export const payments = pgTable(
   (table) => [
     uniqueIndex().on(table.providerRef).where(isNotNull(table.providerRef)),
     index().on(table.nextPollAt).where(isNotNull(table.nextPollAt)),
+    index().on(table.payerKeyHash).where(isNotNull(table.nextPollAt)),
   ],
 );
 

@@ -1,0 +1,17 @@
+import { formatLocalDate, getLocalDate } from '../common/local-date.js';
+import type { SummaryRow } from '../invoices/invoice-summary.js';
+import type { TransactionRow } from '../transactions/transactions.tables.js';
+import { METHOD_OPTIONS } from './payment-methods.js';
+
+/** The details of a payment, for its checkout page and its receipt email. */
+export function listReceiptRows(payment: TransactionRow, timeZone: string): SummaryRow[] {
+  return [
+    { label: 'Date', value: formatLocalDate(getLocalDate(payment.occurredAt, timeZone)) },
+    ...(payment.method ? [{ label: 'Method', value: METHOD_OPTIONS[payment.method].label }] : []),
+    { label: 'Reference', value: payment.reference },
+  ];
+}
+
+export function describeUnexpectedPayment(businessName: string): string {
+  return `This payment arrived late or in a different amount than requested. ${businessName} has been told, and will refund it or contact you.`;
+}
