@@ -32,11 +32,14 @@ export function useTransactionFilterOptions(): UseQueryResult<TransactionFilterO
   );
 }
 
-/** Polls until the transaction has an outcome. */
+/** Polls until the transaction and its refunds have an outcome. */
 export function useTransaction(transactionId: string): UseQueryResult<TransactionDetail> {
   return useBusinessQuery(
     ['transaction', transactionId],
     (businessId) => getTransaction({ path: { businessId, transactionId } }),
-    { refetchInterval: ({ state }) => getPollInterval(state.data) },
+    {
+      refetchInterval: ({ state }) =>
+        getPollInterval(state.data?.refunds.find(isInProgress) ?? state.data),
+    },
   );
 }

@@ -15,6 +15,11 @@ import { VerificationService } from './verification.service.js';
     ProfileChecklistService,
     VerificationService,
   ],
-  exports: [BusinessDirectoryService, BusinessesService, VerificationService],
+  exports: [
+    BusinessDirectoryService,
+    BusinessesService,
+    ProfileChecklistService,
+    VerificationService,
+  ],
 })
 export class BusinessesModule {}

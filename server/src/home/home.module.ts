@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { BusinessesModule } from '../businesses/businesses.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
 import { SettlementsModule } from '../settlements/settlements.module.js';
 import { TransactionsModule } from '../transactions/transactions.module.js';
@@ -6,7 +7,7 @@ import { HomeController } from './home.controller.js';
 import { HomeService } from './home.service.js';
 
 @Module({
-  imports: [NotificationsModule, SettlementsModule, TransactionsModule],
+  imports: [BusinessesModule, NotificationsModule, SettlementsModule, TransactionsModule],
   controllers: [HomeController],
   providers: [HomeService],
 })

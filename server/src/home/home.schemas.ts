@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { profileChecklistSchema } from '../businesses/businesses.schemas.js';
 import { currencySchema } from '../common/schemas.js';
 import { balanceOverviewSchema } from '../settlements/settlement-status.schemas.js';
 import { transactionSchema } from '../transactions/transactions.schemas.js';
@@ -24,6 +25,7 @@ export const homeSchema = z
     /** The base currency, then each other currency with a payment in the last seven days. */
     collections: z.array(collectionsSchema).optional(),
     recentTransactions: z.array(transactionSchema).optional(),
+    profileChecklist: profileChecklistSchema,
     unreadNotificationCount: z.int(),
   })
   .meta({ id: 'Home' });

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { and, between, eq } from 'drizzle-orm';
+import { ProfileChecklistService } from '../businesses/profile-checklist.service.js';
 import type { BusinessContext, Member } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
 import { addLocalDays, getLocalDate } from '../common/local-date.js';
@@ -20,6 +21,7 @@ export class HomeService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly checklist: ProfileChecklistService,
     private readonly feed: FeedService,
     private readonly notifications: NotificationsService,
     private readonly settlementStatus: SettlementStatusService,
@@ -28,20 +30,23 @@ export class HomeService {
   async getHome(member: Member): Promise<Home> {
     const { business, permissions } = member;
     const canViewPayments = permissions.includes('payment.view');
-    const [balances, collections, recentPage, unreadNotificationCount] = await Promise.all([
-      permissions.includes('balance.view')
-        ? this.settlementStatus.getBalanceOverview(business)
-        : undefined,
-      canViewPayments ? this.listCollections(business) : undefined,
-      canViewPayments
-        ? this.feed.listTransactions(member, { limit: RECENT_TRANSACTION_COUNT })
-        : undefined,
-      this.notifications.countUnread(member),
-    ]);
+    const [balances, collections, recentPage, profileChecklist, unreadNotificationCount] =
+      await Promise.all([
+        permissions.includes('balance.view')
+          ? this.settlementStatus.getBalanceOverview(business)
+          : undefined,
+        canViewPayments ? this.listCollections(business) : undefined,
+        canViewPayments
+          ? this.feed.listTransactions(member, { limit: RECENT_TRANSACTION_COUNT })
+          : undefined,
+        this.checklist.getChecklist(member),
+        this.notifications.countUnread(member),
+      ]);
     return {
       balances,
       collections,
       recentTransactions: recentPage?.items,
+      profileChecklist,
       unreadNotificationCount,
     };
   }

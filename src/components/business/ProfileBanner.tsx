@@ -1,18 +1,13 @@
 import type { ReactNode } from 'react';
 import { PROFILE_STEPS } from '../../constants/business';
 import { useOpenRoute } from '../../hooks';
-import { useProfileChecklist } from '../../hooks/useBusinesses';
-import { useRefetchOnFocus } from '../common/queryStatus';
+import type { ProfileChecklist } from '../../services/api';
 import { Banner } from '../ui';
 
 /** Home's prompt for the next step of the profile or of verification. */
-export function ProfileBanner(): ReactNode {
+export function ProfileBanner({ checklist }: { checklist: ProfileChecklist }): ReactNode {
   const openRoute = useOpenRoute();
-  const query = useProfileChecklist();
-  useRefetchOnFocus(query, true);
-  if (!query.data) return null;
-
-  const { steps, verificationState } = query.data;
+  const { steps, verificationState } = checklist;
   if (verificationState === 'rejected') {
     return (
       <Banner

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { BusinessSwitcher } from '../../components/business/BusinessSwitcher';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { Avatar, Row, Stack, Text } from '../../components/ui';
 import { useAccount, useBusiness, useDates } from '../../hooks';
@@ -21,9 +22,7 @@ export function HomeHeader({ unreadCount }: { unreadCount: number | undefined })
         <Text variant="secondary" numberOfLines={1}>
           {firstName ? `${greeting}, ${firstName}` : greeting}
         </Text>
-        <Text variant="section" role="heading" numberOfLines={1}>
-          {business.name}
-        </Text>
+        <BusinessSwitcher />
       </Stack>
       <NotificationBell unreadCount={unreadCount} />
     </Row>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ProfileBanner } from '../../components/business/ProfileBanner';
 import { NoDataState, Screen } from '../../components/common';
 import { RefetchErrorBanner, useRefetchOnFocus } from '../../components/common/queryStatus';
 import { MissingAccountBanner } from '../../components/settlements/MissingAccountBanner';
@@ -25,6 +26,7 @@ export default function HomeScreen(): ReactNode {
       onRefresh={query.refetch}
     >
       <RefetchErrorBanner query={query} />
+      {home && <ProfileBanner checklist={home.profileChecklist} />}
       {home?.balances && <MissingAccountBanner balances={home.balances.items} />}
       {isLoading && <Skeleton height={BALANCE_CARD_HEIGHT} />}
       {home && <BalanceCard home={home} />}
