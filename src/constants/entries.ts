@@ -43,9 +43,23 @@ export const REQUEST_PAYMENT_ENTRIES: Entry[] = [
     permission: 'invoice.manage',
   },
 
-  // { label: 'Payment link', description: 'One link that many people can pay', icon: 'link', tone: 'info', route: 'PaymentLinkEditor', permission: 'payment_link.manage' },
+  {
+    label: 'Payment link',
+    description: 'One link that many people can pay',
+    icon: 'link',
+    tone: 'info',
+    route: 'PaymentLinkEditor',
+    permission: 'payment_link.manage',
+  },
 
-  // { label: 'Quick charge', description: 'Show a QR code for an amount', icon: 'qr-code-2', tone: 'purple', route: 'QuickCharge', permission: 'payment_link.manage' },
+  {
+    label: 'Quick charge',
+    description: 'Show a QR code for an amount',
+    icon: 'qr-code-2',
+    tone: 'purple',
+    route: 'QuickCharge',
+    permission: 'payment_link.manage',
+  },
 ];
 
 export const MENU_SECTIONS: { title: string; entries: Entry[] }[] = [
@@ -60,7 +74,13 @@ export const MENU_SECTIONS: { title: string; entries: Entry[] }[] = [
         permission: 'customer.view',
       },
 
-      // { label: 'Payment links', icon: 'link', tone: 'info', route: 'PaymentLinks', permission: 'payment.view' },
+      {
+        label: 'Payment links',
+        icon: 'link',
+        tone: 'info',
+        route: 'PaymentLinks',
+        permission: 'payment.view',
+      },
 
       // { label: 'Repeat invoices', icon: 'autorenew', tone: 'purple', route: 'RepeatInvoices', permission: 'invoice.view' },
     ],

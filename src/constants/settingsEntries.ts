@@ -34,7 +34,13 @@ export const SETTINGS_SECTIONS: { title: string; entries: SettingsEntry[] }[] = 
 
       // { label: 'Approval policy', icon: 'rule', tone: 'purple', route: 'ApprovalPolicy', permission: 'business.manage' },
 
-      // { label: 'Invoice reminders', icon: 'alarm', tone: 'warning', route: 'InvoiceReminders', permission: 'business.manage' },
+      {
+        label: 'Invoice reminders',
+        icon: 'alarm',
+        tone: 'warning',
+        route: 'InvoiceReminders',
+        permission: 'business.manage',
+      },
 
       { label: 'Fees', icon: 'percent', route: 'Fees', requires: 'business' },
       {

@@ -7,6 +7,7 @@ export const SUBJECT_ROUTES: Partial<Record<Subject['type'], (id: string) => Rou
   team: () => ({ name: 'Team', params: undefined }),
   verification: () => ({ name: 'Verification', params: undefined }),
   invoice: (id) => ({ name: 'InvoiceDetail', params: { invoiceId: id } }),
+  payment_link: (id) => ({ name: 'PaymentLinkDetail', params: { linkId: id } }),
   settlement: (id) => ({ name: 'SettlementDetail', params: { settlementId: id } }),
   settlement_account: () => ({ name: 'SettlementAccounts', params: undefined }),
   transaction: (id) => ({ name: 'TransactionDetail', params: { transactionId: id } }),

@@ -11,7 +11,10 @@ export const referenceQueryOptions = queryOptions({
   staleTime: REFERENCE_STALE_TIME_MS,
 });
 
-interface Reference extends Pick<GetReferenceResponse, 'currencies' | 'countries'> {
+interface Reference extends Pick<
+  GetReferenceResponse,
+  'currencies' | 'countries' | 'isRailAvailable'
+> {
   getCurrency: (code: string) => Currency;
   getCountryName: (code: string) => string;
 }
@@ -20,10 +23,11 @@ interface Reference extends Pick<GetReferenceResponse, 'currencies' | 'countries
 export function useReference(): Reference {
   const { data } = useQuery(referenceQueryOptions);
   return useMemo(() => {
-    const { currencies = [], countries = [] } = data ?? {};
+    const { currencies = [], countries = [], isRailAvailable = true } = data ?? {};
     return {
       currencies,
       countries,
+      isRailAvailable,
       getCurrency(code) {
         const currency = currencies.find((candidate) => candidate.code === code);
         if (!currency) throw new Error(`Currency code "${code}" is not in the reference data`);

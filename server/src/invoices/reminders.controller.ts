@@ -18,14 +18,14 @@ export class RemindersController {
   constructor(private readonly reminders: RemindersService) {}
 
   @Get()
-  @RequirePermission('invoice.manage')
+  @RequirePermission('business.manage')
   @Returns(reminderSettingsSchema)
   getReminderSettings(@CurrentMember() member: Member): Promise<ReminderSettings> {
     return this.reminders.getSettings(member);
   }
 
   @Put()
-  @RequirePermission('invoice.manage')
+  @RequirePermission('business.manage')
   @Returns(reminderSettingsSchema)
   updateReminderSettings(
     @CurrentMember() member: Member,

@@ -7,6 +7,11 @@ export const invoicesRoutes: RouteTable<InvoicesRoutes> = {
     permission: 'invoice.view',
     path: 'invoices',
   },
+  InvoiceReminders: {
+    load: () => import('../../screens/invoices/InvoiceRemindersScreen'),
+    permission: 'business.manage',
+    path: 'settings/invoice-reminders',
+  },
   FilteredInvoices: {
     load: () => import('../../screens/invoices/FilteredInvoicesScreen'),
     permission: 'invoice.view',

@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../hooks';
 import { useInvoiceList } from '../../hooks/useInvoices';
 import type { Customer } from '../../services/api';
 import type { InvoiceFilters } from '../../types/routes/invoices';
-import { RecentRows } from './RecentRows';
+import { RecentRows } from '../../components/common/RecentRows';
 
 export function CustomerInvoices({ customer }: { customer: Customer }): ReactNode {
   const navigation = useAppNavigation();

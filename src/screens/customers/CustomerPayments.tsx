@@ -4,7 +4,7 @@ import { TransactionRow } from '../../components/transactions/TransactionRow';
 import { useAppNavigation } from '../../hooks';
 import { useTransactions } from '../../hooks/useTransactions';
 import type { Customer } from '../../services/api';
-import { RecentRows } from './RecentRows';
+import { RecentRows } from '../../components/common/RecentRows';
 
 export function CustomerPayments({ customer }: { customer: Customer }): ReactNode {
   const navigation = useAppNavigation();

@@ -15,6 +15,7 @@ import { listHistoryEvents } from './invoiceHistory';
 import { InvoicePayments } from './InvoicePayments';
 import { InvoiceSummaryCard } from './InvoiceSummaryCard';
 import { OutsidePaymentForm } from './OutsidePaymentForm';
+import { SharePdfButton } from './SharePdfButton';
 import { getPaymentLabel, useInvoiceActions, type InvoiceSheet } from './useInvoiceActions';
 
 function InvoiceHistory({ invoice }: { invoice: Invoice }): ReactNode {
@@ -41,12 +42,13 @@ interface InvoiceSheetsProps {
   setSheet: (sheet: InvoiceSheet | null) => void;
 }
 
-/** The "More actions" button, and every sheet of the screen. */
+/** The title bar's buttons, and every sheet of the screen. */
 function InvoiceSheets({ invoice, hasQueuedEdit, sheet, setSheet }: InvoiceSheetsProps): ReactNode {
   const actions = useInvoiceActions(invoice, { hasQueuedEdit, openSheet: setSheet });
   const closeSheet = (): void => setSheet(null);
   return (
     <>
+      <SharePdfButton invoice={invoice} />
       {actions.length > 0 && (
         <IconButton icon="more-vert" label="More actions" onPress={() => setSheet('actions')} />
       )}

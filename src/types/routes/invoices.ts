@@ -7,6 +7,7 @@ export type InvoiceFilters = Pick<
 
 export type InvoicesRoutes = {
   Invoices: undefined;
+  InvoiceReminders: undefined;
   FilteredInvoices: { title?: string; filters: InvoiceFilters };
   InvoiceDetail: { invoiceId: string; opensSendSheet?: boolean };
   /** Edits `invoiceId`, copies `duplicateOfId`, or starts a new invoice, for `customerId` if given. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { NoDataState } from '../../components/common';
-import { Card, ListCard, ListSkeleton, Section, Text } from '../../components/ui';
 import type { ListQuery } from '../../hooks';
 import type { CursorPage } from '../../services/api';
+import { Card, ListCard, ListSkeleton, Section, Text } from '../ui';
+import { NoDataState } from './States';
 
 const MAX_ROW_COUNT = 5;
 
