@@ -26,7 +26,13 @@ export const BOTTOM_BAR_ENTRIES: (Entry & { isRaised?: boolean })[] = [
 
 /** Home's tiles after the featured "Request payment". */
 export const QUICK_ACTION_ENTRIES: Entry[] = [
-  // { label: 'Transfer', icon: 'send', tone: 'info', route: 'Transfer', permission: 'transfer.create' },
+  {
+    label: 'Transfer',
+    icon: 'send',
+    tone: 'info',
+    route: 'Transfer',
+    permission: 'transfer.create',
+  },
 
   // { label: 'Tap to Pay', icon: 'contactless', tone: 'purple', route: 'TapToPay', permission: 'tap.accept' },
 
@@ -88,9 +94,21 @@ export const MENU_SECTIONS: { title: string; entries: Entry[] }[] = [
   {
     title: 'Send',
     entries: [
-      // { label: 'Scheduled', icon: 'event', tone: 'info', route: 'Schedules', permission: 'transfer.create' },
+      {
+        label: 'Scheduled',
+        icon: 'event',
+        tone: 'info',
+        route: 'Schedules',
+        permission: 'transfer.create',
+      },
 
-      // { label: 'Recipients', icon: 'contacts', tone: 'brand', route: 'Recipients', permission: 'transfer.create' },
+      {
+        label: 'Recipients',
+        icon: 'contacts',
+        tone: 'brand',
+        route: 'Recipients',
+        permission: 'transfer.create',
+      },
 
       // { label: 'Airtime & data', icon: 'signal-cellular-alt', tone: 'warning', route: 'TopUps', permission: 'top_up.create' },
     ],

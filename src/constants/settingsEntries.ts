@@ -32,7 +32,13 @@ export const SETTINGS_SECTIONS: { title: string; entries: SettingsEntry[] }[] = 
         requires: 'business',
       },
 
-      // { label: 'Approval policy', icon: 'rule', tone: 'purple', route: 'ApprovalPolicy', permission: 'business.manage' },
+      {
+        label: 'Approval policy',
+        icon: 'rule',
+        tone: 'purple',
+        route: 'ApprovalPolicy',
+        permission: 'business.manage',
+      },
 
       {
         label: 'Invoice reminders',

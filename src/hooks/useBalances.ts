@@ -3,6 +3,7 @@ import {
   getBalances,
   getStatement,
   type BalanceOverview,
+  type CurrencyCode,
   type GetStatementData,
   type Statement,
 } from '../services/api';
@@ -13,6 +14,26 @@ export type StatementFilters = Omit<GetStatementData['query'], 'cursor' | 'limit
 /** Every currency's balances, with the base currency first. It needs `balance.view`. */
 export function useBalances(): UseQueryResult<BalanceOverview> {
   return useBusinessQuery(['balances'], (businessId) => getBalances({ path: { businessId } }));
+}
+
+/** `availableMinor` is undefined until the balances have loaded. */
+export function useAvailableBalance(currency: CurrencyCode | undefined): {
+  availableMinor: number | undefined;
+  updatedAt: number;
+} {
+  const { data, dataUpdatedAt } = useBalances();
+  const balance = data?.items.find((item) => item.currency === currency);
+  return { availableMinor: data && (balance?.availableMinor ?? 0), updatedAt: dataUpdatedAt };
+}
+
+/** How far `charge` exceeds the available balance. It is 0 while either is unknown. */
+export function useMissingAmount(
+  charge: { totalMinor: number; currency: CurrencyCode } | undefined,
+): number {
+  const { availableMinor } = useAvailableBalance(charge?.currency);
+  return charge && availableMinor !== undefined
+    ? Math.max(0, charge.totalMinor - availableMinor)
+    : 0;
 }
 
 export function useStatement(filters: StatementFilters): ListQuery<Statement> {

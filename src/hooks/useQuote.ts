@@ -1,7 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { QueryKey } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { ApiError, createApprovalQuote, createQuote, hasErrorCode, type ApiCall, type CreateQuoteData, type Quote } from '../services/api';
+import {
+  ApiError,
+  createApprovalQuote,
+  createQuote,
+  hasErrorCode,
+  type ApiCall,
+  type CreateQuoteData,
+  type Quote,
+} from '../services/api';
 import { useCountdown } from './useCountdown';
 import { useBusinessQuery } from './useScopedQuery';
 import { useDebouncedValue } from './useSearch';
@@ -32,22 +40,34 @@ function hasSameTerms(first: Quote, second: Quote): boolean {
 }
 
 /** Keeps a quote valid by requesting a new one when it expires, while the screen has focus. */
-function useLiveQuote(key: QueryKey, request: (businessId: string) => ApiCall<Quote>, isEnabled: boolean): LiveQuote {
+function useLiveQuote(
+  key: QueryKey,
+  request: (businessId: string) => ApiCall<Quote>,
+  isEnabled: boolean,
+): LiveQuote {
   const isFocused = useIsFocused();
-  const query = useBusinessQuery(key, request, { enabled: isEnabled, staleTime: 'static', gcTime: 0 });
+  const query = useBusinessQuery(key, request, {
+    enabled: isEnabled,
+    staleTime: 'static',
+    gcTime: 0,
+  });
   const { data: quote, error, fetchStatus, refetch } = query;
   // Counted from the response, so the device's clock need not match the server's.
   const deadline = quote && query.dataUpdatedAt + quote.lifetimeSeconds * 1000;
   const remainingSeconds = useCountdown(deadline);
 
-  const needsRefresh = Boolean(quote) && remainingSeconds === 0 && fetchStatus === 'idle' && !error && isFocused;
+  const needsRefresh =
+    Boolean(quote) && remainingSeconds === 0 && fetchStatus === 'idle' && !error && isFocused;
   useEffect(() => {
     if (needsRefresh) void refetch();
   }, [needsRefresh, refetch]);
 
   const [history, setHistory] = useState({ quote, hasChanged: false });
   if (history.quote !== quote) {
-    setHistory({ quote, hasChanged: Boolean(quote && history.quote && !hasSameTerms(quote, history.quote)) });
+    setHistory({
+      quote,
+      hasChanged: Boolean(quote && history.quote && !hasSameTerms(quote, history.quote)),
+    });
   }
 
   async function getValidQuoteId(): Promise<string> {
@@ -81,10 +101,18 @@ function useLiveQuote(key: QueryKey, request: (businessId: string) => ApiCall<Qu
 export function useTransferQuote(body: CreateQuoteData['body']): LiveQuote {
   const isComplete = Boolean(body.recipientId ?? body.settlementAccountId) && body.amountMinor > 0;
   const hasTypingPaused = useDebouncedValue(body.amountMinor) === body.amountMinor;
-  const liveQuote = useLiveQuote(['quote', body], (businessId) => createQuote({ path: { businessId }, body }), isComplete && hasTypingPaused);
+  const liveQuote = useLiveQuote(
+    ['quote', body],
+    (businessId) => createQuote({ path: { businessId }, body }),
+    isComplete && hasTypingPaused,
+  );
   return { ...liveQuote, isLoading: liveQuote.isLoading || (isComplete && !hasTypingPaused) };
 }
 
 export function useApprovalQuote(approvalId: string): LiveQuote {
-  return useLiveQuote(['approvalQuote', approvalId], (businessId) => createApprovalQuote({ path: { businessId, approvalId } }), true);
+  return useLiveQuote(
+    ['approvalQuote', approvalId],
+    (businessId) => createApprovalQuote({ path: { businessId, approvalId } }),
+    true,
+  );
 }

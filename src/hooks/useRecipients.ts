@@ -1,21 +1,49 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { getRecipient, listRecipients, lookUpRecipient, removeRecipient, updateRecipient, type ListRecipientsData, type ListRecipientsResponse, type LookUpRecipientData, type Recipient } from '../services/api';
+import {
+  getRecipient,
+  listRecipients,
+  lookUpRecipient,
+  removeRecipient,
+  updateRecipient,
+  type ListRecipientsData,
+  type ListRecipientsResponse,
+  type LookUpRecipientData,
+  type Recipient,
+} from '../services/api';
 import { useBusinessMutation, type ApiMutation } from './useApiMutation';
 import { useAppNavigation } from './useAppNavigation';
-import { useBusinessKey, useBusinessList, useBusinessQuery, type ListQuery } from './useScopedQuery';
+import {
+  useBusinessKey,
+  useBusinessList,
+  useBusinessQuery,
+  type ListQuery,
+} from './useScopedQuery';
 
-export function useRecipients(filters: ListRecipientsData['query']): ListQuery<ListRecipientsResponse> {
-  return useBusinessList(['recipients', filters], (businessId, cursor) => listRecipients({ path: { businessId }, query: { ...filters, cursor } }));
+export function useRecipients(
+  filters: ListRecipientsData['query'],
+): ListQuery<ListRecipientsResponse> {
+  return useBusinessList(['recipients', filters], (businessId, cursor) =>
+    listRecipients({ path: { businessId }, query: { ...filters, cursor } }),
+  );
 }
 
 /** Loads a recipient by id or by handle. It stays disabled without either. */
-export function useRecipient({ recipientId, handle }: { recipientId?: string; handle?: string }): UseQueryResult<Recipient> {
+export function useRecipient({
+  recipientId,
+  handle,
+}: {
+  recipientId?: string;
+  handle?: string;
+}): UseQueryResult<Recipient> {
   return useBusinessQuery(
     ['recipient', recipientId ?? { handle }],
     (businessId) =>
       recipientId
         ? getRecipient({ path: { businessId, recipientId } })
-        : lookUpRecipient({ path: { businessId }, body: { type: 'business', handle: handle ?? '' } }),
+        : lookUpRecipient({
+            path: { businessId },
+            body: { type: 'business', handle: handle ?? '' },
+          }),
     { enabled: Boolean(recipientId ?? handle) },
   );
 }
@@ -35,10 +63,17 @@ export function useLookUpRecipient(): ApiMutation<LookUpRecipientData['body'], R
   return useBusinessMutation((businessId, body) => lookUpRecipient({ path: { businessId }, body }));
 }
 
-export function useUpdateRecipient(): ApiMutation<{ recipientId: string; isSaved: boolean }, Recipient> {
-  return useBusinessMutation((businessId, { recipientId, isSaved }) => updateRecipient({ path: { businessId, recipientId }, body: { isSaved } }));
+export function useUpdateRecipient(): ApiMutation<
+  { recipientId: string; isSaved: boolean },
+  Recipient
+> {
+  return useBusinessMutation((businessId, { recipientId, isSaved }) =>
+    updateRecipient({ path: { businessId, recipientId }, body: { isSaved } }),
+  );
 }
 
 export function useRemoveRecipient(): ApiMutation<string, unknown> {
-  return useBusinessMutation((businessId, recipientId) => removeRecipient({ path: { businessId, recipientId } }));
+  return useBusinessMutation((businessId, recipientId) =>
+    removeRecipient({ path: { businessId, recipientId } }),
+  );
 }

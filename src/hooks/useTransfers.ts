@@ -5,17 +5,28 @@ import { useMoneyAction, type MoneyAction } from './useMoneyAction';
 import type { SendWithQuote } from './useQuote';
 import { useBusinessQuery } from './useScopedQuery';
 
-const POLL_INTERVALS_MS: Partial<Record<Transfer['status'], number>> = { processing: 3_000, pending_approval: 15_000 };
+const POLL_INTERVALS_MS: Partial<Record<Transfer['status'], number>> = {
+  processing: 3_000,
+  pending_approval: 15_000,
+};
 
 export function useTransfer(transferId: string): UseQueryResult<Transfer> {
-  return useBusinessQuery(['transfer', transferId], (businessId) => getTransfer({ path: { businessId, transferId } }), {
-    refetchInterval: ({ state }) => state.data && POLL_INTERVALS_MS[state.data.status],
-  });
+  return useBusinessQuery(
+    ['transfer', transferId],
+    (businessId) => getTransfer({ path: { businessId, transferId } }),
+    {
+      refetchInterval: ({ state }) => state.data && POLL_INTERVALS_MS[state.data.status],
+    },
+  );
 }
 
-export function useCreateTransfer(sendWithQuote: SendWithQuote): MoneyAction<{ note?: string }, Transfer> {
+export function useCreateTransfer(
+  sendWithQuote: SendWithQuote,
+): MoneyAction<{ note?: string }, Transfer> {
   return useMoneyAction(({ businessId, pin, headers }, { note }) =>
-    sendWithQuote((quoteId) => createTransfer({ path: { businessId }, headers, body: { quoteId, note, pin } })),
+    sendWithQuote((quoteId) =>
+      createTransfer({ path: { businessId }, headers, body: { quoteId, note, pin } }),
+    ),
   );
 }
 

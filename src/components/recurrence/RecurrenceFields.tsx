@@ -14,7 +14,10 @@ export interface RecurrenceValues {
   endDate: string;
 }
 
-const FREQUENCY_OPTIONS = (['daily', 'weekly', 'monthly'] as const).map((value) => ({ value, label: FREQUENCY_LABELS[value] }));
+const FREQUENCY_OPTIONS = (['daily', 'weekly', 'monthly'] as const).map((value) => ({
+  value,
+  label: FREQUENCY_LABELS[value],
+}));
 
 const SHORTEST_MONTH_DAY_COUNT = 28;
 
@@ -24,13 +27,16 @@ interface RecurrenceFieldsProps<Values extends RecurrenceValues> {
   isRepeating: boolean;
 }
 
-export function RecurrenceFields<Values extends RecurrenceValues>(props: RecurrenceFieldsProps<Values>): ReactNode {
+export function RecurrenceFields<Values extends RecurrenceValues>(
+  props: RecurrenceFieldsProps<Values>,
+): ReactNode {
   const { isRepeating } = props;
   // react-hook-form's types are invariant, so a wider form is not assignable to this one.
   const control = props.control as unknown as Control<RecurrenceValues>;
   const { today } = useDates();
   const [frequency, startDate] = useWatch({ control, name: ['frequency', 'startDate'] });
-  const isMonthEnd = frequency === 'monthly' && new Date(startDate).getUTCDate() > SHORTEST_MONTH_DAY_COUNT;
+  const isMonthEnd =
+    frequency === 'monthly' && new Date(startDate).getUTCDate() > SHORTEST_MONTH_DAY_COUNT;
   return (
     <>
       {isRepeating && (
@@ -44,14 +50,27 @@ export function RecurrenceFields<Values extends RecurrenceValues>(props: Recurre
       )}
       <Row align="flex-start">
         <Stack flex={3}>
-          <DateField control={control} name="startDate" label={isRepeating ? 'Starts' : 'Date'} minDate={today} required="Choose a date." />
+          <DateField
+            control={control}
+            name="startDate"
+            label={isRepeating ? 'Starts' : 'Date'}
+            minDate={today}
+            required="Choose a date."
+          />
         </Stack>
         <Stack flex={2}>
           <TimeField control={control} name="localTime" label="Time" required="Choose a time." />
         </Stack>
       </Row>
       {isRepeating && (
-        <DateField control={control} name="endDate" label="Ends (optional)" icon="event-busy" placeholder="No end date" minDate={startDate} />
+        <DateField
+          control={control}
+          name="endDate"
+          label="Ends (optional)"
+          icon="event-busy"
+          placeholder="No end date"
+          minDate={startDate}
+        />
       )}
     </>
   );

@@ -34,7 +34,8 @@ export function ApprovalReview({ approval, children }: ApprovalReviewProps): Rea
 
   const form = useForm();
   const submit = useFormSubmit(form, async () => {
-    if (quote && (await approve.run(undefined, `Approve ${summarizeQuote(quote, formatMoney)}`))) showToast('Request approved');
+    if (quote && (await approve.run(undefined, `Approve ${summarizeQuote(quote, formatMoney)}`)))
+      showToast('Request approved');
   });
 
   return (
@@ -47,24 +48,46 @@ export function ApprovalReview({ approval, children }: ApprovalReviewProps): Rea
         <SlideToConfirm
           label={isScheduled ? 'Slide to approve' : 'Slide to approve and send'}
           offlineLabel="Reconnect to approve"
-          disabledReason={approve.blockedReason ?? getQuoteBlocker(liveQuote) ?? (missingMinor > 0 ? 'Not enough in your balance' : null)}
+          disabledReason={
+            approve.blockedReason ??
+            getQuoteBlocker(liveQuote) ??
+            (missingMinor > 0 ? 'Not enough in your balance' : null)
+          }
           isLoading={approve.isPending}
           onConfirm={submit}
         />
       }
     >
-      <Receipt icon="how-to-reg" tone="warning" amount={approval} subtitle={`to ${destination.name}`} />
-      {missingMinor > 0 && <InsufficientFundsBanner currency={approval.currency} missingMinor={missingMinor} />}
+      <Receipt
+        icon="how-to-reg"
+        tone="warning"
+        amount={approval}
+        subtitle={`to ${destination.name}`}
+      />
+      {missingMinor > 0 && (
+        <InsufficientFundsBanner currency={approval.currency} missingMinor={missingMinor} />
+      )}
       <Card>
         <DetailRow label="To" value={destination.description} />
-        {destination.accountNumber && <DetailRow label="Account number" value={destination.accountNumber} />}
+        {destination.accountNumber && (
+          <DetailRow label="Account number" value={destination.accountNumber} />
+        )}
         {children}
         <DetailRow label="Asked by" value={approval.requestedByName} />
         <DetailRow label="Decide by" value={formatDateAndTime(approval.expiresAt)} />
       </Card>
       <QuoteCard liveQuote={liveQuote} isScheduled={isScheduled} />
-      <Button variant="dangerSecondary" label="Reject" disabled={!isOnline} onPress={() => setIsRejecting(true)} />
-      <RejectSheet approvalId={approval.id} isOpen={isRejecting} onClose={() => setIsRejecting(false)} />
+      <Button
+        variant="dangerSecondary"
+        label="Reject"
+        disabled={!isOnline}
+        onPress={() => setIsRejecting(true)}
+      />
+      <RejectSheet
+        approvalId={approval.id}
+        isOpen={isRejecting}
+        onClose={() => setIsRejecting(false)}
+      />
     </FormScreen>
   );
 }

@@ -13,7 +13,11 @@ interface QuoteCardProps {
   isScheduled?: boolean;
 }
 
-function describeLock({ remainingSeconds, hasChanged }: LiveQuote, quote: Quote, isScheduled: boolean): string | null {
+function describeLock(
+  { remainingSeconds, hasChanged }: LiveQuote,
+  quote: Quote,
+  isScheduled: boolean,
+): string | null {
   if (!quote.fxRate) return hasChanged ? 'The fee has changed' : null;
   if (isScheduled) return 'Each run uses the rate at its own time';
   if (remainingSeconds === 0) return 'Getting a new rate…';
@@ -57,7 +61,11 @@ export function QuoteCard({ liveQuote, isScheduled = false }: QuoteCardProps): R
   const lockColor = hasChanged && !isEstimate ? 'warning' : 'textSubtle';
   return (
     <Card>
-      <PriceRows terms={quote} totalLabel="Total to pay" rateLabel={isEstimate ? 'Today’s rate' : 'Rate'} />
+      <PriceRows
+        terms={quote}
+        totalLabel="Total to pay"
+        rateLabel={isEstimate ? 'Today’s rate' : 'Rate'}
+      />
       <Divider isDashed />
       <DetailRow
         label={`${quote.destination.type === 'settlement_account' ? 'You' : 'They'} receive${isEstimate ? ' about' : ''}`}
@@ -68,7 +76,12 @@ export function QuoteCard({ liveQuote, isScheduled = false }: QuoteCardProps): R
       {lockText && (
         <Row gap="sm">
           <Icon name={isEstimate ? 'info-outline' : 'lock-clock'} size={16} color={lockColor} />
-          <Text variant="secondary" color={lockColor} isTabular={!isEstimate} style={styles.lockText}>
+          <Text
+            variant="secondary"
+            color={lockColor}
+            isTabular={!isEstimate}
+            style={styles.lockText}
+          >
             {lockText}
           </Text>
         </Row>

@@ -21,7 +21,12 @@ export function RejectSheet({ approvalId, isOpen, onClose }: RejectSheetProps): 
     onClose();
   });
   return (
-    <Sheet title="Reject this request?" isOpen={isOpen} onClose={onClose} isDismissible={!reject.isPending}>
+    <Sheet
+      title="Reject this request?"
+      isOpen={isOpen}
+      onClose={onClose}
+      isDismissible={!reject.isPending}
+    >
       <TextField
         control={form.control}
         name="reason"
@@ -33,7 +38,12 @@ export function RejectSheet({ approvalId, isOpen, onClose }: RejectSheetProps): 
         onSubmit={submit}
       />
       <FormError control={form.control} />
-      <Button variant="danger" label="Reject request" onPress={submit} isLoading={reject.isPending} />
+      <Button
+        variant="danger"
+        label="Reject request"
+        onPress={submit}
+        isLoading={reject.isPending}
+      />
     </Sheet>
   );
 }

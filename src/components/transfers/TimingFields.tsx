@@ -29,7 +29,12 @@ export function TimingFields({ control, preview, allowsNow }: TimingFieldsProps)
   const fieldMessage = error instanceof ApiError ? error.fieldErrors[0]?.message : undefined;
   return (
     <>
-      <SegmentedField control={control} name="timing" label="When" options={TIMING_OPTIONS.filter(({ value }) => allowsNow || value !== 'now')} />
+      <SegmentedField
+        control={control}
+        name="timing"
+        label="When"
+        options={TIMING_OPTIONS.filter(({ value }) => allowsNow || value !== 'now')}
+      />
       {timing !== 'now' && (
         <>
           <RecurrenceFields control={control} isRepeating={timing === 'repeat'} />
@@ -39,7 +44,9 @@ export function TimingFields({ control, preview, allowsNow }: TimingFieldsProps)
               icon="event-repeat"
               tone="purple"
               title={`Next runs, at ${formatTime(firstRun.runAt)}`}
-              message={data?.nextRuns.map(({ date }) => formatRelativeDate(date, today)).join(' · ')}
+              message={data?.nextRuns
+                .map(({ date }) => formatRelativeDate(date, today))
+                .join(' · ')}
             />
           )}
         </>

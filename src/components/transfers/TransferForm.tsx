@@ -29,7 +29,13 @@ interface TransferFormProps {
 }
 
 /** Sends a transfer now, schedules one, or edits a schedule. */
-export function TransferForm({ title, recipientId, defaultValues, schedule, children }: TransferFormProps): ReactNode {
+export function TransferForm({
+  title,
+  recipientId,
+  defaultValues,
+  schedule,
+  children,
+}: TransferFormProps): ReactNode {
   const navigation = useAppNavigation();
   const formatMoney = useMoneyFormatter();
   const showToast = useToast();
@@ -47,12 +53,17 @@ export function TransferForm({ title, recipientId, defaultValues, schedule, chil
   const createTransfer = useCreateTransfer(sendWithQuote);
   const saveSchedule = useSaveSchedule(sendWithQuote, schedule?.id);
   const action = isScheduled ? saveSchedule : createTransfer;
-  const needsApproval = Boolean(quote?.requiresApproval[isScheduled ? 'schedule' : 'transfer'] || (quote && schedule?.approval));
+  const needsApproval = Boolean(
+    quote?.requiresApproval[isScheduled ? 'schedule' : 'transfer'] || (quote && schedule?.approval),
+  );
   // A schedule or a request for approval takes no money yet.
   const missingMinor = useMissingAmount(isScheduled || needsApproval ? undefined : quote);
 
   async function sendNow(confirmedQuote: Quote, note: string): Promise<void> {
-    const transfer = await createTransfer.run({ note }, summarizeQuote(confirmedQuote, formatMoney));
+    const transfer = await createTransfer.run(
+      { note },
+      summarizeQuote(confirmedQuote, formatMoney),
+    );
     if (transfer) navigation.replace('TransferDetail', { transferId: transfer.id });
   }
 
@@ -65,11 +76,15 @@ export function TransferForm({ title, recipientId, defaultValues, schedule, chil
     else navigation.replace('ScheduleDetail', { scheduleId: savedSchedule.id });
   }
 
-  const submit = useFormSubmit(form, ({ note }) => quote && (isScheduled ? sendLater : sendNow)(quote, note));
+  const submit = useFormSubmit(
+    form,
+    ({ note }) => quote && (isScheduled ? sendLater : sendNow)(quote, note),
+  );
 
   function getDisabledReason(): string | null {
     if (!recipientId) return 'Choose who to pay';
-    if (isScheduled && hasErrorCode(preview.error, 'validation_failed')) return 'Check the date and time';
+    if (isScheduled && hasErrorCode(preview.error, 'validation_failed'))
+      return 'Check the date and time';
     if (missingMinor > 0) return 'Not enough in your balance';
     return action.blockedReason ?? getQuoteBlocker(liveQuote);
   }
@@ -82,7 +97,11 @@ export function TransferForm({ title, recipientId, defaultValues, schedule, chil
       offlineMessage="Transfers need a connection"
       footer={
         <SlideToConfirm
-          label={needsApproval ? 'Slide to ask for approval' : `Slide to ${isScheduled ? 'schedule' : 'send'} ${total}`}
+          label={
+            needsApproval
+              ? 'Slide to ask for approval'
+              : `Slide to ${isScheduled ? 'schedule' : 'send'} ${total}`
+          }
           disabledReason={getDisabledReason()}
           isLoading={action.isPending}
           onConfirm={submit}
@@ -90,14 +109,36 @@ export function TransferForm({ title, recipientId, defaultValues, schedule, chil
       }
     >
       {children}
-      <LargeAmountField control={control} name="amountMinor" label="You send" currency={currency} required="Enter the amount to send." />
+      <LargeAmountField
+        control={control}
+        name="amountMinor"
+        label="You send"
+        currency={currency}
+        required="Enter the amount to send."
+      />
       <AvailableBalance currency={currency} />
-      {walletCurrencies.length > 1 && <CurrencyField control={control} name="currency" label="Pay from" codes={walletCurrencies} />}
-      {missingMinor > 0 && <InsufficientFundsBanner currency={currency} missingMinor={missingMinor} />}
+      {walletCurrencies.length > 1 && (
+        <CurrencyField
+          control={control}
+          name="currency"
+          label="Pay from"
+          codes={walletCurrencies}
+        />
+      )}
+      {missingMinor > 0 && (
+        <InsufficientFundsBanner currency={currency} missingMinor={missingMinor} />
+      )}
       <QuoteCard liveQuote={liveQuote} isScheduled={isScheduled} />
       {needsApproval && <ApprovalNotice />}
       <TimingFields control={control} preview={preview} allowsNow={!schedule} />
-      <TextField control={control} name="note" label="Note" icon="notes" placeholder="Optional. They’ll see it too" maxLength={100} />
+      <TextField
+        control={control}
+        name="note"
+        label="Note"
+        icon="notes"
+        placeholder="Optional. They’ll see it too"
+        maxLength={100}
+      />
     </FormScreen>
   );
 }

@@ -8,10 +8,22 @@ export interface TransferValues extends RecurrenceValues {
   note: string;
 }
 
-export const DEFAULT_RECURRENCE = { frequency: 'monthly', localTime: '09:00', endDate: '' } as const;
+export const DEFAULT_RECURRENCE = {
+  frequency: 'monthly',
+  localTime: '09:00',
+  endDate: '',
+} as const;
 
-export function toRecurrence({ timing, frequency, startDate, localTime, endDate }: TransferValues): PreviewScheduleRunsData['body'] {
-  return timing === 'repeat' ? { frequency, startDate, localTime, endDate: endDate || null } : { frequency: 'once', startDate, localTime, endDate: null };
+export function toRecurrence({
+  timing,
+  frequency,
+  startDate,
+  localTime,
+  endDate,
+}: TransferValues): PreviewScheduleRunsData['body'] {
+  return timing === 'repeat'
+    ? { frequency, startDate, localTime, endDate: endDate || null }
+    : { frequency: 'once', startDate, localTime, endDate: null };
 }
 
 export function toTransferValues(schedule: Schedule): TransferValues {

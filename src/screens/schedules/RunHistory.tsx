@@ -1,6 +1,15 @@
 import type { ReactNode } from 'react';
 import { NoDataState } from '../../components/common';
-import { Button, Card, IconTile, ListCard, ListRow, ListSkeleton, Section, Text } from '../../components/ui';
+import {
+  Button,
+  Card,
+  IconTile,
+  ListCard,
+  ListRow,
+  ListSkeleton,
+  Section,
+  Text,
+} from '../../components/ui';
 import { TRANSFER_STATUSES } from '../../constants/transfers';
 import { useAppNavigation, useDates, useMoneyFormatter } from '../../hooks';
 import { useScheduleRuns } from '../../hooks/useSchedules';
@@ -39,7 +48,15 @@ export function RunHistory({ schedule }: { schedule: Schedule }): ReactNode {
           })}
         </ListCard>
       )}
-      {query.hasNextPage && <Button variant="neutral" size="small" label="Show earlier runs" isLoading={query.isFetchingNextPage} onPress={query.fetchNextPage} />}
+      {query.hasNextPage && (
+        <Button
+          variant="neutral"
+          size="small"
+          label="Show earlier runs"
+          isLoading={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
     </Section>
   );
 }

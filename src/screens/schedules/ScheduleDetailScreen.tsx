@@ -17,9 +17,18 @@ import { ShortfallBanners } from './ShortfallBanners';
 const OPEN_STATUSES: ScheduleStatus[] = ['pending_approval', 'active', 'paused'];
 
 const PAUSE_NOTICES = {
-  manual: { title: 'Paused', message: 'Nothing is sent until you resume it. Missed dates aren’t made up.' },
-  repeated_failures: { title: 'Paused after 3 failed runs', message: 'Check the reasons below and your balance, then resume it.' },
-  permission_lost: { title: 'Paused for safety', message: 'The person who set it up can no longer send money. Edit it to take it over.' },
+  manual: {
+    title: 'Paused',
+    message: 'Nothing is sent until you resume it. Missed dates aren’t made up.',
+  },
+  repeated_failures: {
+    title: 'Paused after 3 failed runs',
+    message: 'Check the reasons below and your balance, then resume it.',
+  },
+  permission_lost: {
+    title: 'Paused for safety',
+    message: 'The person who set it up can no longer send money. Edit it to take it over.',
+  },
 };
 
 function TimingRows({ schedule }: { schedule: Schedule }): ReactNode {
@@ -33,7 +42,12 @@ function TimingRows({ schedule }: { schedule: Schedule }): ReactNode {
       ) : (
         <>
           <DetailRow label="Repeats" value={`${describeRecurrence(schedule)}, ${localTime}`} />
-          {nextRuns.length > 0 && <DetailRow label="Next runs" value={nextRuns.map(({ date }) => formatRelativeDate(date, today)).join('\n')} />}
+          {nextRuns.length > 0 && (
+            <DetailRow
+              label="Next runs"
+              value={nextRuns.map(({ date }) => formatRelativeDate(date, today)).join('\n')}
+            />
+          )}
           <DetailRow label="Ends" value={endDate ? formatDate(endDate) : 'No end date'} />
         </>
       )}
@@ -44,27 +58,49 @@ function TimingRows({ schedule }: { schedule: Schedule }): ReactNode {
 function ScheduleSummary({ schedule }: { schedule: Schedule }): ReactNode {
   const { destination, approval, pauseReason, currency, receivedCurrency } = schedule;
   const { icon, ...badge } = SCHEDULE_STATUSES[schedule.status];
-  const rateDescription = currency === receivedCurrency ? null : `${receivedCurrency}, at each run’s rate`;
+  const rateDescription =
+    currency === receivedCurrency ? null : `${receivedCurrency}, at each run’s rate`;
   return (
     <>
-      <Receipt icon={icon} tone={badge.tone} amount={schedule} subtitle={`to ${destination.name}`} status={badge} />
+      <Receipt
+        icon={icon}
+        tone={badge.tone}
+        amount={schedule}
+        subtitle={`to ${destination.name}`}
+        status={badge}
+      />
       <ApprovalBanner approval={approval} />
-      {pauseReason && <Banner icon="pause-circle" tone={pauseReason === 'manual' ? 'neutral' : 'warning'} {...PAUSE_NOTICES[pauseReason]} />}
+      {pauseReason && (
+        <Banner
+          icon="pause-circle"
+          tone={pauseReason === 'manual' ? 'neutral' : 'warning'}
+          {...PAUSE_NOTICES[pauseReason]}
+        />
+      )}
       <ShortfallBanners scheduleId={schedule.id} />
       <Card>
         <DetailRow label="To" value={destination.description} />
         <TimingRows schedule={schedule} />
         <DetailRow label="Set up by" value={schedule.createdByName} />
-        {approval?.status === 'approved' && approval.reviewedByName && <DetailRow label="Approved by" value={approval.reviewedByName} />}
+        {approval?.status === 'approved' && approval.reviewedByName && (
+          <DetailRow label="Approved by" value={approval.reviewedByName} />
+        )}
         <Divider isDashed />
-        <PriceRows terms={{ ...schedule, rateDescription }} rateLabel="Paid in" totalLabel={schedule.frequency === 'once' ? 'Total' : 'Total each run'} />
+        <PriceRows
+          terms={{ ...schedule, rateDescription }}
+          rateLabel="Paid in"
+          totalLabel={schedule.frequency === 'once' ? 'Total' : 'Total each run'}
+        />
       </Card>
       <RunHistory schedule={schedule} />
     </>
   );
 }
 
-export default function ScheduleDetailScreen({ navigation, route }: ScreenProps<'ScheduleDetail'>): ReactNode {
+export default function ScheduleDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'ScheduleDetail'>): ReactNode {
   const { scheduleId } = route.params;
   const confirm = useConfirm();
   const showToast = useToast();
@@ -93,8 +129,13 @@ export default function ScheduleDetailScreen({ navigation, route }: ScreenProps<
     if (isConfirmed) command.mutate('cancel', () => showToast('Schedule cancelled'));
   }
 
-  const canChange = (schedule: Schedule): boolean => canSend && OPEN_STATUSES.includes(schedule.status);
-  const commandProps = { variant: 'secondary', isLoading: command.isPending, disabled: !isOnline } as const;
+  const canChange = (schedule: Schedule): boolean =>
+    canSend && OPEN_STATUSES.includes(schedule.status);
+  const commandProps = {
+    variant: 'secondary',
+    isLoading: command.isPending,
+    disabled: !isOnline,
+  } as const;
   return (
     <QueryScreen
       title="Scheduled transfer"
@@ -102,9 +143,28 @@ export default function ScheduleDetailScreen({ navigation, route }: ScreenProps<
       renderFooter={(schedule) =>
         canChange(schedule) && (
           <ButtonRow>
-            {schedule.status === 'active' && <Button {...commandProps} icon="pause" label="Pause" onPress={() => command.mutate('pause')} />}
-            {schedule.status === 'paused' && <Button {...commandProps} icon="play-arrow" label="Resume" onPress={() => command.mutate('resume')} />}
-            <Button icon="edit" label="Edit" disabled={!isOnline} onPress={() => navigation.navigate('ScheduleEditor', { scheduleId })} />
+            {schedule.status === 'active' && (
+              <Button
+                {...commandProps}
+                icon="pause"
+                label="Pause"
+                onPress={() => command.mutate('pause')}
+              />
+            )}
+            {schedule.status === 'paused' && (
+              <Button
+                {...commandProps}
+                icon="play-arrow"
+                label="Resume"
+                onPress={() => command.mutate('resume')}
+              />
+            )}
+            <Button
+              icon="edit"
+              label="Edit"
+              disabled={!isOnline}
+              onPress={() => navigation.navigate('ScheduleEditor', { scheduleId })}
+            />
           </ButtonRow>
         )
       }
@@ -112,7 +172,14 @@ export default function ScheduleDetailScreen({ navigation, route }: ScreenProps<
       {(schedule) => (
         <>
           <ScheduleSummary schedule={schedule} />
-          {canChange(schedule) && <Button variant="dangerSecondary" label="Cancel schedule" disabled={!isOnline} onPress={confirmCancellation} />}
+          {canChange(schedule) && (
+            <Button
+              variant="dangerSecondary"
+              label="Cancel schedule"
+              disabled={!isOnline}
+              onPress={confirmCancellation}
+            />
+          )}
         </>
       )}
     </QueryScreen>

@@ -12,9 +12,23 @@ export default function ScheduleEditorScreen({ route }: ScreenProps<'ScheduleEdi
   return (
     <QueryGate title={TITLE} query={useSchedule(route.params.scheduleId)}>
       {(schedule) => (
-        <TransferForm title={TITLE} recipientId={schedule.recipientId} defaultValues={toTransferValues(schedule)} schedule={schedule}>
-          <CounterpartyCard name={schedule.destination.name} description={schedule.destination.description} />
-          {schedule.status === 'paused' && <Banner icon="play-circle" tone="info" message="Saving starts this paused schedule again." />}
+        <TransferForm
+          title={TITLE}
+          recipientId={schedule.recipientId}
+          defaultValues={toTransferValues(schedule)}
+          schedule={schedule}
+        >
+          <CounterpartyCard
+            name={schedule.destination.name}
+            description={schedule.destination.description}
+          />
+          {schedule.status === 'paused' && (
+            <Banner
+              icon="play-circle"
+              tone="info"
+              message="Saving starts this paused schedule again."
+            />
+          )}
         </TransferForm>
       )}
     </QueryGate>

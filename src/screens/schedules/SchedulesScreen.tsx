@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { ListScreen } from '../../components/common';
 import { IconTile, ListRow, Pills, type Action } from '../../components/ui';
 import { SCHEDULE_STATUSES } from '../../constants/transfers';
-import { useAppNavigation, useDates, useMoneyFormatter, useOpenSubject, usePermissions } from '../../hooks';
+import {
+  useAppNavigation,
+  useDates,
+  useMoneyFormatter,
+  useOpenSubject,
+  usePermissions,
+} from '../../hooks';
 import { usePendingApprovals } from '../../hooks/useApprovals';
 import { useSchedules } from '../../hooks/useSchedules';
 import type { ScreenProps } from '../../types/routes';
@@ -14,9 +20,21 @@ import { ShortfallBanners } from './ShortfallBanners';
 const TITLE = 'Scheduled transfers';
 
 const EMPTY_STATES = {
-  upcoming: { icon: 'event', title: 'Nothing scheduled', message: 'Set up rent, wages or a supplier once, and we’ll pay on time.' },
-  paused: { icon: 'pause', title: 'Nothing is paused', message: 'Open a schedule to pause it. It waits here until you resume it.' },
-  ended: { icon: 'history', title: 'Nothing has ended', message: 'Finished and cancelled schedules are kept here.' },
+  upcoming: {
+    icon: 'event',
+    title: 'Nothing scheduled',
+    message: 'Set up rent, wages or a supplier once, and we’ll pay on time.',
+  },
+  paused: {
+    icon: 'pause',
+    title: 'Nothing is paused',
+    message: 'Open a schedule to pause it. It waits here until you resume it.',
+  },
+  ended: {
+    icon: 'history',
+    title: 'Nothing has ended',
+    message: 'Finished and cancelled schedules are kept here.',
+  },
 } as const;
 
 interface ListProps {
@@ -24,7 +42,11 @@ interface ListProps {
   children: ReactNode;
 }
 
-function ScheduleList({ view, addAction, children }: ListProps & { view: keyof typeof EMPTY_STATES }): ReactNode {
+function ScheduleList({
+  view,
+  addAction,
+  children,
+}: ListProps & { view: keyof typeof EMPTY_STATES }): ReactNode {
   const navigation = useAppNavigation();
   const formatMoney = useMoneyFormatter();
   const { today } = useDates();
@@ -44,7 +66,13 @@ function ScheduleList({ view, addAction, children }: ListProps & { view: keyof t
           <ListRow
             title={schedule.note ?? schedule.destination.name}
             subtitle={summarizeTiming(schedule, today)}
-            leading={isRepeating ? <IconTile icon="autorenew" tone="purple" /> : <IconTile icon={status.icon} tone={status.tone} />}
+            leading={
+              isRepeating ? (
+                <IconTile icon="autorenew" tone="purple" />
+              ) : (
+                <IconTile icon={status.icon} tone={status.tone} />
+              )
+            }
             value={formatMoney(schedule.amountMinor, schedule.currency)}
             status={status}
             onPress={() => navigation.navigate('ScheduleDetail', { scheduleId: schedule.id })}
@@ -67,14 +95,22 @@ function ApprovalQueue({ addAction, children }: ListProps): ReactNode {
       query={query}
       items={query.data?.items}
       addAction={addAction}
-      empty={{ icon: 'how-to-reg', title: 'Nothing to approve', message: 'We’ll tell you when a transfer needs a second person.' }}
+      empty={{
+        icon: 'how-to-reg',
+        title: 'Nothing to approve',
+        message: 'We’ll tell you when a transfer needs a second person.',
+      }}
       renderRow={(approval) => (
         <ListRow
           title={approval.destination.name}
           subtitle={`${approval.frequency ? FREQUENCY_LABELS[approval.frequency] : 'Now'} · by ${approval.requestedByName}`}
           leading={<IconTile icon="how-to-reg" tone="warning" />}
           value={formatMoney(approval.amountMinor, approval.currency)}
-          status={approval.canReview ? SCHEDULE_STATUSES.pending_approval : { label: 'Waiting', tone: 'neutral' }}
+          status={
+            approval.canReview
+              ? SCHEDULE_STATUSES.pending_approval
+              : { label: 'Waiting', tone: 'neutral' }
+          }
           onPress={() => openSubject(approval.subject)}
         />
       )}
@@ -84,11 +120,15 @@ function ApprovalQueue({ addAction, children }: ListProps): ReactNode {
   );
 }
 
-export default function SchedulesScreen({ navigation, route }: ScreenProps<'Schedules'>): ReactNode {
+export default function SchedulesScreen({
+  navigation,
+  route,
+}: ScreenProps<'Schedules'>): ReactNode {
   const canSend = usePermissions().hasPermission('transfer.create');
   const approvals = usePendingApprovals();
   const approvalCount = approvals.data?.items.length ?? 0;
-  const countLabel = approvalCount > 0 ? ` · ${approvalCount}${approvals.hasNextPage ? '+' : ''}` : '';
+  const countLabel =
+    approvalCount > 0 ? ` · ${approvalCount}${approvals.hasNextPage ? '+' : ''}` : '';
   const viewOptions: { value: SchedulesView; label: string }[] = [
     { value: 'upcoming', label: 'Upcoming' },
     { value: 'approvals', label: `Needs approval${countLabel}` },
@@ -99,13 +139,27 @@ export default function SchedulesScreen({ navigation, route }: ScreenProps<'Sche
   const view = viewOptions.find(({ value }) => value === route.params?.view)?.value ?? 'upcoming';
 
   const listProps: ListProps = {
-    addAction: canSend ? { label: 'Schedule a transfer', onPress: () => navigation.push('Transfer', { timing: 'later' }) } : undefined,
+    addAction: canSend
+      ? {
+          label: 'Schedule a transfer',
+          onPress: () => navigation.push('Transfer', { timing: 'later' }),
+        }
+      : undefined,
     children: (
       <>
         <ShortfallBanners />
-        <Pills label="Show" options={viewOptions} value={view} onChange={(nextView) => navigation.setParams({ view: nextView })} />
+        <Pills
+          label="Show"
+          options={viewOptions}
+          value={view}
+          onChange={(nextView) => navigation.setParams({ view: nextView })}
+        />
       </>
     ),
   };
-  return view === 'approvals' ? <ApprovalQueue {...listProps} /> : <ScheduleList view={view} {...listProps} />;
+  return view === 'approvals' ? (
+    <ApprovalQueue {...listProps} />
+  ) : (
+    <ScheduleList view={view} {...listProps} />
+  );
 }

@@ -6,7 +6,13 @@ import { useForecast } from '../../hooks/useSchedules';
 import type { Shortfall } from '../../services/api';
 import { formatDayAndMonth } from '../../utils/dates';
 
-function ShortfallBanner({ shortfall, dayCount }: { shortfall: Shortfall; dayCount: number }): ReactNode {
+function ShortfallBanner({
+  shortfall,
+  dayCount,
+}: {
+  shortfall: Shortfall;
+  dayCount: number;
+}): ReactNode {
   const { currency, title, date, missingMinor, totalMissingMinor } = shortfall;
   const navigation = useAppNavigation();
   const formatMoney = useMoneyFormatter();
@@ -28,11 +34,18 @@ function ShortfallBanner({ shortfall, dayCount }: { shortfall: Shortfall; dayCou
       />
       <Sheet title="Your balance may run short" isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <Card>
-          <DetailRow label={`Missing by ${formatDayAndMonth(date)}`} value={formatMoney(missingMinor, currency)} />
-          <DetailRow label={`Missing over ${dayCount} days`} value={formatMoney(totalMissingMinor, currency)} />
+          <DetailRow
+            label={`Missing by ${formatDayAndMonth(date)}`}
+            value={formatMoney(missingMinor, currency)}
+          />
+          <DetailRow
+            label={`Missing over ${dayCount} days`}
+            value={formatMoney(totalMissingMinor, currency)}
+          />
         </Card>
         <Text color="textSubtle">
-          This counts your available balance and every scheduled run, fees included. To pay from your sales, choose “Keep in my balance” in Settlement accounts.
+          This counts your available balance and every scheduled run, fees included. To pay from
+          your sales, choose “Keep in my balance” in Settlement accounts.
         </Text>
         {canDeposit && <Button label="Add money" onPress={addMoney} />}
       </Sheet>
@@ -47,5 +60,11 @@ export function ShortfallBanners({ scheduleId }: { scheduleId?: string }): React
   const forecast = query.data;
   return forecast?.shortfalls
     .filter((shortfall) => !scheduleId || shortfall.scheduleId === scheduleId)
-    .map((shortfall) => <ShortfallBanner key={shortfall.currency} shortfall={shortfall} dayCount={forecast.dayCount} />);
+    .map((shortfall) => (
+      <ShortfallBanner
+        key={shortfall.currency}
+        shortfall={shortfall}
+        dayCount={forecast.dayCount}
+      />
+    ));
 }

@@ -10,11 +10,16 @@ type Timing = Pick<ScheduleSummary, 'frequency' | 'startDate' | 'localTime' | 'n
 export function summarizeTiming(schedule: Timing, today: string): string {
   const { frequency, startDate, localTime, nextRunDate } = schedule;
   if (frequency === 'once') return `Once · ${formatRelativeDate(startDate, today)}, ${localTime}`;
-  return nextRunDate ? `${FREQUENCY_LABELS[frequency]} · next ${formatDayAndMonth(nextRunDate)}` : describeRecurrence(schedule);
+  return nextRunDate
+    ? `${FREQUENCY_LABELS[frequency]} · next ${formatDayAndMonth(nextRunDate)}`
+    : describeRecurrence(schedule);
 }
 
 /** Empty for a schedule without a next run. */
-export function getSectionTitle({ nextRunDate }: Pick<Timing, 'nextRunDate'>, today: string): string {
+export function getSectionTitle(
+  { nextRunDate }: Pick<Timing, 'nextRunDate'>,
+  today: string,
+): string {
   if (!nextRunDate) return '';
   return countDaysBetween(today, nextRunDate) < DAYS_PER_WEEK ? 'Next 7 days' : 'Later';
 }

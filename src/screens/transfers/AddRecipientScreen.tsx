@@ -5,11 +5,18 @@ import { FormScreen } from '../../components/common';
 import { SegmentedField, SwitchField, TextField } from '../../components/form';
 import { useBusiness, useFormSubmit, useIsOnline, useToast } from '../../hooks';
 import { useBankAccountLookup, usePayoutCountries } from '../../hooks/useBanks';
-import { useLookUpRecipient, useStartTransfer, useUpdateRecipient } from '../../hooks/useRecipients';
+import {
+  useLookUpRecipient,
+  useStartTransfer,
+  useUpdateRecipient,
+} from '../../hooks/useRecipients';
 import type { ScreenProps } from '../../types/routes';
 import { RECIPIENT_TYPE_OPTIONS } from './recipientTypes';
 
-export default function AddRecipientScreen({ navigation, route }: ScreenProps<'AddRecipient'>): ReactNode {
+export default function AddRecipientScreen({
+  navigation,
+  route,
+}: ScreenProps<'AddRecipient'>): ReactNode {
   const transferType = route.params?.transferType;
   const business = useBusiness();
   const isOnline = useIsOnline();
@@ -33,7 +40,9 @@ export default function AddRecipientScreen({ navigation, route }: ScreenProps<'A
   const bankLookup = useBankAccountLookup(control);
 
   const submit = useFormSubmit(form, async ({ type, handle, isSaved, ...account }) => {
-    const recipient = await lookUpRecipient.mutateAsync(type === 'bank' ? { type, ...account } : { type, handle });
+    const recipient = await lookUpRecipient.mutateAsync(
+      type === 'bank' ? { type, ...account } : { type, handle },
+    );
     if (isSaved) await updateRecipient.mutateAsync({ recipientId: recipient.id, isSaved });
     if (transferType) return startTransfer(recipient);
     showToast(`${recipient.destination.name} saved`);
@@ -45,9 +54,18 @@ export default function AddRecipientScreen({ navigation, route }: ScreenProps<'A
       title="New recipient"
       form={form}
       offlineMessage="Checking a name needs a connection"
-      submit={{ label: transferType ? 'Continue' : 'Save recipient', onPress: submit, disabled: !isOnline || (isBank && bankLookup.isChecking) }}
+      submit={{
+        label: transferType ? 'Continue' : 'Save recipient',
+        onPress: submit,
+        disabled: !isOnline || (isBank && bankLookup.isChecking),
+      }}
     >
-      <SegmentedField control={control} name="type" label="Send to" options={RECIPIENT_TYPE_OPTIONS} />
+      <SegmentedField
+        control={control}
+        name="type"
+        label="Send to"
+        options={RECIPIENT_TYPE_OPTIONS}
+      />
       {isBank ? (
         <BankAccountFields form={form} lookup={bankLookup} />
       ) : (
@@ -66,7 +84,9 @@ export default function AddRecipientScreen({ navigation, route }: ScreenProps<'A
           onSubmit={submit}
         />
       )}
-      {transferType && <SwitchField control={control} name="isSaved" label="Add to saved recipients" />}
+      {transferType && (
+        <SwitchField control={control} name="isSaved" label="Add to saved recipients" />
+      )}
     </FormScreen>
   );
 }

@@ -1,6 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { Banner, CounterpartyCard, IconTile, ListCard, ListRow, SegmentedControl, Skeleton } from '../../components/ui';
+import {
+  Banner,
+  CounterpartyCard,
+  IconTile,
+  ListCard,
+  ListRow,
+  SegmentedControl,
+  Skeleton,
+} from '../../components/ui';
 import { useAppNavigation } from '../../hooks';
 import { useRecipients, useStartTransfer } from '../../hooks/useRecipients';
 import { getErrorMessage, type Recipient } from '../../services/api';
@@ -22,11 +30,25 @@ function RecentRecipients({ type }: { type: RecipientType }): ReactNode {
   const recipients = query.isPlaceholderData ? [] : (query.data?.items ?? []);
   return (
     <ListCard>
-      <ListRow {...NEW_RECIPIENT_ROWS[type]} leading={<IconTile icon="add" isRound />} onPress={() => navigation.navigate('AddRecipient', { transferType: type })} />
+      <ListRow
+        {...NEW_RECIPIENT_ROWS[type]}
+        leading={<IconTile icon="add" isRound />}
+        onPress={() => navigation.navigate('AddRecipient', { transferType: type })}
+      />
       {recipients.map((recipient) => (
-        <RecipientRow key={recipient.id} recipient={recipient} onPress={() => startTransfer(recipient)} />
+        <RecipientRow
+          key={recipient.id}
+          recipient={recipient}
+          onPress={() => startTransfer(recipient)}
+        />
       ))}
-      {query.hasNextPage && <ListRow title="All recipients" titleColor="brand" onPress={() => navigation.navigate('Recipients')} />}
+      {query.hasNextPage && (
+        <ListRow
+          title="All recipients"
+          titleColor="brand"
+          onPress={() => navigation.navigate('Recipients')}
+        />
+      )}
     </ListCard>
   );
 }
@@ -48,10 +70,25 @@ export function RecipientPicker({ query, onClear }: RecipientPickerProps): React
 
   return (
     <>
-      <SegmentedControl label="Send to" options={RECIPIENT_TYPE_OPTIONS} value={type} onChange={(nextType) => nextType !== type && chooseType(nextType)} />
-      {destination && <CounterpartyCard name={destination.name} description={destination.description} isVerified={type === 'bank'} onChange={() => chooseType(type)} />}
-      {!destination && query.error && <Banner icon="error-outline" tone="danger" message={getErrorMessage(query.error)} />}
-      {!destination && (query.isLoading ? <Skeleton height={70} /> : <RecentRecipients type={type} />)}
+      <SegmentedControl
+        label="Send to"
+        options={RECIPIENT_TYPE_OPTIONS}
+        value={type}
+        onChange={(nextType) => nextType !== type && chooseType(nextType)}
+      />
+      {destination && (
+        <CounterpartyCard
+          name={destination.name}
+          description={destination.description}
+          isVerified={type === 'bank'}
+          onChange={() => chooseType(type)}
+        />
+      )}
+      {!destination && query.error && (
+        <Banner icon="error-outline" tone="danger" message={getErrorMessage(query.error)} />
+      )}
+      {!destination &&
+        (query.isLoading ? <Skeleton height={70} /> : <RecentRecipients type={type} />)}
     </>
   );
 }

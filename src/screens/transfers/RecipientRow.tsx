@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { Avatar, Icon, ListRow } from '../../components/ui';
 import type { Recipient } from '../../services/api';
 
-export function RecipientRow({ recipient, onPress }: { recipient: Recipient; onPress: () => void }): ReactNode {
+export function RecipientRow({
+  recipient,
+  onPress,
+}: {
+  recipient: Recipient;
+  onPress: () => void;
+}): ReactNode {
   const { name, description } = recipient.destination;
   return (
     <ListRow

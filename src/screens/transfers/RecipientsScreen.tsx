@@ -2,7 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { ActionSheet, ListScreen } from '../../components/common';
 import { IconButton, Pills, Row, SearchBar, Stack } from '../../components/ui';
 import { useConfirm, useSearch, useToast } from '../../hooks';
-import { useRecipients, useRemoveRecipient, useStartTransfer, useUpdateRecipient } from '../../hooks/useRecipients';
+import {
+  useRecipients,
+  useRemoveRecipient,
+  useStartTransfer,
+  useUpdateRecipient,
+} from '../../hooks/useRecipients';
 import type { Recipient } from '../../services/api';
 import type { ScreenProps } from '../../types/routes';
 import { RecipientRow } from './RecipientRow';
@@ -23,7 +28,10 @@ export default function RecipientsScreen({ navigation }: ScreenProps<'Recipients
   const startTransfer = useStartTransfer();
   const updateRecipient = useUpdateRecipient();
   const removeRecipient = useRemoveRecipient();
-  const addAction = { label: 'Add a recipient', onPress: () => navigation.navigate('AddRecipient') };
+  const addAction = {
+    label: 'Add a recipient',
+    onPress: () => navigation.navigate('AddRecipient'),
+  };
 
   async function confirmRemoval({ id, destination }: Recipient): Promise<void> {
     const isConfirmed = await confirm({
@@ -46,7 +54,10 @@ export default function RecipientsScreen({ navigation }: ScreenProps<'Recipients
       empty={{
         icon: 'contacts',
         title: view === 'saved' ? 'No saved recipients' : 'No recipients yet',
-        message: view === 'saved' ? 'Save the people you pay often to keep them here.' : 'Everyone you pay appears here, ready for next time.',
+        message:
+          view === 'saved'
+            ? 'Save the people you pay often to keep them here.'
+            : 'Everyone you pay appears here, ready for next time.',
         action: addAction,
       }}
       renderRow={(recipient) => (
@@ -54,7 +65,12 @@ export default function RecipientsScreen({ navigation }: ScreenProps<'Recipients
           <Stack flex={1}>
             <RecipientRow recipient={recipient} onPress={() => startTransfer(recipient)} />
           </Stack>
-          <IconButton icon="more-vert" color="textSubtle" label={`Options for ${recipient.destination.name}`} onPress={() => setMenu({ recipient, isOpen: true })} />
+          <IconButton
+            icon="more-vert"
+            color="textSubtle"
+            label={`Options for ${recipient.destination.name}`}
+            onPress={() => setMenu({ recipient, isOpen: true })}
+          />
         </Row>
       )}
     >
@@ -66,14 +82,28 @@ export default function RecipientsScreen({ navigation }: ScreenProps<'Recipients
           isOpen={menu.isOpen}
           onClose={() => setMenu({ ...menu, isOpen: false })}
           actions={[
-            { label: 'Send money', icon: 'send', tone: 'info', onPress: () => startTransfer(menu.recipient) },
+            {
+              label: 'Send money',
+              icon: 'send',
+              tone: 'info',
+              onPress: () => startTransfer(menu.recipient),
+            },
             {
               label: menu.recipient.isSaved ? 'Remove from saved' : 'Add to saved',
               icon: menu.recipient.isSaved ? 'star-outline' : 'star',
               tone: 'warning',
-              onPress: () => updateRecipient.mutate({ recipientId: menu.recipient.id, isSaved: !menu.recipient.isSaved }),
+              onPress: () =>
+                updateRecipient.mutate({
+                  recipientId: menu.recipient.id,
+                  isSaved: !menu.recipient.isSaved,
+                }),
             },
-            { label: 'Remove recipient', icon: 'delete', tone: 'danger', onPress: () => confirmRemoval(menu.recipient) },
+            {
+              label: 'Remove recipient',
+              icon: 'delete',
+              tone: 'danger',
+              onPress: () => confirmRemoval(menu.recipient),
+            },
           ]}
         />
       )}

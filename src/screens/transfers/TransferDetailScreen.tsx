@@ -1,7 +1,16 @@
 import type { ReactNode } from 'react';
 import { QueryScreen } from '../../components/common';
 import { ApprovalReview } from '../../components/transfers/ApprovalReview';
-import { Button, ButtonRow, Card, DetailRow, IconTile, ListCard, ListRow, Timeline } from '../../components/ui';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  DetailRow,
+  IconTile,
+  ListCard,
+  ListRow,
+  Timeline,
+} from '../../components/ui';
 import { useConfirm, useDates, usePermissions, useShareReceipt } from '../../hooks';
 import { useCancelTransfer, useTransfer } from '../../hooks/useTransfers';
 import type { Transfer } from '../../services/api';
@@ -9,7 +18,10 @@ import type { ScreenProps } from '../../types/routes';
 import { TransferReceipt } from './TransferReceipt';
 import { buildTimeline } from './transferTimeline';
 
-export default function TransferDetailScreen({ navigation, route }: ScreenProps<'TransferDetail'>): ReactNode {
+export default function TransferDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'TransferDetail'>): ReactNode {
   const { transferId } = route.params;
   const { formatDayAndTime } = useDates();
   const confirm = useConfirm();
@@ -20,7 +32,11 @@ export default function TransferDetailScreen({ navigation, route }: ScreenProps<
 
   if (query.data?.approval?.canReview) {
     const { approval, note } = query.data;
-    return <ApprovalReview approval={approval}>{note && <DetailRow label="Note" value={note} />}</ApprovalReview>;
+    return (
+      <ApprovalReview approval={approval}>
+        {note && <DetailRow label="Note" value={note} />}
+      </ApprovalReview>
+    );
   }
 
   async function confirmCancellation(): Promise<void> {
@@ -41,10 +57,23 @@ export default function TransferDetailScreen({ navigation, route }: ScreenProps<
 
   function renderAction(transfer: Transfer): ReactNode {
     if (transfer.status === 'success' || transfer.status === 'processing')
-      return <Button variant="secondary" icon="ios-share" label="Share receipt" isLoading={isSharing} onPress={() => share()} />;
+      return (
+        <Button
+          variant="secondary"
+          icon="ios-share"
+          label="Share receipt"
+          isLoading={isSharing}
+          onPress={() => share()}
+        />
+      );
     if (!canSend) return null;
     return transfer.status === 'pending_approval' ? (
-      <Button variant="dangerSecondary" label="Cancel request" isLoading={cancelTransfer.isPending} onPress={confirmCancellation} />
+      <Button
+        variant="dangerSecondary"
+        label="Cancel request"
+        isLoading={cancelTransfer.isPending}
+        onPress={confirmCancellation}
+      />
     ) : (
       <Button variant="secondary" label="Try again" onPress={() => startTransferAgain(transfer)} />
     );
@@ -71,12 +100,22 @@ export default function TransferDetailScreen({ navigation, route }: ScreenProps<
             </Card>
             {canSend && scheduleId && (
               <ListCard>
-                <ListRow title="See the schedule" leading={<IconTile icon="event" tone="info" />} onPress={() => navigation.navigate('ScheduleDetail', { scheduleId }, { pop: true })} />
+                <ListRow
+                  title="See the schedule"
+                  leading={<IconTile icon="event" tone="info" />}
+                  onPress={() =>
+                    navigation.navigate('ScheduleDetail', { scheduleId }, { pop: true })
+                  }
+                />
               </ListCard>
             )}
             {canSend && !scheduleId && status === 'success' && (
               <ListCard>
-                <ListRow title="Send again" leading={<IconTile icon="send" tone="info" />} onPress={() => startTransferAgain(transfer)} />
+                <ListRow
+                  title="Send again"
+                  leading={<IconTile icon="send" tone="info" />}
+                  onPress={() => startTransferAgain(transfer)}
+                />
               </ListCard>
             )}
           </>

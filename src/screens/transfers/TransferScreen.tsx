@@ -7,7 +7,10 @@ import type { ScreenProps } from '../../types/routes';
 import { addDays } from '../../utils/dates';
 import { RecipientPicker } from './RecipientPicker';
 
-export default function TransferScreen({ navigation, route: { params = {} } }: ScreenProps<'Transfer'>): ReactNode {
+export default function TransferScreen({
+  navigation,
+  route: { params = {} },
+}: ScreenProps<'Transfer'>): ReactNode {
   const { baseCurrency } = useBusiness();
   const { today } = useDates();
   const recipientQuery = useRecipient(params);
@@ -24,7 +27,10 @@ export default function TransferScreen({ navigation, route: { params = {} } }: S
         note: '',
       }}
     >
-      <RecipientPicker query={recipientQuery} onClear={() => navigation.setParams({ recipientId: undefined, handle: undefined })} />
+      <RecipientPicker
+        query={recipientQuery}
+        onClear={() => navigation.setParams({ recipientId: undefined, handle: undefined })}
+      />
     </TransferForm>
   );
 }

@@ -8,7 +8,13 @@ import { AvailableBalance } from '../../components/transfers/AvailableBalance';
 import { QuoteCard } from '../../components/transfers/QuoteCard';
 import { getQuoteBlocker, summarizeQuote } from '../../components/transfers/quoteText';
 import { Button, CounterpartyCard, SlideToConfirm, Stack } from '../../components/ui';
-import { useAppNavigation, useBusiness, useFormSubmit, useMoneyFormatter, usePermissions } from '../../hooks';
+import {
+  useAppNavigation,
+  useBusiness,
+  useFormSubmit,
+  useMoneyFormatter,
+  usePermissions,
+} from '../../hooks';
 import { useAvailableBalance, useMissingAmount } from '../../hooks/useBalances';
 import { useTransferQuote } from '../../hooks/useQuote';
 import { useSettlementAccounts } from '../../hooks/useSettlementAccounts';
@@ -18,8 +24,8 @@ import type { ScreenProps } from '../../types/routes';
 
 const TITLE = 'Withdraw';
 
-function describeAccount({ label, currency }: SettlementAccount): string {
-  return `${label} · ${currency}`;
+function describeAccount({ bankName, maskedAccountNumber, currency }: SettlementAccount): string {
+  return `${bankName} ${maskedAccountNumber} · ${currency}`;
 }
 
 interface WithdrawFormProps {
@@ -54,9 +60,16 @@ function WithdrawForm({ accounts, initialAccount }: WithdrawFormProps): ReactNod
       offlineMessage="Withdrawals need a connection"
       footer={
         <SlideToConfirm
-          label={needsApproval ? 'Slide to ask for approval' : `Slide to withdraw ${formatMoney(amountMinor, currency)}`}
+          label={
+            needsApproval
+              ? 'Slide to ask for approval'
+              : `Slide to withdraw ${formatMoney(amountMinor, currency)}`
+          }
           offlineLabel="Reconnect to withdraw"
-          disabledReason={withdraw.blockedReason ?? (missingMinor > 0 ? 'Not enough in your balance' : getQuoteBlocker(liveQuote))}
+          disabledReason={
+            withdraw.blockedReason ??
+            (missingMinor > 0 ? 'Not enough in your balance' : getQuoteBlocker(liveQuote))
+          }
           isLoading={withdraw.isPending}
           onConfirm={submit}
         />
@@ -69,14 +82,27 @@ function WithdrawForm({ accounts, initialAccount }: WithdrawFormProps): ReactNod
         isVerified
         onChange={accounts.length > 1 ? () => setIsChoosingAccount(true) : undefined}
       />
-      <LargeAmountField control={form.control} name="amountMinor" label="You withdraw" currency={currency} required="Enter the amount to withdraw." />
+      <LargeAmountField
+        control={form.control}
+        name="amountMinor"
+        label="You withdraw"
+        currency={currency}
+        required="Enter the amount to withdraw."
+      />
       <AvailableBalance currency={currency} />
       {availableMinor > 0 && (
         <Stack align="center">
-          <Button variant="secondary" size="small" label="Withdraw all" onPress={() => form.setValue('amountMinor', availableMinor, { shouldDirty: true })} />
+          <Button
+            variant="secondary"
+            size="small"
+            label="Withdraw all"
+            onPress={() => form.setValue('amountMinor', availableMinor, { shouldDirty: true })}
+          />
         </Stack>
       )}
-      {missingMinor > 0 && <InsufficientFundsBanner currency={currency} missingMinor={missingMinor} />}
+      {missingMinor > 0 && (
+        <InsufficientFundsBanner currency={currency} missingMinor={missingMinor} />
+      )}
       <QuoteCard liveQuote={liveQuote} />
       {needsApproval && <ApprovalNotice />}
       <ActionSheet
@@ -111,7 +137,14 @@ export default function WithdrawScreen({ navigation, route }: ScreenProps<'Withd
           icon="account-balance"
           title={`No ${currency} bank account yet`}
           message={`${canAddAccount ? 'Add' : 'Ask an owner or admin to add'} the account to withdraw to. Withdrawals are free.`}
-          action={canAddAccount ? { label: 'Add a bank account', onPress: () => navigation.navigate('AddSettlementAccount', { currency }) } : undefined}
+          action={
+            canAddAccount
+              ? {
+                  label: 'Add a bank account',
+                  onPress: () => navigation.navigate('AddSettlementAccount', { currency }),
+                }
+              : undefined
+          }
         />
       )}
     </QueryScreen>

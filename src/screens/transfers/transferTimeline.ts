@@ -13,7 +13,10 @@ const LAST_STEPS: Record<TransferStatus, TimelineStep> = {
   skipped: { title: 'Skipped', state: 'failed' },
 };
 
-export function buildTimeline(transfer: Transfer, formatTime: (instant: string) => string): TimelineStep[] {
+export function buildTimeline(
+  transfer: Transfer,
+  formatTime: (instant: string) => string,
+): TimelineStep[] {
   const { approval, scheduleId, createdByName } = transfer;
   const steps: TimelineStep[] = [
     {
@@ -24,7 +27,12 @@ export function buildTimeline(transfer: Transfer, formatTime: (instant: string) 
     },
   ];
   if (approval?.status === 'approved' && approval.closedAt) {
-    steps.push({ title: 'Approved', description: `By ${approval.reviewedByName}`, state: 'done', time: formatTime(approval.closedAt) });
+    steps.push({
+      title: 'Approved',
+      description: `By ${approval.reviewedByName}`,
+      state: 'done',
+      time: formatTime(approval.closedAt),
+    });
   }
   const lastStep = LAST_STEPS[transfer.status];
   return lastStep.state === 'current'
