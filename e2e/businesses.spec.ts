@@ -1,10 +1,27 @@
 import type { Page } from '@playwright/test';
 import { addBusiness } from '../src/services/api/generated';
-import { chooseOption, createAccount, expect, getButton, getField, getText, openApp, PASSWORD, postDevRoute, test, type Account } from './support';
+import {
+  chooseOption,
+  createAccount,
+  expect,
+  getButton,
+  getField,
+  getText,
+  openApp,
+  PASSWORD,
+  postDevRoute,
+  test,
+  type Account,
+} from './support';
 import { addCustomer } from './support/invoices';
 import { inviteByEmail } from './support/team';
 
-const ACCRA_KIOSK = { businessName: 'Accra Kiosk', country: 'GH', currency: 'GHS', timeZone: 'Africa/Accra' } as const;
+const ACCRA_KIOSK = {
+  businessName: 'Accra Kiosk',
+  country: 'GH',
+  currency: 'GHS',
+  timeZone: 'Africa/Accra',
+} as const;
 
 function getSwitcher(page: Page) {
   return page.getByRole('dialog', { name: 'Your businesses' });
@@ -22,7 +39,10 @@ async function openCustomers(page: Page) {
   await getButton(page, 'Customers').click();
 }
 
-test('offers the switcher at sign-in to a user in several businesses', async ({ page, account }) => {
+test('offers the switcher at sign-in to a user in several businesses', async ({
+  page,
+  account,
+}) => {
   await addBusiness({ headers: account.headers, body: ACCRA_KIOSK });
   await signIn(page, account);
   await getSwitcher(page).getByRole('radio', { name: 'Accra Kiosk' }).click();
@@ -31,8 +51,15 @@ test('offers the switcher at sign-in to a user in several businesses', async ({ 
   await expect(getSwitcher(page)).toBeHidden();
 });
 
-test('shows an invitation at sign-in and opens the business on acceptance', async ({ page, account }) => {
-  await inviteByEmail(await createAccount({ businessName: 'Lagoon Hotel' }), account.email, 'Finance');
+test('shows an invitation at sign-in and opens the business on acceptance', async ({
+  page,
+  account,
+}) => {
+  await inviteByEmail(
+    await createAccount({ businessName: 'Lagoon Hotel' }),
+    account.email,
+    'Finance',
+  );
   await signIn(page, account);
   await getButton(getSwitcher(page), 'Accept').click();
 
@@ -41,11 +68,18 @@ test('shows an invitation at sign-in and opens the business on acceptance', asyn
 });
 
 test('declines an invitation in the switcher', async ({ page, account }) => {
-  await inviteByEmail(await createAccount({ businessName: 'Lagoon Hotel' }), account.email, 'Finance');
+  await inviteByEmail(
+    await createAccount({ businessName: 'Lagoon Hotel' }),
+    account.email,
+    'Finance',
+  );
   await openApp(page, account);
   await getButton(page, 'Okafor Textiles 1 invite').click();
   await getButton(getSwitcher(page), 'Decline').click();
-  await getButton(page.getByRole('dialog', { name: 'Decline this invitation?' }), 'Decline').click();
+  await getButton(
+    page.getByRole('dialog', { name: 'Decline this invitation?' }),
+    'Decline',
+  ).click();
 
   await expect(getText(page, 'Invitation declined')).toBeVisible();
   await expect(getText(page, 'Lagoon Hotel')).toBeHidden();

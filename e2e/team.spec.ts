@@ -1,6 +1,18 @@
 import type { Page } from '@playwright/test';
 import { getMe, listCustomers } from '../src/services/api/generated';
-import { chooseOption, createEmail, expect, getButton, getField, getText, openApp, PASSWORD, readEmailedCode, test, waitForEmail } from './support';
+import {
+  chooseOption,
+  createEmail,
+  expect,
+  getButton,
+  getField,
+  getText,
+  openApp,
+  PASSWORD,
+  readEmailedCode,
+  test,
+  waitForEmail,
+} from './support';
 import { addTeamMember, inviteByEmail } from './support/team';
 
 function getRow(page: Page, text: string) {
@@ -15,7 +27,11 @@ async function joinTeam(page: Page, email: string) {
   await page.getByRole('textbox').fill(await readEmailedCode(email));
 }
 
-test('an invited Sales member accepts, sees only their actions and loses access on removal', async ({ page, browser, account }) => {
+test('an invited Sales member accepts, sees only their actions and loses access on removal', async ({
+  page,
+  browser,
+  account,
+}) => {
   const email = createEmail();
   await openApp(page, account, '/team');
   await getButton(page, 'Send an invitation').click();
@@ -71,7 +87,10 @@ test('cancels an invitation', async ({ page, account }) => {
   await openApp(page, account, '/team');
   await getRow(page, email).click();
   await getButton(page, 'Cancel invitation').click();
-  await getButton(page.getByRole('dialog', { name: 'Cancel this invitation?' }), 'Cancel invitation').click();
+  await getButton(
+    page.getByRole('dialog', { name: 'Cancel this invitation?' }),
+    'Cancel invitation',
+  ).click();
 
   await expect(getText(page, 'It’s just you so far')).toBeVisible();
 });

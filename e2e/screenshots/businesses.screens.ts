@@ -1,11 +1,25 @@
 import { addBusiness, removeMember } from '../../src/services/api/generated';
-import { captureScreen, createAccount, expect, getButton, getText, openApp, postDevRoute, test } from '../support';
+import {
+  captureScreen,
+  createAccount,
+  expect,
+  getButton,
+  getText,
+  openApp,
+  postDevRoute,
+  test,
+} from '../support';
 import { addTeamMember, inviteByEmail } from '../support/team';
 
 const LONG_NAME = 'Ọláyínká Ṣóbọ̀wálé International Textiles and Trading Company';
 
 test('switcher', async ({ page, account }) => {
-  const body = { businessName: 'Accra Kiosk', country: 'GH', currency: 'GHS', timeZone: 'Africa/Accra' } as const;
+  const body = {
+    businessName: 'Accra Kiosk',
+    country: 'GH',
+    currency: 'GHS',
+    timeZone: 'Africa/Accra',
+  } as const;
   const { businessId } = (await addBusiness({ headers: account.headers, body })).data;
   await postDevRoute(`businesses/${businessId}/agent`);
   await inviteByEmail(await createAccount({ businessName: LONG_NAME }), account.email, 'Finance');
@@ -24,7 +38,10 @@ test('switcher', async ({ page, account }) => {
 
 test('no business', async ({ page, account }) => {
   const member = await addTeamMember(account, 'Sales');
-  await removeMember({ headers: account.headers, path: { ...account.path, userId: member.userId } });
+  await removeMember({
+    headers: account.headers,
+    path: { ...account.path, userId: member.userId },
+  });
   await openApp(page, member);
   await expect(getText(page, 'You’re not in a business')).toBeVisible();
   await captureScreen(page, 'business-none');

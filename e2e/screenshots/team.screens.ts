@@ -1,5 +1,18 @@
 import { createRole, updateProfile } from '../../src/services/api/generated';
-import { captureScreen, chooseOption, createEmail, expect, failRequests, getButton, getText, goOffline, holdRequests, openApp, test, type Account } from '../support';
+import {
+  captureScreen,
+  chooseOption,
+  createEmail,
+  expect,
+  failRequests,
+  getButton,
+  getText,
+  goOffline,
+  holdRequests,
+  openApp,
+  test,
+  type Account,
+} from '../support';
 import { addTeamMember, inviteByEmail } from '../support/team';
 
 const LONG_NAME = 'Ọláyínká Ṣóbọ̀wálé-Adébáyọ̀ Oluwaseun Chukwuemeka Abdulrahman';

@@ -2,7 +2,14 @@ import type { Permission, PermissionInfo } from '../services/api';
 import { togglePermission } from './permissions';
 
 function createEntry(permission: Permission, requires: Permission[] = []): PermissionInfo {
-  return { permission, requires, group: 'Group', label: permission, isAlwaysGranted: false, isOwnerOnly: false };
+  return {
+    permission,
+    requires,
+    group: 'Group',
+    label: permission,
+    isAlwaysGranted: false,
+    isOwnerOnly: false,
+  };
 }
 
 const VIEW_CUSTOMERS = createEntry('customer.view');
@@ -12,7 +19,11 @@ const CATALOGUE = [VIEW_CUSTOMERS, VIEW_INVOICES, MANAGE_INVOICES, createEntry('
 const ALL_PERMISSIONS = CATALOGUE.map(({ permission }) => permission);
 
 test('granting a permission grants its prerequisites', () => {
-  expect(togglePermission(CATALOGUE, [], MANAGE_INVOICES)).toEqual(['customer.view', 'invoice.view', 'invoice.manage']);
+  expect(togglePermission(CATALOGUE, [], MANAGE_INVOICES)).toEqual([
+    'customer.view',
+    'invoice.view',
+    'invoice.manage',
+  ]);
 });
 
 test('withdrawing a prerequisite withdraws only what requires it', () => {
@@ -20,5 +31,9 @@ test('withdrawing a prerequisite withdraws only what requires it', () => {
 });
 
 test('withdrawing a permission keeps its prerequisites', () => {
-  expect(togglePermission(CATALOGUE, ALL_PERMISSIONS, MANAGE_INVOICES)).toEqual(['customer.view', 'invoice.view', 'tap.accept']);
+  expect(togglePermission(CATALOGUE, ALL_PERMISSIONS, MANAGE_INVOICES)).toEqual([
+    'customer.view',
+    'invoice.view',
+    'tap.accept',
+  ]);
 });

@@ -43,7 +43,10 @@ const ROLES_BY_PERMISSION: Record<string, Role[]> = {
 
 /** Writes that affect only the caller, and so are open to a Viewer. */
 const PERSONAL_WRITES: string[] = [
-'leaveBusiness',
+  'leaveBusiness',
+  'markAllNotificationsRead',
+  'markNotificationRead',
+  'resolveIdempotencyKey',
 ];
 
 const routes = listRoutes(server.app);
@@ -77,13 +80,17 @@ describe('the route table', () => {
   });
 
   it('requires a membership on exactly the routes below a business', () => {
-    const guardedRoutes = routes.filter(({ rule }) => rule?.level === 'member' || rule?.level === 'permission');
+    const guardedRoutes = routes.filter(
+      ({ rule }) => rule?.level === 'member' || rule?.level === 'permission',
+    );
 
     expect(guardedRoutes).toEqual(businessRoutes);
   });
 
   it('lets a Viewer change nothing of the business', () => {
-    const viewerWrites = businessRoutes.filter((route) => route.method !== 'get' && isAllowed('viewer', route));
+    const viewerWrites = businessRoutes.filter(
+      (route) => route.method !== 'get' && isAllowed('viewer', route),
+    );
 
     expect(viewerWrites.map(({ name }) => name).sort()).toEqual(PERSONAL_WRITES);
   });
@@ -118,7 +125,9 @@ describe.each(businessRoutes)('$method $path', (route) => {
   it('refuses the owner of another business', async () => {
     const [owner, nonMember] = await Promise.all([createOwner(server), createOwner(server)]);
 
-    expect(await getOutcome(nonMember.rootApi, route, owner.business.id)).toBe('404 business_not_found');
+    expect(await getOutcome(nonMember.rootApi, route, owner.business.id)).toBe(
+      '404 business_not_found',
+    );
   });
 
   it('refuses a removed member', async () => {
@@ -126,6 +135,8 @@ describe.each(businessRoutes)('$method $path', (route) => {
     const removedMember = await addMember(server, owner, 'admin');
     await owner.api.delete(`/members/${removedMember.userId}`).expect(204);
 
-    expect(await getOutcome(removedMember.rootApi, route, owner.business.id)).toBe('404 business_not_found');
+    expect(await getOutcome(removedMember.rootApi, route, owner.business.id)).toBe(
+      '404 business_not_found',
+    );
   });
 });

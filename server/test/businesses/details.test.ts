@@ -8,7 +8,12 @@ const server = await startTestServer();
 describe('adding a business', () => {
   it('makes the caller its owner', async () => {
     const viewer = await addMember(server, await createOwner(server), 'viewer');
-    const input = { businessName: 'Accra Kiosk', country: 'GH', currency: 'GHS', timeZone: 'Africa/Accra' };
+    const input = {
+      businessName: 'Accra Kiosk',
+      country: 'GH',
+      currency: 'GHS',
+      timeZone: 'Africa/Accra',
+    };
 
     const { body } = await viewer.rootApi.post('/v1/businesses', input).expect(200);
 
@@ -21,7 +26,9 @@ describe('adding a business', () => {
 
 describe('the handle', () => {
   it('is stored without a leading @, spaces or capitals', async () => {
-    const { body } = await updateDetails(await createOwner(server), { handle: ' @Adire-House ' }).expect(200);
+    const { body } = await updateDetails(await createOwner(server), {
+      handle: ' @Adire-House ',
+    }).expect(200);
 
     expect(body.handle).toBe('adire-house');
   });
@@ -35,7 +42,9 @@ describe('the handle', () => {
   it('goes to one of two concurrent requests', async () => {
     const owners = await Promise.all([createOwner(server), createOwner(server)]);
 
-    const responses = await Promise.all(owners.map((owner) => updateDetails(owner, { handle: 'contested' })));
+    const responses = await Promise.all(
+      owners.map((owner) => updateDetails(owner, { handle: 'contested' })),
+    );
 
     expect(responses.map(({ status }) => status).sort((a, b) => a - b)).toEqual([200, 422]);
   });
@@ -44,7 +53,9 @@ describe('the handle', () => {
     const owner = await createOwner(server);
     await updateDetails(owner, { handle: 'second-handle' }).expect(200);
 
-    const { body } = await updateDetails(await createOwner(server), { handle: owner.business.handle }).expect(422);
+    const { body } = await updateDetails(await createOwner(server), {
+      handle: owner.business.handle,
+    }).expect(422);
 
     expect(body.code).toBe('handle_taken');
   });
@@ -68,7 +79,9 @@ describe('the handle', () => {
 
 describe('the time zone', () => {
   it('refuses an unknown name at its field', async () => {
-    const { body } = await updateDetails(await createOwner(server), { timeZone: 'Africa/Atlantis' }).expect(422);
+    const { body } = await updateDetails(await createOwner(server), {
+      timeZone: 'Africa/Atlantis',
+    }).expect(422);
 
     expect(body.errors).toMatchObject([{ field: 'timeZone' }]);
   });
@@ -81,7 +94,12 @@ describe('the profile checklist', () => {
   }
 
   it('gives an owner four steps', async () => {
-    expect(await getSteps(await createOwner(server))).toEqual({ name: false, business_details: false, pin: true, settlement_account: false });
+    expect(await getSteps(await createOwner(server))).toEqual({
+      name: false,
+      business_details: false,
+      pin: true,
+      settlement_account: false,
+    });
   });
 
   it('marks each completed step', async () => {
@@ -90,15 +108,27 @@ describe('the profile checklist', () => {
     await owner.rootApi.put('/v1/me/profile', { displayName: 'Amara Okafor' });
     await updateDetails(owner, LEGAL_DETAILS).expect(200);
     await owner.api
-      .post('/settlement-accounts', { country: 'NG', bankCode: banks.items[0].code, accountNumber: '0123454821', pin: PIN })
+      .post('/settlement-accounts', {
+        country: 'NG',
+        bankCode: banks.items[0].code,
+        accountNumber: '0123454821',
+        pin: PIN,
+      })
       .expect(200);
 
-    expect(await getSteps(owner)).toEqual({ name: true, business_details: true, pin: true, settlement_account: true });
+    expect(await getSteps(owner)).toEqual({
+      name: true,
+      business_details: true,
+      pin: true,
+      settlement_account: true,
+    });
   });
 
   it('gives a Sales member only their name', async () => {
     const member = await addMember(server, await createOwner(server), 'sales');
 
-    await member.api.get('/profile-checklist').expect(200, { steps: [{ key: 'name', isDone: false }], verificationState: null });
+    await member.api
+      .get('/profile-checklist')
+      .expect(200, { steps: [{ key: 'name', isDone: false }], verificationState: null });
   });
 });

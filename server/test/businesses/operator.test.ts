@@ -7,7 +7,10 @@ import { startTestServer } from '../support/test-server.js';
 const server = await startTestServer();
 
 it('lists only the businesses in the given state', async () => {
-  const [submitter, otherOwner] = await Promise.all([createOwnerInReview(server), createOwner(server)]);
+  const [submitter, otherOwner] = await Promise.all([
+    createOwnerInReview(server),
+    createOwner(server),
+  ]);
 
   const { stdout } = await runOperatorCommand(server, 'list', '--state', 'in_review');
 
@@ -29,13 +32,22 @@ it('rejects a business with a reason that the owner sees', async () => {
 
   await runOperatorCommand(server, 'reject', owner.business.id, '--reason', 'The number is wrong.');
 
-  expect(await getVerification(owner)).toMatchObject({ state: 'rejected', rejectionReason: 'The number is wrong.' });
+  expect(await getVerification(owner)).toMatchObject({
+    state: 'rejected',
+    rejectionReason: 'The number is wrong.',
+  });
 });
 
 it('refuses a blank reason', async () => {
   const owner = await createOwnerInReview(server);
 
-  const { exitCode, stderr } = await runOperatorCommand(server, 'reject', owner.business.id, '--reason', ' ');
+  const { exitCode, stderr } = await runOperatorCommand(
+    server,
+    'reject',
+    owner.business.id,
+    '--reason',
+    ' ',
+  );
 
   expect(exitCode).toBe(1);
   expect(stderr).toContain('Give the reason');

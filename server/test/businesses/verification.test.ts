@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { VerificationService } from '../../src/businesses/verification.service.js';
 import { createOwner } from '../support/accounts.js';
-import { createOwnerInReview, getVerification, LEGAL_DETAILS, updateDetails } from '../support/businesses.js';
+import {
+  createOwnerInReview,
+  getVerification,
+  LEGAL_DETAILS,
+  updateDetails,
+} from '../support/businesses.js';
 import { startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();
@@ -18,7 +23,10 @@ describe('submitting', () => {
     const owner = await createOwner(server);
     await updateDetails(owner, { ...LEGAL_DETAILS, registrationNumber: ' ', city: '' }).expect(200);
 
-    expect(await getVerification(owner)).toMatchObject({ state: 'not_submitted', missingFields: ['registrationNumber', 'city'] });
+    expect(await getVerification(owner)).toMatchObject({
+      state: 'not_submitted',
+      missingFields: ['registrationNumber', 'city'],
+    });
   });
 
   it('refuses incomplete details', async () => {
@@ -27,7 +35,11 @@ describe('submitting', () => {
 
   it('needs no registration number from a sole trader', async () => {
     const owner = await createOwner(server);
-    await updateDetails(owner, { ...LEGAL_DETAILS, businessType: 'sole_trader', registrationNumber: '' });
+    await updateDetails(owner, {
+      ...LEGAL_DETAILS,
+      businessType: 'sole_trader',
+      registrationNumber: '',
+    });
 
     const { body } = await owner.api.post('/verification').expect(200);
 
@@ -72,7 +84,9 @@ describe('changing details', () => {
 
     await updateDetails(owner, { ...LEGAL_DETAILS, legalName: 'Another Company Ltd' }).expect(200);
 
-    await expect(verification.verifyBusiness(owner.business.id)).rejects.toMatchObject({ code: 'verification_not_submitted' });
+    await expect(verification.verifyBusiness(owner.business.id)).rejects.toMatchObject({
+      code: 'verification_not_submitted',
+    });
   });
 
   it('keeps the reason of a rejection until resubmission', async () => {
@@ -81,12 +95,17 @@ describe('changing details', () => {
 
     await updateDetails(owner, { ...LEGAL_DETAILS, streetAddress: '12B Market Road' }).expect(200);
 
-    expect(await getVerification(owner)).toMatchObject({ state: 'rejected', rejectionReason: 'The address is incomplete.' });
+    expect(await getVerification(owner)).toMatchObject({
+      state: 'rejected',
+      rejectionReason: 'The address is incomplete.',
+    });
   });
 });
 
 it('emails the owner when the business is verified', async () => {
   const owner = await createVerifiedOwner();
 
-  expect(await server.readMail(owner.email)).toMatchObject([{ subject: 'Your business is verified' }]);
+  expect(await server.readMail(owner.email)).toMatchObject([
+    { subject: 'Your business is verified' },
+  ]);
 });

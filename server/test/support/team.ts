@@ -18,7 +18,12 @@ export function changeRole(actor: TestMember, target: TestMember, roleId: string
   return actor.api.put(`/members/${target.userId}/role`, { roleId });
 }
 
-export function grantOwnership(owner: TestMember, target: TestUser, mode: 'share' | 'transfer', password = PASSWORD) {
+export function grantOwnership(
+  owner: TestMember,
+  target: TestUser,
+  mode: 'share' | 'transfer',
+  password = PASSWORD,
+) {
   return owner.api.post(`/members/${target.userId}/ownership`, { mode, password });
 }
 
@@ -26,7 +31,11 @@ export async function createRole(actor: TestMember, permissions: string[], name 
   return (await actor.api.post('/roles', { name, permissions }).expect(200)).body;
 }
 
-export async function addCustomMember(server: TestServer, owner: TestMember, permissions: string[]) {
+export async function addCustomMember(
+  server: TestServer,
+  owner: TestMember,
+  permissions: string[],
+) {
   const role = await createRole(owner, permissions);
   const member = await addMember(server, owner, 'viewer');
   await changeRole(owner, member, role.id).expect(204);

@@ -3,7 +3,13 @@ import { expect, it } from 'vitest';
 import { users } from '../../src/users/users.tables.js';
 import { addMember, createEmail, createOwner } from '../support/accounts.js';
 import { updateDetails } from '../support/businesses.js';
-import { changeRole, createRole, getRoleId, listAuditEvents, sendInvitation } from '../support/team.js';
+import {
+  changeRole,
+  createRole,
+  getRoleId,
+  listAuditEvents,
+  sendInvitation,
+} from '../support/team.js';
 import { START_TIME, startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();
@@ -16,7 +22,12 @@ it('tells who did what to whom, and when', async () => {
   await changeRole(owner, member, getRoleId('finance')).expect(204);
 
   expect(await listAuditEvents(owner, { category: 'team' })).toMatchObject([
-    { actorName: 'Amara Okafor', summary: 'Changed a role from Sales to Finance', targetName: member.email, createdAt: START_TIME },
+    {
+      actorName: 'Amara Okafor',
+      summary: 'Changed a role from Sales to Finance',
+      targetName: member.email,
+      createdAt: START_TIME,
+    },
   ]);
 });
 
@@ -39,7 +50,9 @@ it('lists the permissions that an edit added and removed', async () => {
 
   await owner.api.put(`/roles/${role.id}`, { name: 'Cashier', permissions: ['customer.view'] });
 
-  expect((await listAuditEvents(owner))[0].summary).toBe('Edited the role Cashier. Added: See customers. Removed: Take Tap to Pay payments');
+  expect((await listAuditEvents(owner))[0].summary).toBe(
+    'Edited the role Cashier. Added: See customers. Removed: Take Tap to Pay payments',
+  );
 });
 
 it('records nothing for a refused action', async () => {
@@ -55,7 +68,10 @@ it('hides the name of a deleted user', async () => {
   const member = await addMember(server, owner, 'sales');
   await member.api.delete('/membership').expect(204);
 
-  await server.db.update(users).set({ deletedAt: server.clock.now() }).where(eq(users.id, member.userId));
+  await server.db
+    .update(users)
+    .set({ deletedAt: server.clock.now() })
+    .where(eq(users.id, member.userId));
 
   expect(await listAuditEvents(owner)).toMatchObject([{ actorName: 'Deleted user' }]);
 });
@@ -65,7 +81,9 @@ it('filters by category', async () => {
   await createRole(owner, []);
   await updateDetails(owner, { name: 'Okafor Fabrics', timeZone: 'Africa/Accra' }).expect(200);
 
-  expect(await listAuditEvents(owner, { category: 'settings' })).toMatchObject([{ summary: 'Changed the business name and time zone' }]);
+  expect(await listAuditEvents(owner, { category: 'settings' })).toMatchObject([
+    { summary: 'Changed the business name and time zone' },
+  ]);
 });
 
 it('filters by actor', async () => {
@@ -74,7 +92,9 @@ it('filters by actor', async () => {
   await createRole(owner, [], 'Cashier');
   await createRole(admin, [], 'Driver');
 
-  expect(await listAuditEvents(owner, { actorId: admin.userId })).toMatchObject([{ summary: 'Created the role Driver' }]);
+  expect(await listAuditEvents(owner, { actorId: admin.userId })).toMatchObject([
+    { summary: 'Created the role Driver' },
+  ]);
 });
 
 it('omits the events of another business', async () => {
@@ -90,5 +110,7 @@ it('continues from the cursor, newest first', async () => {
   }
   const { body: firstPage } = await owner.api.get('/audit-events', { limit: 2 });
 
-  expect(await listAuditEvents(owner, { cursor: firstPage.nextCursor })).toMatchObject([{ summary: 'Created the role First' }]);
+  expect(await listAuditEvents(owner, { cursor: firstPage.nextCursor })).toMatchObject([
+    { summary: 'Created the role First' },
+  ]);
 });

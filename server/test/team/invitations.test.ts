@@ -1,7 +1,22 @@
 import { describe, expect, it } from 'vitest';
-import { addMember, createEmail, createOwner, createUser, PASSWORD, type TestUser } from '../support/accounts.js';
+import {
+  addMember,
+  createEmail,
+  createOwner,
+  createUser,
+  PASSWORD,
+  type TestUser,
+} from '../support/accounts.js';
 import { ApiClient } from '../support/api-client.js';
-import { acceptInvitation, addCustomMember, changeRole, createRole, getRoleId, getRoleName, sendInvitation } from '../support/team.js';
+import {
+  acceptInvitation,
+  addCustomMember,
+  changeRole,
+  createRole,
+  getRoleId,
+  getRoleName,
+  sendInvitation,
+} from '../support/team.js';
 import { startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();
@@ -34,7 +49,9 @@ describe('inviting', () => {
     await server.api.post('/v1/auth/member-sign-up', credentials);
     const messages = await server.readMail('wanjiru.kamau@example.com');
     const code = /\b\d{6}\b/.exec(messages.map(({ text }) => text).join())![0];
-    const { body } = await server.api.post('/v1/auth/member-sign-up/verify', { ...credentials, code }).expect(200);
+    const { body } = await server.api
+      .post('/v1/auth/member-sign-up/verify', { ...credentials, code })
+      .expect(200);
 
     expect(await listReceived({ rootApi: new ApiClient(server.url, body.token) })).toMatchObject([
       { businessName: 'Okafor Textiles', roleName: 'Sales' },
@@ -64,7 +81,9 @@ describe('inviting', () => {
 
     await sendInvitation(owner, invitee.email, getRoleId('viewer')).expect(200);
 
-    expect((await owner.api.get('/team')).body.invitations).toMatchObject([{ roleName: 'Viewer', isExpired: false }]);
+    expect((await owner.api.get('/team')).body.invitations).toMatchObject([
+      { roleName: 'Viewer', isExpired: false },
+    ]);
   });
 
   it('refuses a role with a permission that the sender lacks', async () => {
@@ -85,7 +104,9 @@ describe('inviting', () => {
 
   it('limits a sender to 30 invitations an hour', async () => {
     const owner = await createOwner(server);
-    await Promise.all(Array.from({ length: 30 }, () => sendInvitation(owner, createEmail()).expect(200)));
+    await Promise.all(
+      Array.from({ length: 30 }, () => sendInvitation(owner, createEmail()).expect(200)),
+    );
 
     await sendInvitation(owner, createEmail()).expect(429);
   });
@@ -167,7 +188,10 @@ describe('accepting', () => {
   it('lets exactly one of a concurrent acceptance and revocation succeed', async () => {
     const { owner, invitee, invitation } = await inviteUser();
 
-    const responses = await Promise.all([acceptInvitation(invitee, invitation.id), owner.api.delete(`/invitations/${invitation.id}`)]);
+    const responses = await Promise.all([
+      acceptInvitation(invitee, invitation.id),
+      owner.api.delete(`/invitations/${invitation.id}`),
+    ]);
 
     expect(responses.filter(({ ok }) => ok)).toHaveLength(1);
   });
@@ -177,7 +201,11 @@ describe('an invitation whose sender loses access', () => {
   async function inviteAsAdmin() {
     const [owner, invitee] = await Promise.all([createOwner(server), createUser(server)]);
     const admin = await addMember(server, owner, 'admin');
-    const { body: invitation } = await sendInvitation(admin, invitee.email, getRoleId('admin')).expect(200);
+    const { body: invitation } = await sendInvitation(
+      admin,
+      invitee.email,
+      getRoleId('admin'),
+    ).expect(200);
     return { owner, admin, invitee, invitation };
   }
 

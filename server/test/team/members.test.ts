@@ -1,11 +1,18 @@
 import { describe, expect, it } from 'vitest';
 import { addMember, createOwner, type TestMember } from '../support/accounts.js';
-import { addCustomMember, changeRole, getRoleId, getRoleName, grantOwnership } from '../support/team.js';
+import {
+  addCustomMember,
+  changeRole,
+  getRoleId,
+  getRoleName,
+  grantOwnership,
+} from '../support/team.js';
 import { startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();
 
-const removeMember = (actor: TestMember, target: TestMember) => actor.api.delete(`/members/${target.userId}`);
+const removeMember = (actor: TestMember, target: TestMember) =>
+  actor.api.delete(`/members/${target.userId}`);
 
 describe('the team list', () => {
   it('marks the members that the caller may change', async () => {
@@ -40,7 +47,9 @@ describe('changing a role', () => {
 
     await changeRole(owner, member, getRoleId('sales')).expect(204);
 
-    expect(await server.readMail(member.email)).toMatchObject([{ subject: 'Your role is now Sales' }]);
+    expect(await server.readMail(member.email)).toMatchObject([
+      { subject: 'Your role is now Sales' },
+    ]);
   });
 
   it('refuses an Admin who makes themselves an owner', async () => {
@@ -59,7 +68,9 @@ describe('changing a role', () => {
     const owner = await createOwner(server);
     await addMember(server, owner, 'owner');
 
-    await changeRole(await addMember(server, owner, 'admin'), owner, getRoleId('viewer')).expect(403);
+    await changeRole(await addMember(server, owner, 'admin'), owner, getRoleId('viewer')).expect(
+      403,
+    );
   });
 });
 
@@ -95,7 +106,10 @@ describe('removing a member', () => {
 
 describe.each([
   ['removal', removeMember],
-  ['demotion', (actor: TestMember, target: TestMember) => changeRole(actor, target, getRoleId('admin'))],
+  [
+    'demotion',
+    (actor: TestMember, target: TestMember) => changeRole(actor, target, getRoleId('admin')),
+  ],
   ['leaving', (actor: TestMember) => actor.api.delete('/membership')],
 ])('the last owner and %s', (_name, sendRequest) => {
   it('is refused', async () => {
@@ -151,14 +165,21 @@ describe('granting ownership', () => {
 
     await grantOwnership(owner, await addMember(server, owner, 'admin'), 'transfer').expect(204);
 
-    expect(await server.readMail(owner.email)).toMatchObject([{ subject: 'Okafor Textiles has a new owner' }]);
+    expect(await server.readMail(owner.email)).toMatchObject([
+      { subject: 'Okafor Textiles has a new owner' },
+    ]);
   });
 
   it('carries out one of two concurrent transfers', async () => {
     const owner = await createOwner(server);
-    const members = [await addMember(server, owner, 'admin'), await addMember(server, owner, 'admin')];
+    const members = [
+      await addMember(server, owner, 'admin'),
+      await addMember(server, owner, 'admin'),
+    ];
 
-    const responses = await Promise.all(members.map((member) => grantOwnership(owner, member, 'transfer')));
+    const responses = await Promise.all(
+      members.map((member) => grantOwnership(owner, member, 'transfer')),
+    );
 
     expect(responses.filter(({ ok }) => ok)).toHaveLength(1);
   });

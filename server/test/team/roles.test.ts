@@ -2,7 +2,13 @@ import { describe, expect, it } from 'vitest';
 import { BUILT_IN_ROLES } from '../../src/access/built-in-roles.js';
 import { addPrerequisites } from '../../src/team/permission-catalogue.js';
 import { createEmail, createOwner, createUser } from '../support/accounts.js';
-import { acceptInvitation, addCustomMember, createRole, getRoleId, sendInvitation } from '../support/team.js';
+import {
+  acceptInvitation,
+  addCustomMember,
+  createRole,
+  getRoleId,
+  sendInvitation,
+} from '../support/team.js';
 import { startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();
@@ -15,27 +21,40 @@ describe('prerequisites', () => {
   it('are added to a custom role, including indirect ones', async () => {
     const role = await createRole(await createOwner(server), ['deposit.create']);
 
-    expect(role.permissions).toEqual(['payment.view', 'location.view', 'transaction.view', 'balance.view', 'deposit.create']);
+    expect(role.permissions).toEqual([
+      'payment.view',
+      'location.view',
+      'transaction.view',
+      'balance.view',
+      'deposit.create',
+    ]);
   });
 });
 
 describe('creating a role', () => {
-  it.each(['owner.manage', 'business.delete'])('refuses %s, even from an owner', async (permission) => {
-    const owner = await createOwner(server);
+  it.each(['owner.manage', 'business.delete'])(
+    'refuses %s, even from an owner',
+    async (permission) => {
+      const owner = await createOwner(server);
 
-    await owner.api.post('/roles', { name: 'Deputy', permissions: [permission] }).expect(422);
-  });
+      await owner.api.post('/roles', { name: 'Deputy', permissions: [permission] }).expect(422);
+    },
+  );
 
   it('refuses a permission that the caller lacks', async () => {
     const manager = await addCustomMember(server, await createOwner(server), ['role.manage']);
 
-    await manager.api.post('/roles', { name: 'Payer', permissions: ['transfer.create'] }).expect(403);
+    await manager.api
+      .post('/roles', { name: 'Payer', permissions: ['transfer.create'] })
+      .expect(403);
   });
 
   it('refuses the name of another role in any case', async () => {
     const owner = await createOwner(server);
 
-    const { body } = await owner.api.post('/roles', { name: ' OWNER ', permissions: [] }).expect(422);
+    const { body } = await owner.api
+      .post('/roles', { name: ' OWNER ', permissions: [] })
+      .expect(422);
 
     expect(body.errors).toMatchObject([{ field: 'name' }]);
   });
@@ -45,7 +64,13 @@ describe('creating a role', () => {
 
     const { body } = await (await createOwner(server)).api.get('/roles').expect(200);
 
-    expect(body.roles.map(({ name }) => name)).toEqual(['Owner', 'Admin', 'Finance', 'Sales', 'Viewer']);
+    expect(body.roles.map(({ name }) => name)).toEqual([
+      'Owner',
+      'Admin',
+      'Finance',
+      'Sales',
+      'Viewer',
+    ]);
   });
 });
 
@@ -65,7 +90,12 @@ describe('editing a role', () => {
   it('refuses a caller who extends their own role', async () => {
     const manager = await addCustomMember(server, await createOwner(server), ['role.manage']);
 
-    await manager.api.put(`/roles/${manager.roleId}`, { ...EMPTY_ROLE, permissions: ['role.manage', 'transfer.create'] }).expect(403);
+    await manager.api
+      .put(`/roles/${manager.roleId}`, {
+        ...EMPTY_ROLE,
+        permissions: ['role.manage', 'transfer.create'],
+      })
+      .expect(403);
   });
 
   it('refuses a role with a permission that the caller lacks', async () => {
@@ -77,7 +107,11 @@ describe('editing a role', () => {
   });
 
   it('refuses a built-in role', async () => {
-    await (await createOwner(server)).api.put(`/roles/${getRoleId('sales')}`, EMPTY_ROLE).expect(409);
+    await (
+      await createOwner(server)
+    ).api
+      .put(`/roles/${getRoleId('sales')}`, EMPTY_ROLE)
+      .expect(409);
   });
 
   it('answers 404 for a role of another business', async () => {
@@ -92,7 +126,9 @@ describe('editing a role', () => {
     const manager = await addCustomMember(server, owner, ['team.manage']);
     const { body: invitation } = await sendInvitation(manager, invitee.email, role.id).expect(200);
 
-    await owner.api.put(`/roles/${role.id}`, { name: 'Trainee', permissions: ['transfer.create'] }).expect(200);
+    await owner.api
+      .put(`/roles/${role.id}`, { name: 'Trainee', permissions: ['transfer.create'] })
+      .expect(200);
 
     await acceptInvitation(invitee, invitation.id).expect(409);
   });

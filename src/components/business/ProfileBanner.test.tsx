@@ -3,7 +3,10 @@ import { renderScreen } from '../../../dev/jest';
 import type { ProfileChecklist } from '../../services/api';
 import { ProfileBanner } from './ProfileBanner';
 
-function renderBanner(isComplete: boolean, verificationState: ProfileChecklist['verificationState']) {
+function renderBanner(
+  isComplete: boolean,
+  verificationState: ProfileChecklist['verificationState'],
+) {
   const steps: ProfileChecklist['steps'] = [
     { key: 'name', isDone: true },
     { key: 'business_details', isDone: isComplete },

@@ -9,13 +9,19 @@ const CATALOGUE = [
   { ...ENTRY, permission: 'transfer.create', label: 'Send transfers' },
   { ...ENTRY, permission: 'owner.manage', label: 'Add owners', isOwnerOnly: true },
 ];
-const OWNER_ROLE = { id: 'role-1', name: 'Owner', permissions: CATALOGUE.map(({ permission }) => permission) };
+const OWNER_ROLE = {
+  id: 'role-1',
+  name: 'Owner',
+  permissions: CATALOGUE.map(({ permission }) => permission),
+};
 
 async function renderCopyOfOwner() {
   const api = createApiStub();
   api.on('GET /v1/businesses/*/roles', { body: { roles: [OWNER_ROLE], catalogue: CATALOGUE } });
   api.on('POST /v1/businesses/*/roles', { body: {} });
-  const me = createMe([createBusiness({ permissions: ['payment.view', 'tap.accept', 'role.manage'] })]);
+  const me = createMe([
+    createBusiness({ permissions: ['payment.view', 'tap.accept', 'role.manage'] }),
+  ]);
   const result = await renderScreen(RoleEditorScreen, { api, me, params: { copyOfId: 'role-1' } });
   await screen.findByLabelText('Role name');
   return result;
@@ -39,5 +45,8 @@ test('copies only the permissions that the user may grant', async () => {
   await user.press(screen.getByRole('button', { name: 'Save role' }));
   await screen.findByText('Role created');
 
-  expect(api.getRequests('POST /v1/businesses/*/roles')[0]?.body).toEqual({ name: 'Cashier', permissions: ['payment.view', 'tap.accept'] });
+  expect(api.getRequests('POST /v1/businesses/*/roles')[0]?.body).toEqual({
+    name: 'Cashier',
+    permissions: ['payment.view', 'tap.accept'],
+  });
 });
