@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { addMember, createOwner, type TestMember } from '../support/accounts.js';
 import { addFeedRow, addFeedRowAt, insertLocation } from '../support/feed.js';
 import { startTestServer } from '../support/test-server.js';
@@ -12,20 +12,20 @@ async function listIds(member: TestMember, query = {}) {
 }
 
 describe('list', () => {
-  test('orders the newest first', async () => {
+  it('orders the newest first', async () => {
     const owner = await createOwner(server);
     const newer = await addFeedRowAt(server, owner, '2027-01-11T08:00:00Z');
     const older = await addFeedRowAt(server, owner, '2027-01-10T08:00:00Z');
     expect(await listIds(owner)).toEqual([newer.id, older.id]);
   });
 
-  test('omits the rows of another business', async () => {
+  it('omits the rows of another business', async () => {
     const [owner, otherOwner] = [await createOwner(server), await createOwner(server)];
     const { sourceId } = await addFeedRow(server, otherOwner, { sourceId: randomUUID() });
     expect(await listIds(owner, { sourceId })).toEqual([]);
   });
 
-  test('pages a filter across statuses and currencies without a gap or a repeat', async () => {
+  it('pages a filter across statuses and currencies without a gap or a repeat', async () => {
     const owner = await createOwner(server);
     const expectedIds = [];
     for (const status of ['success', 'failed', 'success', 'refunded'] as const) {
@@ -45,14 +45,14 @@ describe('list', () => {
     expect(ids).toEqual(expectedIds);
   });
 
-  test('shows a sales member only incoming payments', async () => {
+  it('shows a sales member only incoming payments', async () => {
     const owner = await createOwner(server);
     const payment = await addFeedRow(server, owner);
     await addFeedRow(server, owner, { type: 'transfer_out' });
     expect(await listIds(await addMember(server, owner, 'sales'))).toEqual([payment.id]);
   });
 
-  test('gives a sales member no transfers when they filter for them', async () => {
+  it('gives a sales member no transfers when they filter for them', async () => {
     const owner = await createOwner(server);
     await addFeedRow(server, owner);
     await addFeedRow(server, owner, { type: 'transfer_out' });
@@ -62,7 +62,7 @@ describe('list', () => {
 });
 
 describe('filters', () => {
-  test('accepts several types', async () => {
+  it('accepts several types', async () => {
     const owner = await createOwner(server);
     const sent = await addFeedRow(server, owner, { type: 'transfer_out' });
     const received = await addFeedRow(server, owner, { type: 'transfer_in' });
@@ -73,7 +73,7 @@ describe('filters', () => {
     ]);
   });
 
-  test('combines status, currency and location', async () => {
+  it('combines status, currency and location', async () => {
     const owner = await createOwner(server);
     const filters = { status: 'failed', currency: 'USD', locationId: randomUUID() } as const;
     const match = await addFeedRow(server, owner, filters);
@@ -83,7 +83,7 @@ describe('filters', () => {
     expect(await listIds(owner, filters)).toEqual([match.id]);
   });
 
-  test.each(['customerId', 'sourceId'])('filters by %s', async (field) => {
+  it.each(['customerId', 'sourceId'])('filters by %s', async (field) => {
     const owner = await createOwner(server);
     const filters = { [field]: randomUUID() };
     const match = await addFeedRow(server, owner, filters);
@@ -91,7 +91,7 @@ describe('filters', () => {
     expect(await listIds(owner, filters)).toEqual([match.id]);
   });
 
-  test('reads dates in the business’s time zone', async () => {
+  it('reads dates in the business’s time zone', async () => {
     const owner = await createOwner(server, { timeZone: 'Africa/Nairobi' });
     await addFeedRowAt(server, owner, '2027-01-08T20:59:59Z');
     const first = await addFeedRowAt(server, owner, '2027-01-08T21:00:00Z');
@@ -103,7 +103,7 @@ describe('filters', () => {
     ]);
   });
 
-  test.each([
+  it.each([
     { type: 'gift' },
     { from: '2027-02-30' },
     { locationId: 'lekki' },
@@ -114,7 +114,7 @@ describe('filters', () => {
     await owner.api.get('/transactions', query).expect(422);
   });
 
-  test('offers the currencies and locations that the feed contains', async () => {
+  it('offers the currencies and locations that the feed contains', async () => {
     const owner = await createOwner(server);
     const { id } = await insertLocation(server, owner, 'Lekki shop');
     await insertLocation(server, owner, 'Unused shop');
@@ -126,7 +126,7 @@ describe('filters', () => {
 });
 
 describe('search', () => {
-  test.each([
+  it.each([
     'olayinka',
     'SOBOWALE ola',
     'so',
@@ -147,7 +147,7 @@ describe('search', () => {
     expect(await listIds(owner, { search })).toEqual([match.id]);
   });
 
-  test.each<[string, (reference: string) => string]>([
+  it.each<[string, (reference: string) => string]>([
     ['as shown', (reference) => reference],
     ['in lower case without dashes', (reference) => reference.toLowerCase().replaceAll('-', '')],
     ['without its prefix', (reference) => reference.slice(3)],
@@ -159,7 +159,7 @@ describe('search', () => {
     expect(await listIds(owner, { search: typeReference(match.reference) })).toEqual([match.id]);
   });
 
-  test('reads an amount in the decimals of each currency', async () => {
+  it('reads an amount in the decimals of each currency', async () => {
     const owner = await createOwner(server);
     const naira = await addFeedRow(server, owner, { amountMinor: 500_000 });
     const francs = await addFeedRow(server, owner, { amountMinor: 5000, currency: 'RWF' });
@@ -167,13 +167,13 @@ describe('search', () => {
     expect(await listIds(owner, { search: '5000' })).toEqual([francs.id, naira.id]);
   });
 
-  test.each(['%', '_', '\\', '(('])('treats %j as text', async (search) => {
+  it.each(['%', '_', '\\', '(('])('treats %j as text', async (search) => {
     const owner = await createOwner(server);
     await addFeedRow(server, owner);
     expect(await listIds(owner, { search })).toEqual([]);
   });
 
-  test('applies the filters too', async () => {
+  it('applies the filters too', async () => {
     const owner = await createOwner(server);
     const failed = await addFeedRow(server, owner, { status: 'failed' });
     await addFeedRow(server, owner);
