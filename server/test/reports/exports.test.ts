@@ -8,7 +8,7 @@ import { downloadCsv, sumCsvColumn } from '../support/csv.js';
 import { addFeedRow } from '../support/feed.js';
 import { createCustomer, createInvoice, createSentInvoice, recordOutsidePayment } from '../support/invoices.js';
 import { fundWallet, receivePayment } from '../support/money.js';
-import { addAccount, refundPayment, runNextSettlement } from '../support/settlements.js';
+import { addSettlementAccount, postRefund, runNextSettlement } from '../support/settlements.js';
 import { startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();
@@ -86,10 +86,10 @@ it('loads no further pages while the client is not reading', async () => {
 describe('settlement', () => {
   it('adds up to the payout', async () => {
     const owner = await createOwner(server);
-    await addAccount(owner);
+    await addSettlementAccount(owner);
     await receivePayment(server, owner, 500_000);
     const payment = await receivePayment(server, owner, 200_000);
-    await refundPayment(owner, payment.id, 50_000).expect(200);
+    await postRefund(owner, payment, 50_000).expect(200);
     await runNextSettlement(server);
     const [settlement] = (await owner.api.get('/settlements')).body.items;
     const rows = await downloadCsv(owner, `settlements/${settlement.id}`);

@@ -6,11 +6,11 @@ import { ledgerEntries } from '../../src/ledger/ledger.tables.js';
 import { sumRows } from '../../src/transactions/totals.js';
 import { transactions } from '../../src/transactions/transactions.tables.js';
 import { listTotalsMismatches } from '../../src/transactions/verify-totals.js';
-import { createOwner, PIN, type TestMember } from '../support/accounts.js';
+import { createOwner, type TestMember } from '../support/accounts.js';
 import { downloadCsv, sumCsvColumn } from '../support/csv.js';
 import { createCustomer } from '../support/invoices.js';
 import { fundWallet, getBalances, receivePayment, startPayment } from '../support/money.js';
-import { addAccount, refundPayment } from '../support/settlements.js';
+import { addSettlementAccount, postRefund, setDestination } from '../support/settlements.js';
 import { startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();
@@ -27,9 +27,9 @@ const stepArbitrary = fc.record({
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
 async function runSteps(owner: TestMember, steps: Step[]) {
-  await addAccount(owner);
+  await addSettlementAccount(owner);
   const customerIds = [null, (await createCustomer(owner)).id, (await createCustomer(owner)).id];
-  await owner.api.put('/settlement-destination', { currency: 'USD', destination: 'wallet', pin: PIN });
+  await setDestination(owner, 'wallet', 'USD');
   for (const { delayHours, amountMinor, currency, source, customerIndex, followUp } of steps) {
     server.clock.advanceTime({ hours: delayHours });
     await server.runDueWork();
@@ -38,7 +38,7 @@ async function runSteps(owner: TestMember, steps: Step[]) {
     const payment = await receivePayment(server, owner, amountMinor, { currency, source, customerId });
     if (followUp === 'part_refund' || followUp === 'full_refund') {
       const refundMinor = followUp === 'full_refund' ? amountMinor : Math.floor(amountMinor / 3);
-      await refundPayment(owner, payment.id, refundMinor).expect(200);
+      await postRefund(owner, payment, refundMinor).expect(200);
     } else if (followUp === 'deposit') {
       await fundWallet(server, owner, amountMinor, currency);
     } else if (followUp === 'unpaid_attempt') {

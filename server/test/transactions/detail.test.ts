@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { addMember, createOwner, type TestMember } from '../support/accounts.js';
 import { addFeedRow, insertLocation } from '../support/feed.js';
 import { receivePayment } from '../support/money.js';
-import { addAccount, refundPayment, runNextSettlement } from '../support/settlements.js';
+import { addSettlementAccount, postRefund, runNextSettlement } from '../support/settlements.js';
 import { startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();
@@ -38,7 +38,7 @@ it('says that a payment waits for a bank account', async () => {
 
 it('ends at the settlement that paid the payment out', async () => {
   const owner = await createOwner(server);
-  await addAccount(owner);
+  await addSettlementAccount(owner);
   const { id } = await receivePayment(server, owner, 10_000);
   await runNextSettlement(server);
   const { body: settlements } = await owner.api.get('/settlements');
@@ -48,13 +48,13 @@ it('ends at the settlement that paid the payment out', async () => {
 it('lists a payment’s refunds', async () => {
   const owner = await createOwner(server);
   const { id } = await receivePayment(server, owner, 10_000);
-  await refundPayment(owner, id, 2500).expect(200);
+  await postRefund(owner, { id }, 2500).expect(200);
   expect((await getDetail(owner, id)).refunds).toMatchObject([{ amountMinor: 2500 }]);
 });
 
 it('hides the settlement account from a sales member', async () => {
   const owner = await createOwner(server);
-  await addAccount(owner);
+  await addSettlementAccount(owner);
   const { id } = await receivePayment(server, owner, 10_000);
   const { settlement } = await getDetail(await addMember(server, owner, 'sales'), id);
   expect(settlement).toMatchObject({ state: 'scheduled', accountLabel: null });
