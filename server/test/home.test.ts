@@ -52,7 +52,9 @@ it('counts terminals and Tap to Pay as in-store', async () => {
   await addFeedRow(server, owner, { source: 'pos', amountMinor: 100 });
   await addFeedRow(server, owner, { source: 'tap', amountMinor: 200 });
   await addFeedRow(server, owner, { source: 'link', amountMinor: 400 });
-  expect((await getHome(owner)).collections).toMatchObject([{ todayMinor: 700, inStoreTodayMinor: 300, inStoreTodayCount: 2 }]);
+  expect((await getHome(owner)).collections).toMatchObject([
+    { todayMinor: 700, inStoreTodayMinor: 300, inStoreTodayCount: 2 },
+  ]);
 });
 
 it.each(['sales', 'viewer'] as const)('omits the balances for a %s member', async (role) => {

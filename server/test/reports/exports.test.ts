@@ -6,7 +6,12 @@ import { createCsvFile, readAllPages } from '../../src/exports/csv.js';
 import { addMember, createOwner } from '../support/accounts.js';
 import { downloadCsv, sumCsvColumn } from '../support/csv.js';
 import { addFeedRow } from '../support/feed.js';
-import { createCustomer, createInvoice, createSentInvoice, recordOutsidePayment } from '../support/invoices.js';
+import {
+  createCustomer,
+  createInvoice,
+  createSentInvoice,
+  recordOutsidePayment,
+} from '../support/invoices.js';
 import { fundWallet, receivePayment } from '../support/money.js';
 import { addSettlementAccount, postRefund, runNextSettlement } from '../support/settlements.js';
 import { startTestServer } from '../support/test-server.js';
@@ -16,15 +21,24 @@ const server = await startTestServer();
 describe('transactions', () => {
   it('escapes a formula in a name, but not a negative amount', async () => {
     const owner = await createOwner(server);
-    await addFeedRow(server, owner, { type: 'refund', counterpartyName: '=2+3', amountMinor: 15_000 });
-    expect(await downloadCsv(owner, 'transactions')).toMatchObject([{ Name: "'=2+3", Amount: '-150.00' }]);
+    await addFeedRow(server, owner, {
+      type: 'refund',
+      counterpartyName: '=2+3',
+      amountMinor: 15_000,
+    });
+    expect(await downloadCsv(owner, 'transactions')).toMatchObject([
+      { Name: "'=2+3", Amount: '-150.00' },
+    ]);
   });
 
-  it.each(['Mensah, "Efua"', 'Ọláyínká Ṣóbọ̀wálé', 'Two\nlines'])('keeps the name %j', async (name) => {
-    const owner = await createOwner(server);
-    await addFeedRow(server, owner, { counterpartyName: name });
-    expect(await downloadCsv(owner, 'transactions')).toMatchObject([{ Name: name }]);
-  });
+  it.each(['Mensah, "Efua"', 'Ọláyínká Ṣóbọ̀wálé', 'Two\nlines'])(
+    'keeps the name %j',
+    async (name) => {
+      const owner = await createOwner(server);
+      await addFeedRow(server, owner, { counterpartyName: name });
+      expect(await downloadCsv(owner, 'transactions')).toMatchObject([{ Name: name }]);
+    },
+  );
 
   it('writes local time and the currency’s decimals', async () => {
     const owner = await createOwner(server, { timeZone: 'Africa/Kigali' });
@@ -37,7 +51,9 @@ describe('transactions', () => {
   it('gives a failed payment a net amount of zero', async () => {
     const owner = await createOwner(server);
     await addFeedRow(server, owner, { status: 'failed' });
-    expect(await downloadCsv(owner, 'transactions')).toMatchObject([{ Status: 'Failed', Net: '0.00' }]);
+    expect(await downloadCsv(owner, 'transactions')).toMatchObject([
+      { Status: 'Failed', Net: '0.00' },
+    ]);
   });
 
   it('gives a sales member only payments', async () => {
@@ -50,7 +66,9 @@ describe('transactions', () => {
 
   it('writes a byte order mark and the headings when nothing matches', async () => {
     const owner = await createOwner(server);
-    const { text } = await owner.api.get('/exports/transactions').expect('content-type', /text\/csv/);
+    const { text } = await owner.api
+      .get('/exports/transactions')
+      .expect('content-type', /text\/csv/);
     expect(text).toMatch(/^\uFEFFDate,Reference,.*,Net\r\n$/);
   });
 
@@ -73,7 +91,11 @@ it('loads no further pages while the client is not reading', async () => {
     const items = Array.from({ length: limit }, () => 'x'.repeat(100));
     return setImmediate({ items, nextCursor: 'more' });
   });
-  const stream = createCsvFile('test.csv', { Text: (text: string) => text }, endlessRows).getStream();
+  const stream = createCsvFile(
+    'test.csv',
+    { Text: (text: string) => text },
+    endlessRows,
+  ).getStream();
   stream.read();
   for (let turn = 0; turn < 100; turn++) {
     await setImmediate();
@@ -93,7 +115,10 @@ describe('settlement', () => {
     await runNextSettlement(server);
     const [settlement] = (await owner.api.get('/settlements')).body.items;
     const rows = await downloadCsv(owner, `settlements/${settlement.id}`);
-    expect([rows.length, sumCsvColumn(rows, 'In this payout')]).toEqual([3, settlement.payoutMinor]);
+    expect([rows.length, sumCsvColumn(rows, 'In this payout')]).toEqual([
+      3,
+      settlement.payoutMinor,
+    ]);
   });
 
   it('answers 404 for an unknown settlement', async () => {
@@ -108,7 +133,11 @@ it('opens and closes a statement with balances that its rows connect', async () 
     await fundWallet(server, owner, amountMinor);
     server.clock.advanceTime({ days: 1 });
   }
-  const rows = await downloadCsv(owner, 'statement', { currency: 'NGN', from: '2027-01-12', to: '2027-01-13' });
+  const rows = await downloadCsv(owner, 'statement', {
+    currency: 'NGN',
+    from: '2027-01-12',
+    to: '2027-01-13',
+  });
   expect(rows).toMatchObject([
     { Description: 'Opening balance', Amount: '', Balance: '100.00' },
     { Amount: '25.00', Balance: '125.00' },
@@ -131,5 +160,7 @@ it('exports the customers that match a search', async () => {
   const owner = await createOwner(server);
   await createCustomer(owner);
   await createCustomer(owner, { name: 'Mensah, Efua', country: 'GH' });
-  expect(await downloadCsv(owner, 'customers', { search: 'efua' })).toMatchObject([{ Name: 'Mensah, Efua', Country: 'GH' }]);
+  expect(await downloadCsv(owner, 'customers', { search: 'efua' })).toMatchObject([
+    { Name: 'Mensah, Efua', Country: 'GH' },
+  ]);
 });

@@ -35,7 +35,11 @@ async function runSteps(owner: TestMember, steps: Step[]) {
     await server.runDueWork();
     await owner.api.get('/home').expect(200); // Keeps the session from expiring.
     const customerId = customerIds[customerIndex];
-    const payment = await receivePayment(server, owner, amountMinor, { currency, source, customerId });
+    const payment = await receivePayment(server, owner, amountMinor, {
+      currency,
+      source,
+      customerId,
+    });
     if (followUp === 'part_refund' || followUp === 'full_refund') {
       const refundMinor = followUp === 'full_refund' ? amountMinor : Math.floor(amountMinor / 3);
       await postRefund(owner, payment, refundMinor).expect(200);
@@ -60,7 +64,10 @@ async function sumLedger({ business }: TestMember, currency: string, from: strin
       const isInReport = entry.currency === currency && date >= from && date <= to;
       return isInReport && entry.account === account && entryType === (type ?? entryType);
     });
-    return sumRows(matches.map(({ entry }) => entry), 'amountMinor');
+    return sumRows(
+      matches.map(({ entry }) => entry),
+      'amountMinor',
+    );
   };
   return {
     collected: { amountMinor: 0 - sumEntries('rail', 'payment') },
@@ -75,21 +82,26 @@ it('reports the ledger’s totals for any activity and period', async () => {
   const stepsArbitrary = fc.array(stepArbitrary, { minLength: 10, maxLength: 14 });
   const fromArbitrary = fc.constantFrom('2027-01-01', '2027-01-20', '2027-02-01');
   const toArbitrary = fc.constantFrom('2027-02-28', '2027-04-17', '2027-12-31');
-  const property = fc.asyncProperty(stepsArbitrary, fromArbitrary, toArbitrary, async (steps, from, to) => {
-    server.clock.setTime('2027-01-11T09:00:00Z');
-    const owner = await createOwner(server);
-    await runSteps(owner, steps);
-    for (const currency of ['NGN', 'USD'] as const) {
-      const { body: report } = await owner.api.get('/report', { currency, from, to }).expect(200);
-      expect(report).toMatchObject(await sumLedger(owner, currency, from, to));
-      for (const parts of ['buckets', 'bySource', 'byMethod', 'byLocation', 'byCustomer']) {
-        expect(sumRows(report[parts], 'amountMinor'), parts).toBe(report.collected.amountMinor);
+  const property = fc.asyncProperty(
+    stepsArbitrary,
+    fromArbitrary,
+    toArbitrary,
+    async (steps, from, to) => {
+      server.clock.setTime('2027-01-11T09:00:00Z');
+      const owner = await createOwner(server);
+      await runSteps(owner, steps);
+      for (const currency of ['NGN', 'USD'] as const) {
+        const { body: report } = await owner.api.get('/report', { currency, from, to }).expect(200);
+        expect(report).toMatchObject(await sumLedger(owner, currency, from, to));
+        for (const parts of ['buckets', 'bySource', 'byMethod', 'byLocation', 'byCustomer']) {
+          expect(sumRows(report[parts], 'amountMinor'), parts).toBe(report.collected.amountMinor);
+        }
+        const { available, pending } = await getBalances(server, owner, currency);
+        const exportedRows = await downloadCsv(owner, 'transactions', { currency });
+        expect(sumCsvColumn(exportedRows, 'Net')).toBe(available + pending);
       }
-      const { available, pending } = await getBalances(server, owner, currency);
-      const exportedRows = await downloadCsv(owner, 'transactions', { currency });
-      expect(sumCsvColumn(exportedRows, 'Net')).toBe(available + pending);
-    }
-  });
+    },
+  );
   await fc.assert(property, { seed: 20_270_111, numRuns: 6, endOnFailure: true });
   expect(await listTotalsMismatches(server.db)).toEqual([]);
 }, 120_000);

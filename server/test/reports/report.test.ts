@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { addMember, createOwner, type TestMember } from '../support/accounts.js';
 import { addFeedRow, addFeedRowAt, insertLocation } from '../support/feed.js';
-import { createCustomer, createInvoice, createSentInvoice, recordOutsidePayment } from '../support/invoices.js';
+import {
+  createCustomer,
+  createInvoice,
+  createSentInvoice,
+  recordOutsidePayment,
+} from '../support/invoices.js';
 import { START_TIME, startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();
@@ -21,8 +26,20 @@ describe('periods', () => {
     [{ period: 'last_7_days' }, '2027-01-05', '2027-01-11', '2026-12-29', '2027-01-04'],
     [{ period: 'this_year' }, '2027-01-01', '2027-01-11', '2026-01-01', '2026-01-11'],
     [{ period: 'last_year' }, '2026-01-01', '2026-12-31', '2025-01-01', '2025-12-31'],
-    [{ from: '2026-04-01', to: '2026-06-30' }, '2026-04-01', '2026-06-30', '2026-01-01', '2026-03-31'],
-    [{ from: '2026-01-12', to: '2027-01-11' }, '2026-01-12', '2027-01-11', '2025-01-12', '2026-01-11'],
+    [
+      { from: '2026-04-01', to: '2026-06-30' },
+      '2026-04-01',
+      '2026-06-30',
+      '2026-01-01',
+      '2026-03-31',
+    ],
+    [
+      { from: '2026-01-12', to: '2027-01-11' },
+      '2026-01-12',
+      '2027-01-11',
+      '2025-01-12',
+      '2026-01-11',
+    ],
   ])('resolves %j and the period before it', async (query, from, to, previousFrom, previousTo) => {
     expect(await getReport(await createOwner(server), query)).toMatchObject({
       range: { from, to },
@@ -48,7 +65,12 @@ describe('chart', () => {
     await addPaymentOn(owner, '2027-01-04', 300);
     await addPaymentOn(owner, '2027-01-11', 500);
     const { buckets } = await getReport(owner, { period: 'last_7_days' });
-    expect(buckets.at(-1)).toEqual({ from: '2027-01-11', to: '2027-01-11', amountMinor: 500, previousAmountMinor: 300 });
+    expect(buckets.at(-1)).toEqual({
+      from: '2027-01-11',
+      to: '2027-01-11',
+      amountMinor: 500,
+      previousAmountMinor: 300,
+    });
   });
 
   it('counts only the covered days of a partial month', async () => {
@@ -58,7 +80,9 @@ describe('chart', () => {
     await addPaymentOn(owner, '2026-10-31', 400);
     await addPaymentOn(owner, '2026-12-11', 800);
     const { buckets } = await getReport(owner, { from: '2026-09-15', to: '2026-12-10' });
-    expect(buckets.map((bucket: { amountMinor: number }) => bucket.amountMinor)).toEqual([200, 400, 0, 0]);
+    expect(buckets.map((bucket: { amountMinor: number }) => bucket.amountMinor)).toEqual([
+      200, 400, 0, 0,
+    ]);
   });
 });
 
@@ -67,14 +91,24 @@ describe('figures', () => {
     const owner = await createOwner(server);
     await addFeedRow(server, owner, { amountMinor: 10_000 });
     await addFeedRow(server, owner, { amountMinor: 2400, currency: 'EUR' });
-    expect((await getReport(owner, { currency: 'EUR' })).collected).toEqual({ amountMinor: 2400, count: 1 });
+    expect((await getReport(owner, { currency: 'EUR' })).collected).toEqual({
+      amountMinor: 2400,
+      count: 1,
+    });
   });
 
   it('separates settlements to the bank from those kept in the balance', async () => {
     const owner = await createOwner(server);
-    await addFeedRow(server, owner, { type: 'settlement', method: 'bank_transfer', amountMinor: 700 });
+    await addFeedRow(server, owner, {
+      type: 'settlement',
+      method: 'bank_transfer',
+      amountMinor: 700,
+    });
     await addFeedRow(server, owner, { type: 'settlement', method: null, amountMinor: 200 });
-    expect(await getReport(owner)).toMatchObject({ settledToBankMinor: 700, keptInBalanceMinor: 200 });
+    expect(await getReport(owner)).toMatchObject({
+      settledToBankMinor: 700,
+      keptInBalanceMinor: 200,
+    });
   });
 
   it('breaks collections down by source, largest first', async () => {
@@ -99,19 +133,22 @@ describe('figures', () => {
     ]);
   });
 
-  it.each(['this_year', 'last_7_days'])('lists ten customers of %s, then the rest', async (period) => {
-    const owner = await createOwner(server);
-    for (let rank = 1; rank <= 12; rank++) {
-      const { id } = await createCustomer(owner, { name: `Customer ${rank}` });
-      await addFeedRow(server, owner, { customerId: id, amountMinor: (13 - rank) * 100 });
-    }
-    const { byCustomer } = await getReport(owner, { period });
-    expect([byCustomer[0], ...byCustomer.slice(9)]).toMatchObject([
-      { name: 'Customer 1', amountMinor: 1200 },
-      { name: 'Customer 10', amountMinor: 300 },
-      { id: null, amountMinor: 300, count: 2 },
-    ]);
-  });
+  it.each(['this_year', 'last_7_days'])(
+    'lists ten customers of %s, then the rest',
+    async (period) => {
+      const owner = await createOwner(server);
+      for (let rank = 1; rank <= 12; rank++) {
+        const { id } = await createCustomer(owner, { name: `Customer ${rank}` });
+        await addFeedRow(server, owner, { customerId: id, amountMinor: (13 - rank) * 100 });
+      }
+      const { byCustomer } = await getReport(owner, { period });
+      expect([byCustomer[0], ...byCustomer.slice(9)]).toMatchObject([
+        { name: 'Customer 1', amountMinor: 1200 },
+        { name: 'Customer 10', amountMinor: 300 },
+        { id: null, amountMinor: 300, count: 2 },
+      ]);
+    },
+  );
 
   it('leaves a customer’s later payments out of a range that starts on 1 January', async () => {
     const owner = await createOwner(server);
@@ -143,7 +180,11 @@ describe('receivables', () => {
     server.clock.setTime(START_TIME);
     const { receivables } = await getReport(owner);
     const [entry] = receivables.filter(({ count }: { count: number }) => count > 0);
-    const { body } = await owner.api.get('/invoices', { status: 'unpaid', dueFrom: entry.dueFrom, dueTo: entry.dueTo });
+    const { body } = await owner.api.get('/invoices', {
+      status: 'unpaid',
+      dueFrom: entry.dueFrom,
+      dueTo: entry.dueTo,
+    });
     expect([entry.age, body.items[0].id]).toEqual([age, invoice.id]);
   });
 

@@ -19,7 +19,11 @@ it('gives a payment’s net amount after its fee', async () => {
 
 it('adds the fee to what a transfer costs', async () => {
   const owner = await createOwner(server);
-  const { id } = await addFeedRow(server, owner, { type: 'transfer_out', amountMinor: 10_000, feeMinor: 150 });
+  const { id } = await addFeedRow(server, owner, {
+    type: 'transfer_out',
+    amountMinor: 10_000,
+    feeMinor: 150,
+  });
   expect((await getDetail(owner, id)).netMinor).toBe(-10_150);
 });
 
@@ -42,7 +46,10 @@ it('ends at the settlement that paid the payment out', async () => {
   const { id } = await receivePayment(server, owner, 10_000);
   await runNextSettlement(server);
   const { body: settlements } = await owner.api.get('/settlements');
-  expect((await getDetail(owner, id)).settlement).toMatchObject({ state: 'settled', settlementId: settlements.items[0].id });
+  expect((await getDetail(owner, id)).settlement).toMatchObject({
+    state: 'settled',
+    settlementId: settlements.items[0].id,
+  });
 });
 
 it('lists a payment’s refunds', async () => {

@@ -21,8 +21,13 @@ async function listMismatches({ business }: TestMember) {
 it('removes a reversed transaction from the totals', async () => {
   const owner = await createOwner(server);
   const transfer = await addFeedRow(server, owner, { type: 'transfer_out' });
-  await server.database.runInTransaction((tx) => server.app.get(TransactionsService).updateTransaction(tx, transfer, { status: 'reversed' }));
-  const rows = await server.db.select().from(feedTotals).where(eq(feedTotals.businessId, owner.business.id));
+  await server.database.runInTransaction((tx) =>
+    server.app.get(TransactionsService).updateTransaction(tx, transfer, { status: 'reversed' }),
+  );
+  const rows = await server.db
+    .select()
+    .from(feedTotals)
+    .where(eq(feedTotals.businessId, owner.business.id));
   expect(rows.map((row) => row.amountMinor)).toEqual([0, 0]);
 });
 
@@ -36,7 +41,10 @@ it('finds no mismatch after concurrent payments of one customer', async () => {
 it('lists each total that differs from the feed', async () => {
   const owner = await createOwner(server);
   await addFeedRow(server, owner, { amountMinor: 10_000 });
-  await server.db.update(feedTotals).set({ amountMinor: 10_001 }).where(eq(feedTotals.businessId, owner.business.id));
+  await server.db
+    .update(feedTotals)
+    .set({ amountMinor: 10_001 })
+    .where(eq(feedTotals.businessId, owner.business.id));
   expect(await listMismatches(owner)).toMatchObject([
     { tableName: 'feed_totals', period: 'day', amountDifferenceMinor: '1' },
     { tableName: 'feed_totals', period: 'month', amountDifferenceMinor: '1' },
@@ -48,7 +56,11 @@ it('lists missing customer totals', async () => {
   const customerId = randomUUID();
   await addFeedRow(server, owner, { customerId });
   await server.db.delete(customerTotals).where(eq(customerTotals.customerId, customerId));
-  expect((await listMismatches(owner)).map(({ period }) => period)).toEqual(['day', 'month', 'year']);
+  expect((await listMismatches(owner)).map(({ period }) => period)).toEqual([
+    'day',
+    'month',
+    'year',
+  ]);
 });
 
 it('splits a range into whole months and the days around them', () => {
@@ -61,7 +73,10 @@ it('splits a range into whole months and the days around them', () => {
 
 it('covers each date of any range once', () => {
   const property = fc.property(fc.nat(800), fc.nat(400), (offset, length) => {
-    const range = { from: addLocalDays('2027-01-01', offset), to: addLocalDays('2027-01-01', offset + length) };
+    const range = {
+      from: addLocalDays('2027-01-01', offset),
+      to: addLocalDays('2027-01-01', offset + length),
+    };
     expect(splitDateRange(range).flatMap(listDates)).toEqual(listDates(range));
   });
   fc.assert(property, { seed: 7 });
