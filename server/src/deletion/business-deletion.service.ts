@@ -15,6 +15,7 @@ import { lockTeam } from '../team/team-authorization.js';
 import { listActiveMembers } from '../team/team-queries.js';
 import { invitations } from '../team/team.tables.js';
 import { selectFeedPage } from '../transactions/feed-query.js';
+import { SchedulesService } from '../transfers/schedules/schedules.service.js';
 import { UsersService } from '../users/users.service.js';
 import { createBusinessDeletedMail } from './deletion-mail.js';
 import type { BusinessDeletionBlockers } from './deletion.schemas.js';
@@ -29,6 +30,7 @@ export class BusinessDeletionService {
     private readonly audit: AuditService,
     private readonly ledger: LedgerService,
     private readonly mail: MailService,
+    private readonly schedules: SchedulesService,
     private readonly users: UsersService,
   ) {}
 
@@ -54,6 +56,7 @@ export class BusinessDeletionService {
         action: 'business.deleted',
         summary: 'Deleted the business',
       });
+      await this.schedules.cancelAllSchedules(tx, business.id);
       await this.removeTeam(tx, business);
       // A sole trader's legal details are personal data.
       await updateBusinessRow(tx, business.id, {

@@ -42,7 +42,7 @@ async function listTablesContaining(text: string) {
   const { rows: tables } = await server.db.execute<{ name: string }>(sql`
     select format('%I.%I', schemaname, tablename) as name from pg_tables
     where schemaname not in ('pg_catalog', 'information_schema') order by 1`);
-  const tableNames = [];
+  const tableNames: string[] = [];
   for (const { name } of tables) {
     const { rowCount } = await server.db.execute(
       sql`select 1 from ${sql.raw(name)} as row where row::text ilike ${`%${text}%`} limit 1`,
