@@ -1,5 +1,18 @@
 import { getEmailPreferences, getMe, signIn, verifyPin } from '../src/services/api/generated';
-import { chooseOption, createAccount, expect, getButton, getField, getText, openApp, PASSWORD, PIN, postDevRoute, test, waitForEmail } from './support';
+import {
+  chooseOption,
+  createAccount,
+  expect,
+  getButton,
+  getField,
+  getText,
+  openApp,
+  PASSWORD,
+  PIN,
+  postDevRoute,
+  test,
+  waitForEmail,
+} from './support';
 import { addDevice, answerDialog, enterEmailedCode, fillNewPin } from './support/accounts';
 import { addTeamMember } from './support/team';
 

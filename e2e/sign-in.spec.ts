@@ -1,5 +1,15 @@
 import { getMe } from '../src/services/api/generated';
-import { expect, getButton, getField, getText, openApp, PASSWORD, setDeviceSettings, test, waitForPersistedText } from './support';
+import {
+  expect,
+  getButton,
+  getField,
+  getText,
+  openApp,
+  PASSWORD,
+  setDeviceSettings,
+  test,
+  waitForPersistedText,
+} from './support';
 import { answerDialog, enterEmailedCode, signInWithPassword } from './support/accounts';
 
 test('signs in with an emailed code', async ({ page, account }) => {
@@ -40,7 +50,10 @@ test('signing out leaves no token or business data on the phone', async ({ page,
     .not.toMatch(new RegExp(`${account.token}|${account.businessName}|${account.email}`));
 });
 
-test('offers biometric unlock after sign-in, and falls back to the password on a restart', async ({ page, account }) => {
+test('offers biometric unlock after sign-in, and falls back to the password on a restart', async ({
+  page,
+  account,
+}) => {
   await setDeviceSettings(page, { os: 'ios', hasBiometrics: true });
   await page.goto('/');
   await signInWithPassword(page, account.email);

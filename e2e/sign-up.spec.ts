@@ -1,20 +1,33 @@
-import { chooseOption, createEmail, expect, getButton, getField, getText, PASSWORD, test } from './support';
+import {
+  chooseOption,
+  createEmail,
+  expect,
+  getButton,
+  getField,
+  getText,
+  PASSWORD,
+  test,
+} from './support';
 import { enterEmailedCode, fillSignUpForm } from './support/accounts';
 import { inviteByEmail } from './support/team';
 
-test('signs up with five fields and a code, and lands on an empty Home', { tag: '@acceptance-01' }, async ({ page }) => {
-  const email = createEmail();
-  await page.goto('/');
-  await getButton(page, 'Create a business account').click();
-  await fillSignUpForm(page, email);
-  await getButton(page, 'Continue').click();
+test(
+  'signs up with five fields and a code, and lands on an empty Home',
+  { tag: '@acceptance-01' },
+  async ({ page }) => {
+    const email = createEmail();
+    await page.goto('/');
+    await getButton(page, 'Create a business account').click();
+    await fillSignUpForm(page, email);
+    await getButton(page, 'Continue').click();
 
-  await enterEmailedCode(page, email, /Confirm your email/);
+    await enterEmailedCode(page, email, /Confirm your email/);
 
-  await expect(getText(page, 'Okafor Textiles')).toBeVisible();
-  await expect(getText(page, 'Complete profile')).toBeVisible();
-  await expect(getText(page, 'No payments yet')).toBeVisible();
-});
+    await expect(getText(page, 'Okafor Textiles')).toBeVisible();
+    await expect(getText(page, 'Complete profile')).toBeVisible();
+    await expect(getText(page, 'No payments yet')).toBeVisible();
+  },
+);
 
 test('suggests the currency of the chosen country', async ({ page }) => {
   await page.goto('/sign-up');
@@ -35,7 +48,9 @@ test('shows the server’s errors at their fields', async ({ page }) => {
   await expect(getText(page, 'Use at least 8 characters.')).toBeVisible();
 });
 
-test('keeps the details when the user goes back from the code to fix the email', async ({ page }) => {
+test('keeps the details when the user goes back from the code to fix the email', async ({
+  page,
+}) => {
   const email = createEmail();
   await page.goto('/');
   await getButton(page, 'Create a business account').click();
@@ -51,7 +66,10 @@ test('keeps the details when the user goes back from the code to fix the email',
   await expect(getText(page, 'Okafor Textiles')).toBeVisible();
 });
 
-test('an invitee signs up without a business and sees the invitation', async ({ page, account }) => {
+test('an invitee signs up without a business and sees the invitation', async ({
+  page,
+  account,
+}) => {
   const email = createEmail();
   await inviteByEmail(account, email.toUpperCase(), 'Sales');
   await page.goto('/');

@@ -89,7 +89,7 @@ export async function renderScreen<Props>(
       <SessionNavigation Navigator={Navigator} />
     </AppProviders>,
   );
-  await screen.findByTestId('navigator');
+  await screen.findByTestId('navigator', { includeHiddenElements: true });
   return result;
 }
 

@@ -1,11 +1,30 @@
 import { createDeposit, updateProfile } from '../../src/services/api/generated';
-import { captureScreen, createAccount, createEmail, createMoneyHeaders, expect, failRequests, getButton, getField, getText, goOffline, holdRequests, openApp, PASSWORD, postDevRoute, setDeviceSettings, test, type Account } from '../support';
+import {
+  captureScreen,
+  createAccount,
+  createEmail,
+  createMoneyHeaders,
+  expect,
+  failRequests,
+  getButton,
+  getField,
+  getText,
+  goOffline,
+  holdRequests,
+  openApp,
+  PASSWORD,
+  postDevRoute,
+  setDeviceSettings,
+  test,
+  type Account,
+} from '../support';
 import { addDevice, answerDialog, fillSignUpForm } from '../support/accounts';
 import { addTeamMember } from '../support/team';
 
 async function startDeposit(account: Account, amountMinor: number) {
   const body = { amountMinor, currency: 'NGN', method: 'bank_transfer' } as const;
-  return (await createDeposit({ headers: createMoneyHeaders(account), path: account.path, body })).data;
+  return (await createDeposit({ headers: createMoneyHeaders(account), path: account.path, body }))
+    .data;
 }
 
 test('sign-up', async ({ page }) => {
@@ -123,7 +142,9 @@ test('notifications', async ({ page, account }) => {
 });
 
 test('deletion', async ({ page }) => {
-  const account = await createAccount({ businessName: 'Ọláyínká Ṣóbọ̀wálé and Daughters Textile Wholesalers Limited' });
+  const account = await createAccount({
+    businessName: 'Ọláyínká Ṣóbọ̀wálé and Daughters Textile Wholesalers Limited',
+  });
   await openApp(page, await addTeamMember(account, 'Sales'), '/settings/delete-account');
   await getField(page, 'Your password').fill(PASSWORD);
   await captureScreen(page, 'delete-account');

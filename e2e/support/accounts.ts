@@ -11,13 +11,21 @@ export async function fillSignUpForm(page: Page, email: string): Promise<void> {
 }
 
 /** Types the code of the email whose text matches `purposePattern`. */
-export async function enterEmailedCode(page: Page, email: string, purposePattern: RegExp): Promise<void> {
+export async function enterEmailedCode(
+  page: Page,
+  email: string,
+  purposePattern: RegExp,
+): Promise<void> {
   await expect(getText(page, 'Check your email')).toBeVisible();
   await getField(page, 'Code').fill(await readEmailedCode(email, purposePattern));
 }
 
 /** Signs in from Welcome. */
-export async function signInWithPassword(page: Page, email: string, password = PASSWORD): Promise<void> {
+export async function signInWithPassword(
+  page: Page,
+  email: string,
+  password = PASSWORD,
+): Promise<void> {
   await getButton(page, 'Sign in').click();
   await getField(page, 'Email').fill(email);
   await getField(page, 'Password').fill(password);
@@ -25,7 +33,10 @@ export async function signInWithPassword(page: Page, email: string, password = P
 }
 
 /** Starts a session on another device and returns its headers. */
-export async function addDevice({ email }: Account, deviceName: string): Promise<Account['headers']> {
+export async function addDevice(
+  { email }: Account,
+  deviceName: string,
+): Promise<Account['headers']> {
   const { data } = await signIn({ body: { email, password: PASSWORD, deviceName } });
   return { Authorization: `Bearer ${data.token}` };
 }

@@ -53,7 +53,7 @@ export class UserDeletionService {
 
   async getBlockers(userId: string): Promise<UserDeletionBlockers> {
     const { db } = this.database;
-    const ownedBusinesses: UserDeletionBlockers["businesses"] = [];
+    const ownedBusinesses: UserDeletionBlockers['businesses'] = [];
     for (const business of await listMemberBusinesses(db, userId)) {
       if (await isLastOwner(db, business.id, userId)) {
         ownedBusinesses.push(business);

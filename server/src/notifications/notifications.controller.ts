@@ -9,12 +9,7 @@ import {
   ReturnsNoContent,
 } from '../common/route.decorators.js';
 import { pageQuerySchema, type Page, type PageQuery } from '../database/pagination.js';
-import {
-  notificationPageSchema,
-  unreadCountSchema,
-  type InboxNotification,
-  type UnreadCount,
-} from './notifications.schemas.js';
+import { notificationPageSchema, type InboxNotification } from './notifications.schemas.js';
 import { NotificationsService } from './notifications.service.js';
 
 @Controller(`${BUSINESS_PATH}/notifications`)
@@ -29,13 +24,6 @@ export class NotificationsController {
     @Query({ schema: pageQuerySchema }) query: PageQuery,
   ): Promise<Page<InboxNotification>> {
     return this.notifications.listNotifications(member, query);
-  }
-
-  @Get('unread-count')
-  @RequireMembership()
-  @Returns(unreadCountSchema)
-  async countUnreadNotifications(@CurrentMember() member: Member): Promise<UnreadCount> {
-    return { unreadCount: await this.notifications.countUnread(member) };
   }
 
   @Post('read')

@@ -21,9 +21,6 @@ export type InboxNotification = z.input<typeof inboxNotificationSchema>;
 
 export const notificationPageSchema = createPageSchema(inboxNotificationSchema);
 
-export const unreadCountSchema = z.object({ unreadCount: z.int() });
-export type UnreadCount = z.input<typeof unreadCountSchema>;
-
 export const emailPreferenceSchema = z.object({
   category: z.enum(NOTIFICATION_CATEGORIES),
   isEnabled: z.boolean(),

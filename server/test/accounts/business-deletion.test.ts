@@ -12,7 +12,15 @@ import { createLink } from '../support/checkout.js';
 import { createSentInvoice } from '../support/invoices.js';
 import { fundWallet, getBalances, receivePayment, startPayment } from '../support/money.js';
 import { startTestServer } from '../support/test-server.js';
-import { addRecipient, confirmQuote, createFundedOwner, createQuote, createSchedule, getRailOperation, sendTransfer } from '../support/transfers.js';
+import {
+  addRecipient,
+  confirmQuote,
+  createFundedOwner,
+  createQuote,
+  createSchedule,
+  getRailOperation,
+  sendTransfer,
+} from '../support/transfers.js';
 
 const EMPTY_BALANCES = { available: 0, pending: 0, reserved: 0 };
 /** A local bank transfer of 100,000 has a fee of 1,000. */
@@ -37,12 +45,17 @@ async function listSuspenseAmounts({ business }: TestMember) {
 }
 
 /** Runs `work`, starts `request`, and commits once the request is waiting for a lock. */
-async function commitDuringRequest<Result>(work: (tx: DbTransaction) => Promise<unknown>, request: () => Promise<Result>) {
+async function commitDuringRequest<Result>(
+  work: (tx: DbTransaction) => Promise<unknown>,
+  request: () => Promise<Result>,
+) {
   const { response } = await server.database.runInTransaction(async (tx) => {
     await work(tx);
     const pendingResponse = Promise.resolve(request());
     const waitingSessions = sql`select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-    await expect.poll(async () => (await server.db.execute(waitingSessions)).rowCount, { timeout: 20_000 }).toBe(1);
+    await expect
+      .poll(async () => (await server.db.execute(waitingSessions)).rowCount, { timeout: 20_000 })
+      .toBe(1);
     return { response: pendingResponse };
   });
   return response;
@@ -88,7 +101,9 @@ describe('deleting a business', () => {
 
     await deleteBusiness(owner).expect(204);
 
-    expect(await server.db.select().from(schedules).where(eq(schedules.id, id))).toMatchObject([{ status: 'cancelled', nextRunAt: null }]);
+    expect(await server.db.select().from(schedules).where(eq(schedules.id, id))).toMatchObject([
+      { status: 'cancelled', nextRunAt: null },
+    ]);
   });
 
   it('retires its handle', async () => {
@@ -98,13 +113,16 @@ describe('deleting a business', () => {
     const namesake = await createOwner(server, { businessName: 'Lagoon Hotel' });
 
     expect(namesake.business.handle).not.toBe('lagoon-hotel');
-    await namesake.api.post('/recipients/lookup', { type: 'business', handle: 'lagoon-hotel' }).expect(422);
+    await namesake.api
+      .post('/recipients/lookup', { type: 'business', handle: 'lagoon-hotel' })
+      .expect(422);
   });
 
   it('retires its pay URLs and links', async () => {
     const owner = await createOwner(server);
     const urls = [(await createSentInvoice(owner)).payUrl, (await createLink(owner)).url];
-    const listPageTexts = () => Promise.all(urls.map(async (url) => (await server.api.get(new URL(url).pathname)).text));
+    const listPageTexts = () =>
+      Promise.all(urls.map(async (url) => (await server.api.get(new URL(url).pathname)).text));
     expect(await listPageTexts()).toEqual(urls.map(() => expect.stringContaining('<form')));
 
     await deleteBusiness(owner).expect(204);
@@ -120,7 +138,9 @@ describe('a deletion’s blockers', () => {
 
     await deleteBusiness(owner).expect(409);
 
-    expect((await getBlockers(owner)).balances).toEqual([{ currency: 'USD', availableMinor: 1, pendingMinor: 0 }]);
+    expect((await getBlockers(owner)).balances).toEqual([
+      { currency: 'USD', availableMinor: 1, pendingMinor: 0 },
+    ]);
   });
 
   it('include money that has not settled', async () => {
@@ -155,7 +175,14 @@ describe('a deletion’s blockers', () => {
 describe('money that races a deletion', () => {
   it('blocks it with a payment attempt that commits first', async () => {
     const owner = await createOwner(server);
-    const transaction = { type: 'payment', source: 'tap', amountMinor: 5000, currency: 'NGN', counterpartyName: 'Hannah Weber', description: 'Tap to Pay' } as const;
+    const transaction = {
+      type: 'payment',
+      source: 'tap',
+      amountMinor: 5000,
+      currency: 'NGN',
+      counterpartyName: 'Hannah Weber',
+      description: 'Tap to Pay',
+    } as const;
 
     const { status } = await commitDuringRequest(
       (tx) => server.app.get(PaymentsService).createAttempt(tx, owner.business, { transaction }),

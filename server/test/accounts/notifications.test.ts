@@ -24,7 +24,7 @@ async function listNotifications(member: TestMember) {
 }
 
 async function countUnread(member: TestMember) {
-  return (await member.api.get('/notifications/unread-count').expect(200)).body.unreadCount;
+  return (await member.api.get('/home').expect(200)).body.unreadNotificationCount;
 }
 
 function setPreference(member: TestMember, category: string, isEnabled: boolean) {

@@ -42,7 +42,12 @@ function OwnedBusinessCard({ id, name }: UserDeletionBlockers['businesses'][numb
       </Row>
       {isActive ? (
         <ButtonRow>
-<Button size="small" variant="secondary" label="Choose an owner" onPress={() => openRoute('Team')} />
+          <Button
+            size="small"
+            variant="secondary"
+            label="Choose an owner"
+            onPress={() => openRoute('Team')}
+          />
           <Button
             size="small"
             variant="dangerSecondary"
