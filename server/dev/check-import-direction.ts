@@ -17,6 +17,7 @@ const LAYERS = [
     'invoices',
     'payment-links',
     'settlements',
+    'tap-to-pay',
     'team',
     'terminals',
     'top-ups',

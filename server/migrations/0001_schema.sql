@@ -356,6 +356,12 @@ CREATE TABLE "settlements" (
 	CONSTRAINT "settlements_totals_match_payout" CHECK ("settlements"."payout_minor" = "settlements"."payments_minor" - "settlements"."fees_minor" - "settlements"."refunds_minor" + "settlements"."reversals_minor")
 );
 --> statement-breakpoint
+CREATE TABLE "open_card_reads" (
+	"payment_id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "invitations" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -390,6 +396,30 @@ CREATE TABLE "terminals" (
 	"serial_key" text,
 	"activated_at" timestamp (3) with time zone,
 	CONSTRAINT "terminals_serialKey_unique" UNIQUE("serial_key")
+);
+--> statement-breakpoint
+CREATE TABLE "top_up_batches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"country" text NOT NULL,
+	"retry_batch_id" uuid,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "top_up_items" (
+	"batch_id" uuid NOT NULL,
+	"item_index" integer NOT NULL,
+	"business_id" uuid NOT NULL,
+	"operation_id" uuid NOT NULL,
+	"phone" text NOT NULL,
+	"network_code" text NOT NULL,
+	"network_name" text NOT NULL,
+	"kind" text NOT NULL,
+	"bundle_code" text,
+	"product_name" text NOT NULL,
+	"amount_minor" bigint NOT NULL,
+	CONSTRAINT "top_up_items_batch_id_item_index_pk" PRIMARY KEY("batch_id","item_index")
 );
 --> statement-breakpoint
 CREATE TABLE "customer_totals" (
@@ -599,6 +629,7 @@ ALTER TABLE "rail_operations" ADD CONSTRAINT "rail_operations_transaction_id_tra
 ALTER TABLE "settlement_accounts" ADD CONSTRAINT "settlement_accounts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_id_transactions_id_fk" FOREIGN KEY ("id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_settlement_account_id_settlement_accounts_id_fk" FOREIGN KEY ("settlement_account_id") REFERENCES "public"."settlement_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "open_card_reads" ADD CONSTRAINT "open_card_reads_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_role_id_roles_id_fk" FOREIGN KEY ("role_id") REFERENCES "public"."roles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -606,6 +637,10 @@ ALTER TABLE "terminal_requests" ADD CONSTRAINT "terminal_requests_business_id_bu
 ALTER TABLE "terminals" ADD CONSTRAINT "terminals_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terminals" ADD CONSTRAINT "terminals_request_id_terminal_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."terminal_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terminals" ADD CONSTRAINT "terminals_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "top_up_batches" ADD CONSTRAINT "top_up_batches_id_transactions_id_fk" FOREIGN KEY ("id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "top_up_batches" ADD CONSTRAINT "top_up_batches_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "top_up_items" ADD CONSTRAINT "top_up_items_batch_id_top_up_batches_id_fk" FOREIGN KEY ("batch_id") REFERENCES "public"."top_up_batches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "top_up_items" ADD CONSTRAINT "top_up_items_operation_id_rail_operations_id_fk" FOREIGN KEY ("operation_id") REFERENCES "public"."rail_operations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "approval_policies" ADD CONSTRAINT "approval_policies_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "approvals" ADD CONSTRAINT "approvals_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -665,14 +700,15 @@ CREATE UNIQUE INDEX "settlement_accounts_default_index" ON "settlement_accounts"
 CREATE UNIQUE INDEX "settlement_items_live_index" ON "settlement_items" USING btree ("transaction_id","is_reversal") WHERE "settlement_items"."is_live";--> statement-breakpoint
 CREATE INDEX "settlements_business_id_created_at_id_index" ON "settlements" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "settlements_business_id_currency_created_at_id_index" ON "settlements" USING btree ("business_id","currency","created_at","id");--> statement-breakpoint
+CREATE INDEX "open_card_reads_expires_at_index" ON "open_card_reads" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "invitations_business_id_email_index" ON "invitations" USING btree ("business_id","email") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "invitations_role_id_index" ON "invitations" USING btree ("role_id");--> statement-breakpoint
 CREATE INDEX "terminal_requests_status_requested_at_index" ON "terminal_requests" USING btree ("status","requested_at");--> statement-breakpoint
-CREATE INDEX "terminal_requests_business_id_index" ON "terminal_requests" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "terminals_business_id_index" ON "terminals" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "terminals_request_id_index" ON "terminals" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "terminals_location_id_index" ON "terminals" USING btree ("location_id");--> statement-breakpoint
+CREATE INDEX "top_up_batches_business_id_created_at_id_index" ON "top_up_batches" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "customer_totals_ranking_index" ON "customer_totals" USING btree ("business_id","currency","start_date","amount_minor","customer_id") WHERE "customer_totals"."period" = 'year';--> statement-breakpoint
 CREATE INDEX "transactions_feed_index" ON "transactions" USING btree ("business_id","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "transactions_filter_index" ON "transactions" USING btree ("business_id","filter_key","occurred_at","id");--> statement-breakpoint

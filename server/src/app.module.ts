@@ -24,7 +24,10 @@ import { ReferenceModule } from './reference/reference.module.js';
 import { RefundsModule } from './refunds/refunds.module.js';
 import { ReportsModule } from './reports/reports.module.js';
 import { SettlementsModule } from './settlements/settlements.module.js';
+import { TapToPayModule } from './tap-to-pay/tap-to-pay.module.js';
 import { TeamModule } from './team/team.module.js';
+import { TerminalsModule } from './terminals/terminals.module.js';
+import { TopUpsModule } from './top-ups/top-ups.module.js';
 import { TransactionDetailModule } from './transaction-detail/transaction-detail.module.js';
 import { TransactionsModule } from './transactions/transactions.module.js';
 import { TransfersModule } from './transfers/transfers.module.js';
@@ -57,7 +60,10 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
     RefundsModule,
     ReportsModule,
     SettlementsModule,
+    TapToPayModule,
     TeamModule,
+    TerminalsModule,
+    TopUpsModule,
     TransactionDetailModule,
     TransactionsModule,
     TransfersModule,

@@ -3,6 +3,7 @@ import { JobsService } from '../../src/jobs/jobs.service.js';
 import type { DevServer } from '../dev-server.js';
 import { DECLINES } from '../fake-rail/charges.js';
 import { registerBusinessRoutes } from './business-routes.js';
+import { registerInStoreRoutes } from './in-store-routes.js';
 
 const inboxQuerySchema = z.object({ to: z.string().optional() });
 const referenceSchema = z.object({ reference: z.string() });
@@ -17,6 +18,7 @@ export function registerDevRoutes({ app, clock, inbox, rail }: DevServer): void 
   const fastify = app.getHttpAdapter().getInstance();
   const jobs = app.get(JobsService);
   registerBusinessRoutes(app);
+  registerInStoreRoutes(app, rail);
 
   fastify.get('/dev/api/inbox', (request) =>
     inbox.listMessages(inboxQuerySchema.parse(request.query).to),

@@ -10,6 +10,7 @@ export const SUBJECT_TYPES = [
   'schedule',
   'top_up_batch',
   'terminal',
+  'tap_payment',
   'invitation',
   'team',
   'verification',

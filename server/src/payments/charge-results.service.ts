@@ -106,16 +106,23 @@ export class ChargeResultsService {
     if (result.status === 'pending') {
       return;
     }
-    await this.database.runInTransaction(async (tx) => {
-      const [locked] = await lockAttempt(tx).execute({ id: paymentId });
-      if (!locked) {
-        this.logger.warn({ paymentId }, 'Ignored a charge result with an unknown reference');
-      } else if (!COMPLETED_STATUSES.includes(locked.attempt.status)) {
-        await (result.status === 'failed'
-          ? this.recordFailure(tx, locked.attempt, result)
-          : this.recordSuccess(tx, locked, result));
-      }
-    });
+    await this.database.runInTransaction((tx) => this.recordResult(tx, paymentId, result));
+  }
+
+  /** `applyResult` inside the caller's database transaction. */
+  async recordResult(
+    tx: DbTransaction,
+    paymentId: string,
+    result: Success | Failure,
+  ): Promise<void> {
+    const [locked] = await lockAttempt(tx).execute({ id: paymentId });
+    if (!locked) {
+      this.logger.warn({ paymentId }, 'Ignored a charge result with an unknown reference');
+    } else if (!COMPLETED_STATUSES.includes(locked.attempt.status)) {
+      await (result.status === 'failed'
+        ? this.recordFailure(tx, locked.attempt, result)
+        : this.recordSuccess(tx, locked, result));
+    }
   }
 
   private async recordFailure(

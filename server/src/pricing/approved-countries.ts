@@ -1,3 +1,5 @@
+import { TOP_UP_CATALOGUE } from './top-up-catalogue.js';
+
 /** Destinations of bank transfers and settlements. Each is paid in `getCountryCurrency(country)`. */
 export const PAYOUT_COUNTRIES: readonly string[] = [
   'NG',
@@ -25,4 +27,4 @@ export const PAYOUT_COUNTRIES: readonly string[] = [
 
 export const TERMINAL_COUNTRIES: readonly string[] = ['NG', 'GH', 'KE', 'ZA'];
 
-export const AIRTIME_COUNTRIES: readonly string[] = ['NG', 'GH', 'KE', 'UG'];
+export const AIRTIME_COUNTRIES: readonly string[] = TOP_UP_CATALOGUE.map(({ code }) => code);

@@ -10,7 +10,6 @@ export const TERMINAL_STATUSES = [
   'active',
   'rejected',
 ] as const;
-export type TerminalStatus = (typeof TERMINAL_STATUSES)[number];
 
 export const REQUEST_STATUSES = ['requested', 'approved', 'shipped', 'rejected'] as const;
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
@@ -32,7 +31,7 @@ export const terminalRequests = pgTable(
     rejectedAt: column.instant(),
     shippedAt: column.instant(),
   },
-  (table) => [index().on(table.status, table.requestedAt), index().on(table.businessId)],
+  (table) => [index().on(table.status, table.requestedAt)],
 );
 
 export const terminals = pgTable(
@@ -63,4 +62,3 @@ export const terminals = pgTable(
 );
 
 export type TerminalRequestRow = typeof terminalRequests.$inferSelect;
-export type TerminalRow = typeof terminals.$inferSelect;

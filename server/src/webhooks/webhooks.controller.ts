@@ -7,6 +7,7 @@ import { Public, ReturnsNoContent } from '../common/route.decorators.js';
 import { ChargeResultsService } from '../payments/charge-results.service.js';
 import { RailOperationsService } from '../rail-operations/rail-operations.service.js';
 import { RailService } from '../rail/rail.service.js';
+import { TerminalPaymentsService } from '../terminals/terminal-payments.service.js';
 
 @Controller('v1/webhooks')
 @ApiExcludeController()
@@ -15,6 +16,7 @@ export class WebhooksController {
     private readonly chargeResults: ChargeResultsService,
     private readonly rail: RailService,
     private readonly railOperations: RailOperationsService,
+    private readonly terminalPayments: TerminalPaymentsService,
   ) {}
 
   /** Answers only after the commit, so the provider redelivers an event that was not applied. */
@@ -37,6 +39,8 @@ export class WebhooksController {
         return this.chargeResults.applyResult(event.reference, event.result);
       case 'operation':
         return this.railOperations.applyResult(event.reference, event.result);
+      case 'terminal_payment':
+        return this.terminalPayments.recordSale(event);
     }
   }
 }
