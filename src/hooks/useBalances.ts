@@ -9,11 +9,13 @@ import {
 } from '../services/api';
 import { useBusinessList, useBusinessQuery, type ListQuery } from './useScopedQuery';
 
+export const BALANCES_KEY = ['balances'];
+
 export type StatementFilters = Omit<GetStatementData['query'], 'cursor' | 'limit' | 'order'>;
 
 /** Every currency's balances, with the base currency first. It needs `balance.view`. */
 export function useBalances(): UseQueryResult<BalanceOverview> {
-  return useBusinessQuery(['balances'], (businessId) => getBalances({ path: { businessId } }));
+  return useBusinessQuery(BALANCES_KEY, (businessId) => getBalances({ path: { businessId } }));
 }
 
 /** `availableMinor` is undefined until the balances have loaded. */

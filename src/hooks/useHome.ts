@@ -1,13 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { getHome, type Home } from '../services/api';
-import { useBusinessQuery } from './useScopedQuery';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { getHome, type ApiCall, type Home } from '../services/api';
+import { BALANCES_KEY } from './useBalances';
+import { useBusinessKey, useBusinessQuery } from './useScopedQuery';
 
 const POLL_INTERVAL_MS = 5000;
 
 /** Polls while Home is the visible screen, so that a payment appears without a refresh. */
 export function useHome(): UseQueryResult<Home> {
-  return useBusinessQuery(['home'], (businessId) => getHome({ path: { businessId } }), {
+  const queryClient = useQueryClient();
+  const balancesKey = useBusinessKey(BALANCES_KEY);
+
+  async function requestHome(businessId: string): ApiCall<Home> {
+    const response = await getHome({ path: { businessId } });
+    // Screens that are first opened offline, such as Transfer, show the balances that Home last had.
+    queryClient.setQueryData(balancesKey, response.data.balances);
+    return response;
+  }
+
+  return useBusinessQuery(['home'], requestHome, {
     refetchInterval: useIsFocused() && POLL_INTERVAL_MS,
   });
 }

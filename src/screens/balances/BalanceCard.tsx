@@ -84,6 +84,15 @@ export function BalanceCard({
               onPress={() => navigation.navigate('AddMoney', { currency })}
             />
           )}
+          {hasPermission('transfer.create') && availableMinor > 0 && (
+            <Button
+              variant="secondary"
+              size="small"
+              icon="account-balance"
+              label="Withdraw"
+              onPress={() => navigation.navigate('Withdraw', { currency })}
+            />
+          )}
         </ButtonRow>
       </Stack>
     </Card>
