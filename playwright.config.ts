@@ -46,7 +46,7 @@ export default defineConfig({
   webServer: [
     {
       name: 'server',
-      command: 'node --import @swc-node/register/esm-register dev/main.ts --reset',
+      command: 'node --import @swc-node/register/esm-register dev/main.ts --reset --no-seed',
       cwd: 'server',
       url: `${API_URL}/health`,
       env: {

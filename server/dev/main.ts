@@ -4,6 +4,7 @@ import { AdjustableClock } from './clocks.js';
 import { createDatabase, DatabaseUnreachableError, dropDatabase } from './databases.js';
 import { loadDevConfig } from './dev-config.js';
 import { startDevServer } from './dev-server.js';
+import { isDatabaseEmpty, seedDatabase } from './seed/seed.js';
 
 const { DATABASE_URL } = loadDevConfig();
 try {
@@ -21,6 +22,11 @@ try {
 await migrateDatabase(DATABASE_URL);
 
 const server = await startDevServer({ clock: new AdjustableClock('running') });
+if (!process.argv.includes('--no-seed') && (await isDatabaseEmpty(server))) {
+  console.log('Creating the sample business…');
+  await seedDatabase(server);
+  server.clock.setTime(new Date());
+}
 await server.app.get(JobsService).startWorker();
 server.app.enableShutdownHooks();
 console.log(`API: ${server.config.PUBLIC_URL}  Dev console: ${server.config.PUBLIC_URL}/dev`);
