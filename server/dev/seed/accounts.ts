@@ -2,7 +2,13 @@ import { BUILT_IN_ROLES, type BuiltInRoleKey } from '../../src/access/built-in-r
 import { JobsService } from '../../src/jobs/jobs.service.js';
 import type { DevServer } from '../dev-server.js';
 import { HttpClient } from './http-client.js';
-import { PARTNER_LOGIN, TEAM_LOGINS, TEST_PASSWORD, TEST_PIN, type TestLogin } from './test-logins.js';
+import {
+  PARTNER_LOGIN,
+  TEAM_LOGINS,
+  TEST_PASSWORD,
+  TEST_PIN,
+  type TestLogin,
+} from './test-logins.js';
 
 export const TIME_ZONE = 'Africa/Lagos';
 
@@ -12,7 +18,11 @@ export interface Team extends Record<BuiltInRoleKey | 'partner', HttpClient> {
 }
 
 /** Signs up with the emailed code. With `businessName`, the user owns a new business. */
-async function signUp(server: DevServer, login: TestLogin, businessName?: string): Promise<HttpClient> {
+async function signUp(
+  server: DevServer,
+  login: TestLogin,
+  businessName?: string,
+): Promise<HttpClient> {
   const anonymous = new HttpClient(server.url);
   const path = businessName ? '/v1/auth/sign-up' : '/v1/auth/member-sign-up';
   const business = { businessName, country: 'NG', currency: 'NGN', timeZone: TIME_ZONE };
@@ -34,7 +44,11 @@ async function getBusinessId(owner: HttpClient): Promise<string> {
   return businesses[0].id;
 }
 
-async function inviteMember(business: HttpClient, user: HttpClient, role: BuiltInRoleKey): Promise<void> {
+async function inviteMember(
+  business: HttpClient,
+  user: HttpClient,
+  role: BuiltInRoleKey,
+): Promise<void> {
   const invitation = { email: TEAM_LOGINS[role].email, roleId: BUILT_IN_ROLES[role].id };
   const { id } = await business.post('/invitations', invitation);
   await user.post(`/v1/me/invitations/${id}/accept`);

@@ -6,7 +6,11 @@ import { CARD_LABELS, LINK_PAYERS, pickValue, PRODUCTS } from './catalogue.js';
 import type { Shop } from './shop.js';
 
 /** Pays a pay URL through the hosted checkout and the fake rail. */
-export async function payAtCheckout({ server }: Shop, payUrl: string, fields: Record<string, string>): Promise<void> {
+export async function payAtCheckout(
+  { server }: Shop,
+  payUrl: string,
+  fields: Record<string, string>,
+): Promise<void> {
   const response = await fetch(server.url + new URL(payUrl).pathname, {
     method: 'POST',
     body: new URLSearchParams({ idempotencyKey: createId(), method: 'card', ...fields }),
@@ -25,7 +29,11 @@ export async function createInvoice(shop: Shop, index: number): Promise<string> 
   const items = [index, index + 1].map((productIndex) => {
     const product = pickValue(PRODUCTS, productIndex);
     const unitPriceMinor = isLocal ? product.localPriceMinor : product.exportPriceMinor;
-    return { description: product.description, quantity: 2 + ((productIndex * 5) % 9), unitPriceMinor };
+    return {
+      description: product.description,
+      quantity: 2 + ((productIndex * 5) % 9),
+      unitPriceMinor,
+    };
   });
   const invoice = await shop.sales.post('/invoices', {
     customerId,
@@ -64,7 +72,11 @@ export async function sellAtTerminal(shop: Shop, index: number): Promise<void> {
 
 /** Returns the payment's id. */
 export async function sellByTap(shop: Shop, index: number): Promise<string> {
-  const sale = { amountMinor: getSaleAmount(index), currency: 'NGN', locationId: shop.lekkiLocationId };
+  const sale = {
+    amountMinor: getSaleAmount(index),
+    currency: 'NGN',
+    locationId: shop.lekkiLocationId,
+  };
   const { id } = await shop.sales.post('/tap-payments', sale);
   await shop.server.rail.charges.completeCharge(id, { payerName: pickValue(CARD_LABELS, index) });
   return id;

@@ -33,13 +33,34 @@ async function verifyBusiness(dev: HttpClient, { owner, businessId }: Team): Pro
 /** Naira and dollars settle to a bank, and euros stay in the balance. Returns the euro account's id. */
 async function configureSettlement({ owner }: Team): Promise<string> {
   const pin = TEST_PIN;
-  await owner.post('/settlement-accounts', { country: 'NG', bankCode: 'NG001', accountNumber: '0123452291', pin });
-  await owner.post('/settlement-accounts', { country: 'US', bankCode: 'US001', accountNumber: '4400187341', pin });
+  await owner.post('/settlement-accounts', {
+    country: 'NG',
+    bankCode: 'NG001',
+    accountNumber: '0123452291',
+    pin,
+  });
+  await owner.post('/settlement-accounts', {
+    country: 'US',
+    bankCode: 'US001',
+    accountNumber: '4400187341',
+    pin,
+  });
   await owner.put('/settlement-destination', { currency: 'EUR', destination: 'wallet', pin });
-  return (await owner.post('/settlement-accounts', { country: 'DE', bankCode: 'DE001', accountNumber: '5320130851', pin })).id;
+  return (
+    await owner.post('/settlement-accounts', {
+      country: 'DE',
+      bankCode: 'DE001',
+      accountNumber: '5320130851',
+      pin,
+    })
+  ).id;
 }
 
-async function installTerminals(dev: HttpClient, { owner }: Team, locationId: string): Promise<string[]> {
+async function installTerminals(
+  dev: HttpClient,
+  { owner }: Team,
+  locationId: string,
+): Promise<string[]> {
   const request = { locationId, quantity: 2, deliveryAddress: '7 Allen Avenue, Ikeja, Lagos' };
   const { id } = await owner.post('/terminal-requests', request);
   const { serials } = await dev.post<{ serials: string[] }>(`/terminal-requests/${id}/ship`);

@@ -10,17 +10,28 @@ export interface Payout {
   note: string;
 }
 
-async function createQuote(member: HttpClient, { recipientId, amountMinor }: Payout): Promise<string> {
+async function createQuote(
+  member: HttpClient,
+  { recipientId, amountMinor }: Payout,
+): Promise<string> {
   return (await member.post('/quotes', { recipientId, amountMinor, currency: 'NGN' })).id;
 }
 
 export async function addMoney(shop: Shop, amountMinor: number): Promise<void> {
-  const { id } = await shop.finance.post('/deposits', { amountMinor, currency: 'NGN', method: 'bank_transfer' });
+  const { id } = await shop.finance.post('/deposits', {
+    amountMinor,
+    currency: 'NGN',
+    method: 'bank_transfer',
+  });
   await shop.server.rail.charges.completeCharge(id);
 }
 
 export async function sendTransfer({ finance }: Shop, payout: Payout): Promise<void> {
-  await finance.post('/transfers', { quoteId: await createQuote(finance, payout), note: payout.note, pin });
+  await finance.post('/transfers', {
+    quoteId: await createQuote(finance, payout),
+    note: payout.note,
+    pin,
+  });
 }
 
 export async function scheduleTransfer(
@@ -55,7 +66,14 @@ export async function requireScheduleApproval({ owner }: Shop): Promise<void> {
   await owner.put('/approval-policy', { isRequiredForSchedules: true, thresholds: [], pin });
 }
 
-export async function withdrawEuros({ finance, euroAccountId: settlementAccountId }: Shop): Promise<void> {
-  const quote = await finance.post('/quotes', { settlementAccountId, amountMinor: 150_000, currency: 'EUR' });
+export async function withdrawEuros({
+  finance,
+  euroAccountId: settlementAccountId,
+}: Shop): Promise<void> {
+  const quote = await finance.post('/quotes', {
+    settlementAccountId,
+    amountMinor: 150_000,
+    currency: 'EUR',
+  });
   await finance.post('/transfers', { quoteId: quote.id, pin });
 }
