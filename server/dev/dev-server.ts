@@ -3,6 +3,7 @@ import { createLogger } from '../src/common/logger.js';
 import type { Config } from '../src/config/config.js';
 import { createApi } from '../src/create-api.js';
 import type { AdjustableClock } from './clocks.js';
+import { registerConsolePage } from './console/console-page.js';
 import { registerDevRoutes } from './console/dev-routes.js';
 import { loadDevConfig } from './dev-config.js';
 import { FakeRail } from './fake-rail/fake-rail.js';
@@ -53,6 +54,7 @@ export async function startDevServer({
     },
   };
   registerDevRoutes(server);
+  registerConsolePage(server);
   registerStandInCheckout(server);
   await app.listen(config.PORT, config.HOST);
   server.url = await app.getUrl();

@@ -12,6 +12,10 @@ const chargeOutcomeSchema = z.object({
   declineCode: z.enum(['05', '51', '54']).optional(),
   payerName: z.string().optional(),
 });
+const operationOutcomeSchema = z.object({
+  kind: z.enum(['payout', 'airtime']),
+  status: z.enum(['succeeded', 'failed', 'reversed']),
+});
 
 /** JSON routes through which end-to-end tests and the dev console drive the stand-ins. */
 export function registerDevRoutes({ app, clock, inbox, rail }: DevServer): void {
@@ -42,5 +46,13 @@ export function registerDevRoutes({ app, clock, inbox, rail }: DevServer): void 
       payerName,
     });
     return rail.charges.getStatus(reference);
+  });
+
+  fastify.post('/dev/api/rail/operations/:reference', async (request) => {
+    const { reference } = referenceSchema.parse(request.params);
+    const { kind, status } = operationOutcomeSchema.parse(request.body);
+    const operations = kind === 'airtime' ? rail.airtime : rail.payouts;
+    await operations.concludeOperation(reference, status);
+    return operations.getStatus(reference);
   });
 }
