@@ -145,6 +145,8 @@ export async function seedDatabase(server: DevServer): Promise<void> {
     await app.get(Database).db.delete(rateLimits);
     await runDueWorkAt(dayIndex, 6);
     await runDueWorkAt(dayIndex, 9);
+    // A session that stays unused for 30 days expires.
+    await Promise.all([shop.owner.get('/home'), shop.admin.get('/home')]);
     await simulateSpending(shop, dayIndex);
     clock.advanceTime({ minutes: 41 });
     await simulateSales(shop, dayIndex, payUrls);

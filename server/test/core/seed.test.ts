@@ -11,7 +11,9 @@ const server = await startTestServer();
 beforeAll(() => seedDatabase(server), 300_000);
 
 async function signIn(email: string) {
-  const { body } = await server.api.post('/v1/auth/sign-in', { email, password: TEST_PASSWORD }).expect(200);
+  const { body } = await server.api
+    .post('/v1/auth/sign-in', { email, password: TEST_PASSWORD })
+    .expect(200);
   const api = new ApiClient(server.url, body.token);
   const { body: me } = await api.get('/v1/me');
   return { api, business: me.businesses[0] };
@@ -36,7 +38,9 @@ it('has a transaction of every type', async () => {
 });
 
 it('has activity in three currencies', async () => {
-  expect(await server.db.selectDistinct({ currency: transactions.currency }).from(transactions)).toHaveLength(3);
+  expect(
+    await server.db.selectDistinct({ currency: transactions.currency }).from(transactions),
+  ).toHaveLength(3);
 });
 
 it('has a schedule that waits for the Finance member', async () => {
