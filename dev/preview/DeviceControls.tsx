@@ -1,6 +1,7 @@
 import { useSyncExternalStore, type FormEvent, type ReactElement } from 'react';
 import type { PickedFile } from '../../src/services/device/types';
 import type { FakeControls, FakeEvent, FakeSettings } from '../fakes/controls';
+import { CardControls } from './CardControls';
 
 interface Selector {
   label: string;
@@ -128,6 +129,8 @@ export function DeviceControls({ controls, apiUrl }: DeviceControlsProps): React
           </label>
         ))}
       </div>
+
+      <CardControls apiUrl={apiUrl} />
 
       <form onSubmit={submitScannedCode}>
         <label>

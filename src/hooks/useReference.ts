@@ -13,7 +13,7 @@ export const referenceQueryOptions = queryOptions({
 
 interface Reference extends Pick<
   GetReferenceResponse,
-  'currencies' | 'countries' | 'isRailAvailable'
+  'currencies' | 'countries' | 'isRailAvailable' | 'publicUrl'
 > {
   getCurrency: (code: string) => Currency;
   getCountryName: (code: string) => string;
@@ -23,11 +23,12 @@ interface Reference extends Pick<
 export function useReference(): Reference {
   const { data } = useQuery(referenceQueryOptions);
   return useMemo(() => {
-    const { currencies = [], countries = [], isRailAvailable = true } = data ?? {};
+    const { currencies = [], countries = [], isRailAvailable = true, publicUrl = '' } = data ?? {};
     return {
       currencies,
       countries,
       isRailAvailable,
+      publicUrl,
       getCurrency(code) {
         const currency = currencies.find((candidate) => candidate.code === code);
         if (!currency) throw new Error(`Currency code "${code}" is not in the reference data`);

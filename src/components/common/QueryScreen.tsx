@@ -9,6 +9,8 @@ import { NoDataState } from './States';
 interface QueryScreenProps<Data> extends ScreenFrameProps {
   query: UseQueryResult<Data>;
   skeleton?: ReactNode;
+  /** Replaces the refetch of `query` on a pull, for a screen that embeds other queries. */
+  onRefresh?: () => Promise<unknown>;
   renderActions?: (data: Data) => ReactNode;
   renderFooter?: (data: Data) => ReactNode;
   children: (data: Data) => ReactNode;

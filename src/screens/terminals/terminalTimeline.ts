@@ -1,0 +1,29 @@
+import type { TimelineStep } from '../../components/ui';
+import type { Terminal } from '../../services/api';
+
+/** The steps that are done have a time. The next one is current, and says what it waits for. */
+export function createTerminalTimeline(
+  terminal: Terminal,
+  formatTime: (instant: string) => string,
+): TimelineStep[] {
+  const milestones = [
+    { title: 'Requested', instant: terminal.requestedAt },
+    { title: 'Approved', instant: terminal.approvedAt, hint: 'We’re reviewing your request.' },
+    { title: 'Shipped', instant: terminal.shippedAt, hint: 'We’re preparing your terminal.' },
+    { title: 'Activated', instant: terminal.activatedAt, hint: 'Scan its code when it arrives.' },
+  ];
+  const doneSteps = milestones.flatMap(({ title, instant }): TimelineStep[] =>
+    instant ? [{ title, state: 'done', time: formatTime(instant) }] : [],
+  );
+  if (terminal.rejectedAt) {
+    const time = formatTime(terminal.rejectedAt);
+    const description = terminal.rejectionReason ?? undefined;
+    return [...doneSteps, { title: 'Rejected', state: 'failed', time, description }];
+  }
+  const remainingSteps = milestones
+    .slice(doneSteps.length)
+    .map(({ title, hint }, index): TimelineStep =>
+      index === 0 ? { title, state: 'current', description: hint } : { title, state: 'upcoming' },
+    );
+  return [...doneSteps, ...remainingSteps];
+}
