@@ -17,7 +17,7 @@ export const BOTTOM_BAR_ENTRIES: (Entry & { isRaised?: boolean })[] = [
   { label: 'Home', icon: 'home', route: 'Home' },
   { label: 'Transactions', icon: 'swap-vert', route: 'Transactions', permission: 'payment.view' },
 
-  // { label: 'Scan', icon: 'qr-code-scanner', route: 'Scan', isRaised: true },
+  { label: 'Scan', icon: 'qr-code-scanner', route: 'Scan', isRaised: true },
 
   { label: 'Invoices', icon: 'receipt-long', route: 'Invoices', permission: 'invoice.view' },
 
@@ -34,9 +34,21 @@ export const QUICK_ACTION_ENTRIES: Entry[] = [
     permission: 'transfer.create',
   },
 
-  // { label: 'Tap to Pay', icon: 'contactless', tone: 'purple', route: 'TapToPay', permission: 'tap.accept' },
+  {
+    label: 'Tap to Pay',
+    icon: 'contactless',
+    tone: 'purple',
+    route: 'TapToPay',
+    permission: 'tap.accept',
+  },
 
-  // { label: 'Airtime & data', icon: 'signal-cellular-alt', tone: 'warning', route: 'TopUp', permission: 'top_up.create' },
+  {
+    label: 'Airtime & data',
+    icon: 'signal-cellular-alt',
+    tone: 'warning',
+    route: 'TopUp',
+    permission: 'top_up.create',
+  },
 ];
 
 export const REQUEST_PAYMENT_ENTRIES: Entry[] = [
@@ -110,17 +122,41 @@ export const MENU_SECTIONS: { title: string; entries: Entry[] }[] = [
         permission: 'transfer.create',
       },
 
-      // { label: 'Airtime & data', icon: 'signal-cellular-alt', tone: 'warning', route: 'TopUps', permission: 'top_up.create' },
+      {
+        label: 'Airtime & data',
+        icon: 'signal-cellular-alt',
+        tone: 'warning',
+        route: 'TopUps',
+        permission: 'top_up.create',
+      },
     ],
   },
   {
     title: 'In store',
     entries: [
-      // { label: 'Tap to Pay', icon: 'contactless', tone: 'purple', route: 'TapToPay', permission: 'tap.accept' },
+      {
+        label: 'Tap to Pay',
+        icon: 'contactless',
+        tone: 'purple',
+        route: 'TapToPay',
+        permission: 'tap.accept',
+      },
 
-      // { label: 'Terminals', icon: 'point-of-sale', tone: 'brand', route: 'Terminals', permission: 'location.view' },
+      {
+        label: 'Terminals',
+        icon: 'point-of-sale',
+        tone: 'brand',
+        route: 'Terminals',
+        permission: 'location.view',
+      },
 
-      // { label: 'Locations', icon: 'storefront', tone: 'warning', route: 'Locations', permission: 'location.view' },
+      {
+        label: 'Locations',
+        icon: 'storefront',
+        tone: 'warning',
+        route: 'Locations',
+        permission: 'location.view',
+      },
     ],
   },
   {

@@ -11,6 +11,9 @@ export const SUBJECT_ROUTES: Partial<Record<Subject['type'], (id: string) => Rou
   schedule: (id) => ({ name: 'ScheduleDetail', params: { scheduleId: id } }),
   settlement: (id) => ({ name: 'SettlementDetail', params: { settlementId: id } }),
   settlement_account: () => ({ name: 'SettlementAccounts', params: undefined }),
+  tap_payment: (id) => ({ name: 'TapPayment', params: { paymentId: id } }),
+  terminal: (id) => ({ name: 'TerminalDetail', params: { terminalId: id } }),
+  top_up_batch: (id) => ({ name: 'TopUpDetail', params: { batchId: id } }),
   transaction: (id) => ({ name: 'TransactionDetail', params: { transactionId: id } }),
   transfer: (id) => ({ name: 'TransferDetail', params: { transferId: id } }),
 };

@@ -44,7 +44,9 @@ describe('starting a card read', () => {
     const startCardRead = vi.spyOn(charges, 'startCardRead');
     const key = randomUUID();
 
-    await Promise.all([1, 2, 3].map(() => owner.api.post('/tap-payments', REQUEST, key).expect(200)));
+    await Promise.all(
+      [1, 2, 3].map(() => owner.api.post('/tap-payments', REQUEST, key).expect(200)),
+    );
 
     expect(startCardRead).toHaveBeenCalledOnce();
   });

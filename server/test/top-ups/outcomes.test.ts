@@ -74,7 +74,9 @@ describe('a batch of five with one failure', () => {
   it('notifies its creator once', async () => {
     const { owner } = await startBatch(items);
 
-    expect(await server.readMail(owner.email)).toMatchObject([{ subject: '1 of 5 top-ups failed' }]);
+    expect(await server.readMail(owner.email)).toMatchObject([
+      { subject: '1 of 5 top-ups failed' },
+    ]);
   });
 });
 
@@ -102,7 +104,10 @@ describe('other outcomes', () => {
     ['timeoutThenSuccess', 400_000],
     ['timeoutThenFailure', 200_000],
   ] as const)('concludes %s by polling and spends %i', async (scenario, expectedMinor) => {
-    const { batch, getSpentAmount } = await startBatch([createItem(), createItem(PHONES[scenario])]);
+    const { batch, getSpentAmount } = await startBatch([
+      createItem(),
+      createItem(PHONES[scenario]),
+    ]);
 
     server.clock.advanceTime({ minutes: 1 });
     await server.runDueWork();

@@ -50,7 +50,8 @@ export default function LocationDetailScreen({
       query={query}
       onRefresh={refreshQueries}
       renderActions={() =>
-        location && canManage && <IconButton icon="edit" label="Edit location" onPress={openEditor} />
+        location &&
+        canManage && <IconButton icon="edit" label="Edit location" onPress={openEditor} />
       }
     >
       {() =>

@@ -59,7 +59,12 @@ export default function LocationsScreen({ navigation }: ScreenProps<'Locations'>
           />
         ) : (
           <>
-            <PeriodTotals query={query} totals={totals} period={period} onPeriodChange={setPeriod} />
+            <PeriodTotals
+              query={query}
+              totals={totals}
+              period={period}
+              onPeriodChange={setPeriod}
+            />
             <ListCard>
               {items.map((location) => (
                 <LocationRow

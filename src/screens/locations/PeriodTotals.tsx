@@ -27,7 +27,12 @@ interface PeriodTotalsProps {
   onPeriodChange: (period: LocationPeriod) => void;
 }
 
-export function PeriodTotals({ query, totals, period, onPeriodChange }: PeriodTotalsProps): ReactNode {
+export function PeriodTotals({
+  query,
+  totals,
+  period,
+  onPeriodChange,
+}: PeriodTotalsProps): ReactNode {
   const formatMoney = useMoneyFormatter();
   const refunds = totals.filter((total) => total.refundedMinor > 0);
   return (

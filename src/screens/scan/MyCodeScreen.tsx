@@ -15,7 +15,12 @@ export default function MyCodeScreen(): ReactNode {
     <Screen
       title="My code"
       footer={
-        <Button label="Share code" icon="ios-share" isLoading={image.isPending} onPress={image.share} />
+        <Button
+          label="Share code"
+          icon="ios-share"
+          isLoading={image.isPending}
+          onPress={image.share}
+        />
       }
     >
       <View ref={image.ref} collapsable={false} style={styles.image}>

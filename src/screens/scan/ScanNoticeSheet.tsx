@@ -25,7 +25,9 @@ export function ScanNoticeSheet({ notice, onClose }: ScanNoticeSheetProps): Reac
           </Card>
         ) : null}
         <ButtonRow>
-          {text ? <Button variant="secondary" label="Copy" onPress={() => copyText(text, 'Text')} /> : null}
+          {text ? (
+            <Button variant="secondary" label="Copy" onPress={() => copyText(text, 'Text')} />
+          ) : null}
           <Button label="Scan again" onPress={onClose} />
         </ButtonRow>
       </Stack>

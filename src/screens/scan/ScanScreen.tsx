@@ -53,7 +53,11 @@ function ScanContent(): ReactNode {
 export default function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactNode {
   return (
     <FixedColorScheme value="dark">
-      <Screen title="Scan" backIcon="close" offlineMessage="Paying and activating need a connection">
+      <Screen
+        title="Scan"
+        backIcon="close"
+        offlineMessage="Paying and activating need a connection"
+      >
         <ScanContent />
         <Button
           variant="neutral"

@@ -20,6 +20,7 @@ export function parseScannedCode(value: string, publicUrl: string): ScannedCode 
   if (handle) return { type: 'business', handle: handle.toLowerCase() };
   const serial = TERMINAL_PATTERN.exec(text)?.[1];
   if (serial) return { type: 'terminal', serial };
-  const isPayUrl = text.startsWith(publicUrl) && PAY_PATH_PATTERN.test(text.slice(publicUrl.length));
+  const isPayUrl =
+    text.startsWith(publicUrl) && PAY_PATH_PATTERN.test(text.slice(publicUrl.length));
   return isPayUrl ? { type: 'payUrl', url: text } : { type: 'text', text };
 }

@@ -47,9 +47,15 @@ export function useScanHandler(): ScanHandler {
 
   function startTransfer(handle: string): ScanNotice | void {
     if (handle === ownHandle)
-      return { title: 'This is your own code', message: 'Show it to a business that wants to pay you.' };
+      return {
+        title: 'This is your own code',
+        message: 'Show it to a business that wants to pay you.',
+      };
     if (!hasPermission('transfer.create'))
-      return { title: `Code of @${handle}`, message: 'Your role can’t send money. Ask an owner or admin.' };
+      return {
+        title: `Code of @${handle}`,
+        message: 'Your role can’t send money. Ask an owner or admin.',
+      };
     navigation.replace('Transfer', { handle });
   }
 

@@ -73,7 +73,12 @@ export function CardPrompt({ payment }: { payment: TapPayment }): ReactNode {
         <Text color="textSubtle" align="center">
           {payment.locationName ?? businessName}
         </Text>
-        <Money amountMinor={payment.amountMinor} currency={payment.currency} variant="hero" align="center" />
+        <Money
+          amountMinor={payment.amountMinor}
+          currency={payment.currency}
+          variant="hero"
+          align="center"
+        />
       </Stack>
       <Stack flex={1} align="center" justify="space-evenly" gap="lg">
         {isReading ? <ContactlessTarget /> : <Spinner size="large" />}

@@ -8,7 +8,10 @@ import { TapAmountForm } from './TapAmountForm';
 function UnsupportedState(): ReactNode {
   const navigation = useAppNavigation();
   const canCharge = usePermissions().hasPermission('payment_link.manage');
-  const action = { label: 'Show a QR code instead', onPress: () => navigation.replace('QuickCharge') };
+  const action = {
+    label: 'Show a QR code instead',
+    onPress: () => navigation.replace('QuickCharge'),
+  };
   return (
     <EmptyState
       icon="mobile-off"
@@ -40,7 +43,8 @@ export default function TapToPayScreen({ route }: ScreenProps<'TapToPay'>): Reac
   const { os } = useDeviceServices().platform;
   const query = useNfcState();
   const nfcState = os === 'ios' ? 'unsupported' : query.data;
-  if (nfcState === 'on') return <TapAmountForm initialAmountMinor={route.params?.amountMinor ?? 0} />;
+  if (nfcState === 'on')
+    return <TapAmountForm initialAmountMinor={route.params?.amountMinor ?? 0} />;
   return (
     <Screen title="Tap to Pay" background="card">
       {nfcState === 'unsupported' && <UnsupportedState />}

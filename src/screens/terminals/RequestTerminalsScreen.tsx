@@ -37,7 +37,10 @@ const REMEDIES = {
 function IneligibilityBanner({ code, title, message }: TerminalIneligibility): ReactNode {
   const navigation = useAppNavigation();
   const remedy = usePermissions().hasPermission('business.manage') ? REMEDIES[code] : null;
-  const action = remedy && { label: remedy.label, onPress: () => navigation.navigate(remedy.route) };
+  const action = remedy && {
+    label: remedy.label,
+    onPress: () => navigation.navigate(remedy.route),
+  };
   return <Banner icon="lock" title={title} message={message} action={action ?? undefined} />;
 }
 

@@ -58,7 +58,12 @@ export function RecipientCard({ form, index, country, onRemove }: RecipientCardP
             {title}
           </Text>
           {onRemove && (
-            <IconButton icon="close" label={`Remove ${title}`} color="textSubtle" onPress={onRemove} />
+            <IconButton
+              icon="close"
+              label={`Remove ${title}`}
+              color="textSubtle"
+              onPress={onRemove}
+            />
           )}
         </Row>
         <PhoneField

@@ -86,7 +86,10 @@ export default function TopUpDetailScreen({
             ))}
           </ListCard>
           <Card>
-            <DetailRow label="Total paid" value={formatMoney(totalMinor - refundedMinor, currency)} />
+            <DetailRow
+              label="Total paid"
+              value={formatMoney(totalMinor - refundedMinor, currency)}
+            />
             <DetailRow label="Date" value={formatDateAndTime(batch.createdAt)} />
             <DetailRow label="Reference" value={batch.reference} />
           </Card>
@@ -109,7 +112,12 @@ export default function TopUpDetailScreen({
       title="Airtime & data"
       query={query}
       renderActions={() => (
-        <IconButton icon="ios-share" label="Share receipt" disabled={receipt.isPending} onPress={receipt.share} />
+        <IconButton
+          icon="ios-share"
+          label="Share receipt"
+          disabled={receipt.isPending}
+          onPress={receipt.share}
+        />
       )}
       renderFooter={renderFooter}
     >

@@ -72,7 +72,10 @@ export function TopUpForm({ catalogue, initialValues, retriedBatchId }: TopUpFor
     const body = { country: country.code, items, retriedBatchId };
     const { data: plan } = await previewTopUp({ path: { businessId: business.id }, body });
     const phones = plan.items.map((item) => item.nationalPhone).join(', ');
-    const batch = await purchase.run(body, `${formatMoney(plan.totalMinor, currency)} to ${phones}`);
+    const batch = await purchase.run(
+      body,
+      `${formatMoney(plan.totalMinor, currency)} to ${phones}`,
+    );
     if (batch) navigation.replace('TopUpDetail', { batchId: batch.id });
   });
 
@@ -93,7 +96,9 @@ export function TopUpForm({ catalogue, initialValues, retriedBatchId }: TopUpFor
       form={form}
       background="canvas"
       offlineMessage="Airtime and data need a connection"
-      actions={<IconButton icon="history" label="History" onPress={() => navigation.navigate('TopUps')} />}
+      actions={
+        <IconButton icon="history" label="History" onPress={() => navigation.navigate('TopUps')} />
+      }
       footer={
         <>
           <DetailRow
@@ -117,7 +122,11 @@ export function TopUpForm({ catalogue, initialValues, retriedBatchId }: TopUpFor
         name="country"
         label="Country"
         codes={countryCodes}
-        hint={availableMinor === undefined ? undefined : `Available ${formatMoney(availableMinor, currency)} · No fee`}
+        hint={
+          availableMinor === undefined
+            ? undefined
+            : `Available ${formatMoney(availableMinor, currency)} · No fee`
+        }
         onSelect={resetProducts}
       />
       {recipients.fields.map(({ id }, index) => (
@@ -129,14 +138,19 @@ export function TopUpForm({ catalogue, initialValues, retriedBatchId }: TopUpFor
           onRemove={recipients.fields.length > 1 ? () => recipients.remove(index) : undefined}
         />
       ))}
-      {missingMinor > 0 && <InsufficientFundsBanner currency={currency} missingMinor={missingMinor} />}
+      {missingMinor > 0 && (
+        <InsufficientFundsBanner currency={currency} missingMinor={missingMinor} />
+      )}
       <Button
         variant="secondary"
         icon="add"
         label="Add another number"
         disabled={isFull}
         onPress={() =>
-          recipients.append({ ...EMPTY_RECIPIENT, amountMinor: recipientValues.at(-1)?.amountMinor ?? 0 })
+          recipients.append({
+            ...EMPTY_RECIPIENT,
+            amountMinor: recipientValues.at(-1)?.amountMinor ?? 0,
+          })
         }
       />
       {isFull && (

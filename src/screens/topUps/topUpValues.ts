@@ -1,9 +1,4 @@
-import type {
-  MobileNetwork,
-  PreviewTopUpData,
-  TopUpBatch,
-  TopUpCountry,
-} from '../../services/api';
+import type { MobileNetwork, PreviewTopUpData, TopUpBatch, TopUpCountry } from '../../services/api';
 
 export interface RecipientValues {
   phone: string;
