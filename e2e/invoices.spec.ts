@@ -190,3 +190,32 @@ test('filters the list by status', async ({ page, account }) => {
 
   await expect(page.getByRole('button', { name: 'Bello Interiors' })).toHaveText([/INV-0001/]);
 });
+
+test('keeps a half-typed line when its sheet is dismissed', async ({ page, account }) => {
+  await openApp(page, account, '/invoices/new');
+  await addItem(page, 'Table linen', '3', '15,000');
+  await getButton(page, 'Add item').click();
+  await getField(page, 'Unit price').fill('249,50');
+  await getButton(page, 'Dismiss').click({ position: { x: 10, y: 4 } });
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await getButton(page, 'Add item').click();
+  await getField(page, 'Description').fill('Napkins');
+  await getButton(page, 'Add to invoice').click();
+
+  await expect(getText(page, '1 × ₦249.50')).toBeVisible();
+});
+
+test('removes the second of two lines after opening the first', async ({ page, account }) => {
+  await openApp(page, account, '/invoices/new');
+  await addItem(page, 'Table linen', '3', '15,000');
+  await addItem(page, 'Napkins', '2', '500');
+  await getText(page, 'Table linen').click();
+  await getButton(page, 'Save item').click();
+  await getText(page, 'Napkins').click();
+  await expect(getField(page, 'Unit price')).toHaveValue('500.00');
+
+  await getButton(page, 'Remove').click();
+
+  await expect(page.getByRole('button', { name: ' × ₦' })).toHaveText([/Table linen/]);
+});

@@ -51,7 +51,7 @@ export function useDraftActions(): DraftActions {
   return {
     async saveDraft(draft) {
       const outcome = await dispatch(saveDraft(scope, draft));
-      if (outcome === 'queued') showToast('Saved on this phone. It will sync by itself.');
+      if (outcome === 'queued') showToast('Saved. It will sync by itself.');
       return outcome;
     },
     async confirmDiscard(draft) {

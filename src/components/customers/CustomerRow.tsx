@@ -14,7 +14,7 @@ export function CustomerRow({ customer, onPress }: CustomerRowProps): ReactNode 
     <ListRow
       title={name}
       subtitle={draft ? describeDraft(draft) : (email ?? phone ?? 'No contact details')}
-      subtitleLineCount={draft ? 3 : 1}
+      subtitleLineCount={draft ? 5 : 1}
       leading={<Avatar name={name} tone={draft && 'neutral'} />}
       status={draft && getDraftStatus(draft)}
       onPress={onPress}

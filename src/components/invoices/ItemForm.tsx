@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { useDebouncedValue, useFormSubmit, useMoneyFormatter } from '../../hooks';
 import { useItemSuggestions } from '../../hooks/useInvoices';
@@ -11,7 +11,6 @@ import { AmountField, StepperField, TextField } from '../form';
 import { Button, ButtonRow, DetailRow, Text, Touchable } from '../ui';
 
 const MAX_SEARCH_LENGTH = 100;
-const EMPTY_ITEM: InvoiceItem = { description: '', quantity: 1, unitPriceMinor: 0 };
 
 interface ItemFormPartProps {
   form: UseFormReturn<InvoiceItem>;
@@ -80,16 +79,14 @@ function LineTotal({ form, currency }: ItemFormPartProps): ReactNode {
   );
 }
 
-interface ItemFormProps {
-  /** Omit it for a new item. */
-  item?: InvoiceItem;
-  currency: CurrencyCode;
+interface ItemFormProps extends ItemFormPartProps {
   onSave: (item: InvoiceItem) => void;
-  onRemove: () => void;
+  /** Omit it for a new item. */
+  onRemove?: () => void;
 }
 
-export function ItemForm({ item, currency, onSave, onRemove }: ItemFormProps): ReactNode {
-  const form = useForm({ defaultValues: item ?? EMPTY_ITEM });
+export function ItemForm({ form, currency, onSave, onRemove }: ItemFormProps): ReactNode {
+  const isNew = onRemove === undefined;
   const submit = useFormSubmit(form, (values) =>
     onSave({ ...values, description: values.description.trim() }),
   );
@@ -108,7 +105,7 @@ export function ItemForm({ item, currency, onSave, onRemove }: ItemFormProps): R
             : undefined
         }
       />
-      {!item && <ItemSuggestions form={form} currency={currency} />}
+      {isNew && <ItemSuggestions form={form} currency={currency} />}
       <StepperField
         control={form.control}
         name="quantity"
@@ -130,8 +127,8 @@ export function ItemForm({ item, currency, onSave, onRemove }: ItemFormProps): R
       />
       <LineTotal form={form} currency={currency} />
       <ButtonRow>
-        {item && <Button variant="dangerSecondary" label="Remove" onPress={onRemove} />}
-        <Button label={item ? 'Save item' : 'Add to invoice'} onPress={submit} />
+        {onRemove && <Button variant="dangerSecondary" label="Remove" onPress={onRemove} />}
+        <Button label={isNew ? 'Add to invoice' : 'Save item'} onPress={submit} />
       </ButtonRow>
     </>
   );

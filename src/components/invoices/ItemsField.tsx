@@ -1,5 +1,5 @@
 import { memo, useCallback, useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type { InvoiceItem } from '../../services/api';
 import { spacing } from '../../theme';
@@ -10,6 +10,8 @@ import { ListCard, Row, Section, Sheet, TextButton, Touchable } from '../ui';
 import { toInvoiceTax, type InvoiceFormProps, type InvoiceFormValues } from './invoiceForm';
 import { ItemForm } from './ItemForm';
 import { ItemRow } from './ItemRow';
+
+const EMPTY_ITEM: InvoiceItem = { description: '', quantity: 1, unitPriceMinor: 0 };
 
 interface EditableItemRowProps extends InvoiceItem {
   currency: string;
@@ -40,25 +42,35 @@ function validateItems(items: InvoiceItem[], values: InvoiceFormValues): string 
 }
 
 /** A line is typed in a sheet with its own form, so typing renders none of the rows. */
-export function ItemsField({ form: { control } }: InvoiceFormProps): ReactNode {
+export function ItemsField({ form }: InvoiceFormProps): ReactNode {
+  const { control, getValues } = form;
   const currency = useWatch({ control, name: 'currency' });
-  const {
-    value: items,
-    error,
-    onChange,
-  } = useFormField<InvoiceFormValues, InvoiceItem[]>({
+  const { value: items, error, onChange } = useFormField<InvoiceFormValues, InvoiceItem[]>({
     control,
     name: 'items',
     validate: validateItems,
   });
+  // The form of a new item outlives its sheet, so dismissing the sheet loses no typing.
+  const newItemForm = useForm({ defaultValues: EMPTY_ITEM });
+  const isNewItemSaved = newItemForm.formState.isSubmitSuccessful;
+  const editedItemForm = useForm({ defaultValues: EMPTY_ITEM });
   // `index` is null for a new item. It outlives `isOpen` while the sheet slides away.
-  const [sheet, setSheet] = useState({ isOpen: false, index: null as number | null, openCount: 0 });
-  const openSheet = useCallback(
-    (index: number | null) =>
-      setSheet(({ openCount }) => ({ isOpen: true, index, openCount: openCount + 1 })),
-    [],
+  const [sheet, setSheet] = useState({ isOpen: false, index: null as number | null });
+  const closeSheet = (): void => setSheet({ ...sheet, isOpen: false });
+
+  const { reset: resetEditedItem } = editedItemForm;
+  const editItem = useCallback(
+    (index: number) => {
+      resetEditedItem(getValues('items')[index]);
+      setSheet({ isOpen: true, index });
+    },
+    [resetEditedItem, getValues],
   );
-  const closeSheet = (): void => setSheet((current) => ({ ...current, isOpen: false }));
+
+  function addItem(): void {
+    if (isNewItemSaved) newItemForm.reset();
+    setSheet({ isOpen: true, index: null });
+  }
 
   function commitItems(changedItems: InvoiceItem[]): void {
     // A second tap while the sheet closes must not add or remove another line.
@@ -85,7 +97,7 @@ export function ItemsField({ form: { control } }: InvoiceFormProps): ReactNode {
             {...item}
             currency={currency}
             index={index}
-            onEdit={openSheet}
+            onEdit={editItem}
           />
         ))}
         <Row style={styles.addRow}>
@@ -93,7 +105,7 @@ export function ItemsField({ form: { control } }: InvoiceFormProps): ReactNode {
             icon="add-circle"
             label={isFull ? `${INVOICE_LIMITS.itemCount} items is the limit` : 'Add item'}
             disabled={isFull}
-            onPress={() => openSheet(null)}
+            onPress={addItem}
           />
         </Row>
       </ListCard>
@@ -104,11 +116,11 @@ export function ItemsField({ form: { control } }: InvoiceFormProps): ReactNode {
         onClose={closeSheet}
       >
         <ItemForm
-          key={sheet.openCount}
-          item={sheet.index === null ? undefined : items[sheet.index]}
+          key={sheet.index}
+          form={sheet.index === null ? newItemForm : editedItemForm}
           currency={currency}
           onSave={saveItem}
-          onRemove={() => commitItems(items.filter((_item, index) => index !== sheet.index))}
+          onRemove={sheet.index === null ? undefined : () => commitItems(items.filter((_item, index) => index !== sheet.index))}
         />
       </Sheet>
     </Section>

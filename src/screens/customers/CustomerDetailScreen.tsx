@@ -1,44 +1,53 @@
 import type { ReactNode } from 'react';
 import { QueryScreen } from '../../components/common';
 import { QueuedDraftBanner } from '../../components/common/QueuedDraftBanner';
-import { Avatar, Button, Card, DetailRow, IconButton, Stack, Text } from '../../components/ui';
+import { Avatar, Button, IconButton, IconTile, ListCard, ListRow, Stack, Text } from '../../components/ui';
 import { useCopyText, usePermissions, useReference } from '../../hooks';
 import { useCustomer } from '../../hooks/useCustomers';
 import { useQueuedDrafts } from '../../hooks/useDraftQueue';
 import type { Customer } from '../../services/api';
+import type { IconName } from '../../types/icons';
 import type { ScreenProps } from '../../types/routes';
 import { CustomerInvoices } from './CustomerInvoices';
 import { CustomerPayments } from './CustomerPayments';
 
-function ContactRow({ label, value }: { label: string; value: string | null }): ReactNode {
+interface ContactRowProps {
+  label: string;
+  icon: IconName;
+  value: string;
+}
+
+function ContactRow({ label, icon, value }: ContactRowProps): ReactNode {
   const copyText = useCopyText();
-  return value ? (
-    <DetailRow
-      label={label}
-      value={value}
-      icon="content-copy"
-      onPress={() => copyText(value, label)}
+  return (
+    <ListRow
+      title={label}
+      subtitle={value}
+      subtitleLineCount={3}
+      leading={<IconTile icon={icon} tone="info" />}
+      trailing={<IconButton icon="content-copy" label={`Copy ${label.toLowerCase()}`} color="brand" onPress={() => copyText(value, label)} />}
     />
-  ) : (
-    <DetailRow label={label} value="Not added" valueColor="textSubtle" />
   );
 }
 
 function CustomerProfile({ customer }: { customer: Customer }): ReactNode {
   const { getCountryName } = useReference();
+  const { name, email, phone, country } = customer;
   return (
     <>
-      <Stack align="center" gap="sm">
-        <Avatar name={customer.name} size={72} />
+      <Stack align="center" gap="xs">
+        <Avatar name={name} size={72} />
         <Text variant="title" role="heading" align="center">
-          {customer.name}
+          {name}
         </Text>
+        <Text variant="secondary" align="center">{getCountryName(country)}</Text>
       </Stack>
-      <Card>
-        <ContactRow label="Email" value={customer.email} />
-        <ContactRow label="Phone" value={customer.phone} />
-        <DetailRow label="Country" value={getCountryName(customer.country)} />
-      </Card>
+      {(email || phone) && (
+        <ListCard>
+          {email && <ContactRow label="Email" icon="mail" value={email} />}
+          {phone && <ContactRow label="Phone" icon="phone" value={phone} />}
+        </ListCard>
+      )}
     </>
   );
 }

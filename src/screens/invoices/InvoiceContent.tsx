@@ -18,6 +18,7 @@ export function InvoiceContent({ invoice }: { invoice: Invoice }): ReactNode {
         <ListRow
           title={customerName}
           subtitle={invoice.customerEmail ?? invoice.customerPhone}
+          subtitleLineCount={1}
           leading={<Avatar name={customerName} />}
           onPress={
             hasPermission('customer.view')

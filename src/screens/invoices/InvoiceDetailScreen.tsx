@@ -121,7 +121,7 @@ export default function InvoiceDetailScreen({
     <QueryScreen
       title={query.data?.number ? `Invoice ${query.data.number}` : 'Invoice'}
       query={query}
-      offlineMessage={canManage ? 'Sending and marking paid need a connection' : undefined}
+      offlineMessage={canManage ? 'Reconnect to send or mark paid' : undefined}
       renderFooter={renderFooter}
       renderActions={(invoice) => (
         <InvoiceSheets
@@ -144,8 +144,8 @@ export default function InvoiceDetailScreen({
             />
           )}
           <InvoiceSummaryCard invoice={invoice} />
-          <InvoiceContent invoice={invoice} />
           <InvoicePayments invoice={invoice} />
+          <InvoiceContent invoice={invoice} />
           <InvoiceHistory invoice={invoice} />
         </>
       )}

@@ -70,7 +70,7 @@ export function OutsidePaymentForm({ invoice, onDone }: OutsidePaymentFormProps)
           name="amountMinor"
           label="Amount received"
           currency={invoice.currency}
-          hint={`${balance} is due`}
+          hint={`Balance: ${balance}`}
           required="Enter the amount that you received."
         />
       ) : (
@@ -93,7 +93,7 @@ export function OutsidePaymentForm({ invoice, onDone }: OutsidePaymentFormProps)
         name="note"
         label="Reference"
         icon="notes"
-        placeholder="Optional. Only your team sees it."
+        placeholder="Optional"
         onSubmit={submit}
       />
       <FormError control={control} />
