@@ -20,10 +20,18 @@ export function createPageSchema<Item extends z.ZodType>(
 }
 
 const instantSchema = z.iso.datetime().regex(/^[12]/);
+const dateSchema = z.iso.date().regex(/^[12]/);
 const textSchema = z.string().refine((text) => !text.includes('\0'));
 
+function getSortValueSchema(column: Column): z.ZodType {
+  if (column.dataType === 'date') {
+    return instantSchema;
+  }
+  return column.getSQLType() === 'date' ? dateSchema : textSchema;
+}
+
 /**
- * Keyset pagination on a timestamp or text column, with the UUID `idColumn` as tie-breaker.
+ * Keyset pagination on a timestamp, date or text column, with the UUID `idColumn` as tie-breaker.
  * Select `limit + 1` rows with `startAfter` and `orderBy`, then pass them to `createPage`.
  */
 export class Keyset {
@@ -43,7 +51,7 @@ export class Keyset {
     }
     const decodedCursor = Buffer.from(cursor, 'base64url').toString();
     const [id, sortValue] = [decodedCursor.slice(0, 36), decodedCursor.slice(36)];
-    const sortValueSchema = this.sortColumn.dataType === 'date' ? instantSchema : textSchema;
+    const sortValueSchema = getSortValueSchema(this.sortColumn);
     if (!z.tuple([z.uuid(), sortValueSchema]).safeParse([id, sortValue]).success) {
       throw Problem.invalidField('cursor', 'This list changed. Refresh it to continue.');
     }

@@ -1,10 +1,10 @@
 import { Inject, Injectable } from '@nestjs/common';
-import { and, desc, eq, gt, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 import type { Member } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { Database } from '../database/database.js';
-import { payments } from '../payments/payments.tables.js';
+import { matchReservations } from '../payments/reservations.js';
 import { sumAmounts } from '../portable/money-math.js';
 import {
   COMPLETED_STATUSES,
@@ -47,7 +47,7 @@ export class InvoiceDetailService {
           .orderBy(desc(outsidePayments.createdAt))
           .limit(MAX_ENTRY_COUNT),
         this.listCompleted(business.id, 'payment', [invoiceId]),
-        this.hasPendingAttempt(business.id, invoiceId),
+        this.isReserved(invoiceId),
       ]);
     const visiblePayments = permissions.includes('payment.view') ? onlinePayments : [];
     const refundedIds = visiblePayments.filter((row) => row.refundedMinor > 0).map((row) => row.id);
@@ -91,20 +91,8 @@ export class InvoiceDetailService {
       .limit(MAX_ENTRY_COUNT);
   }
 
-  private async hasPendingAttempt(businessId: string, invoiceId: string): Promise<boolean> {
-    const attempts = await this.database.db
-      .select({ id: transactions.id })
-      .from(transactions)
-      .innerJoin(payments, eq(payments.id, transactions.id))
-      .where(
-        and(
-          eq(transactions.businessId, businessId),
-          eq(transactions.sourceId, invoiceId),
-          eq(transactions.status, 'pending'),
-          gt(payments.expiresAt, this.clock.now()),
-        ),
-      )
-      .limit(1);
-    return attempts.length > 0;
+  private async isReserved(invoiceId: string): Promise<boolean> {
+    const reservations = matchReservations(invoiceId, this.clock.now());
+    return (await this.database.db.$count(transactions, reservations)) > 0;
   }
 }

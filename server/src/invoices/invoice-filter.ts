@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, lt, lte, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lt, lte, type SQL } from 'drizzle-orm';
 import { matchSearch } from '../database/search.js';
 import type { InvoiceFilter } from './invoices.schemas.js';
 import { invoices } from './invoices.tables.js';
@@ -6,8 +6,7 @@ import { invoices } from './invoices.tables.js';
 function matchStatus(status: InvoiceFilter['status'], today: string): SQL | undefined {
   switch (status) {
     case undefined:
-      // Listing every value lets a due-date range use `invoices_due_date_index`.
-      return inArray(invoices.status, invoices.status.enumValues);
+      return undefined;
     case 'unpaid':
       return eq(invoices.status, 'sent');
     case 'sent':

@@ -16,6 +16,7 @@ import type {
 import { invoices, type InvoiceRow } from './invoices.tables.js';
 
 const NEWEST_FIRST = new Keyset(invoices.createdAt, invoices.id, 'descending');
+const EARLIEST_DUE_FIRST = new Keyset(invoices.dueDate, invoices.id, 'ascending');
 
 /** Omits `items`, which can hold 100 lines. */
 const summaryColumns = {
@@ -61,20 +62,23 @@ export class InvoiceListService {
   async selectPage({ business }: Member, query: InvoiceQuery): Promise<Page<ListedInvoice>> {
     const now = this.clock.now();
     const today = getLocalDate(now, business.timeZone);
+    // Sorting by the column that a range filters lets one index serve both.
+    const sortField = (query.dueFrom ?? query.dueTo) ? 'dueDate' : 'createdAt';
+    const keyset = sortField === 'dueDate' ? EARLIEST_DUE_FIRST : NEWEST_FIRST;
     const rows = await this.database.db
       .select(summaryColumns)
       .from(invoices)
       .where(
-        and(buildInvoiceFilter(business.id, today, query), NEWEST_FIRST.startAfter(query.cursor)),
+        and(buildInvoiceFilter(business.id, today, query), keyset.startAfter(query.cursor)),
       )
-      .orderBy(...NEWEST_FIRST.orderBy)
+      .orderBy(...keyset.orderBy)
       .limit(query.limit + 1);
     const summaries = rows.map((row) => ({
       ...row,
       status: getInvoiceStatus(row, now, business.timeZone),
       balanceMinor: getBalanceMinor(row),
     }));
-    return NEWEST_FIRST.createPage(summaries, query.limit, (row) => row.createdAt);
+    return keyset.createPage(summaries, query.limit, (row) => row[sortField]);
   }
 
   /** Reads only unpaid invoices, so its cost does not grow with the paid ones. */

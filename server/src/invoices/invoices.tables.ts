@@ -66,7 +66,8 @@ export const invoices = pgTable(
       index('invoices_status_index').on(table.businessId, table.status, ...listOrder),
       index('invoices_currency_index').on(table.businessId, table.currency, ...listOrder),
       index('invoices_customer_index').on(table.customerId, ...listOrder),
-      index('invoices_due_date_index').on(table.businessId, table.status, table.dueDate),
+      index('invoices_due_date_index').on(table.businessId, table.dueDate, table.id),
+      index('invoices_status_due_date_index').on(table.businessId, table.status, table.dueDate, table.id),
       index('invoices_search_index').using(
         'gin',
         table.businessId,

@@ -95,3 +95,23 @@ it('omits another business’s invoices', async () => {
     totals: [],
   });
 });
+
+describe('a due-date range', () => {
+  it('continues from the cursor by due date', async () => {
+    const { owner } = await createInvoiceBook();
+    const { nextCursor } = await listInvoices(owner, { dueFrom: '2027-01-01', limit: 4 });
+
+    const { items } = await listInvoices(owner, { dueFrom: '2027-01-01', cursor: nextCursor });
+
+    expect(items).toMatchObject([{ dueDate: '2027-02-01' }]);
+  });
+
+  it('refuses the cursor of a list without one', async () => {
+    const { owner } = await createInvoiceBook();
+    const { nextCursor } = await listInvoices(owner, { limit: 1 });
+
+    const response = await owner.api.get('/invoices', { dueTo: '2027-12-31', cursor: nextCursor });
+
+    expect(response.status).toBe(422);
+  });
+});

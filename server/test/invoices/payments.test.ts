@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createOwner, type TestMember } from '../support/accounts.js';
+import { createOwner, PIN, type TestMember } from '../support/accounts.js';
 import {
   createInvoice,
   createSentInvoice,
@@ -69,6 +69,21 @@ describe('an online payment', () => {
     const payments = await Promise.all([1, 2].map(() => payOnline(owner, id, 10_000)));
 
     expect(payments.filter((payment) => payment.requiresRefund)).toHaveLength(1);
+  });
+});
+
+it('shows a refund without reopening the invoice', async () => {
+  const owner = await createOwner(server);
+  const { id } = await createSentInvoice(owner);
+  const payment = await payOnline(owner, id, 10_000);
+
+  await owner.api.post('/refunds', { paymentId: payment.id, amountMinor: 2500, pin: PIN }).expect(200);
+  await server.runDueWork();
+
+  expect(await getInvoice(owner, id)).toMatchObject({
+    status: 'paid',
+    refundedMinor: 2500,
+    refunds: [{ amountMinor: 2500 }],
   });
 });
 
