@@ -669,7 +669,8 @@ CREATE INDEX "invoices_list_index" ON "invoices" USING btree ("business_id","cre
 CREATE INDEX "invoices_status_index" ON "invoices" USING btree ("business_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "invoices_currency_index" ON "invoices" USING btree ("business_id","currency","created_at","id");--> statement-breakpoint
 CREATE INDEX "invoices_customer_index" ON "invoices" USING btree ("customer_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "invoices_due_date_index" ON "invoices" USING btree ("business_id","status","due_date");--> statement-breakpoint
+CREATE INDEX "invoices_due_date_index" ON "invoices" USING btree ("business_id","due_date","id");--> statement-breakpoint
+CREATE INDEX "invoices_status_due_date_index" ON "invoices" USING btree ("business_id","status","due_date","id");--> statement-breakpoint
 CREATE INDEX "invoices_search_index" ON "invoices" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_number_index" ON "invoices" USING btree ("business_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_pay_token_index" ON "invoices" USING btree ("pay_token") WHERE "invoices"."pay_token" is not null;--> statement-breakpoint

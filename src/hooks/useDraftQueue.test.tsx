@@ -65,8 +65,8 @@ test('sign-out warns about the unsynced drafts of every business', async () => {
 test('a confirmed sign-out removes the drafts from the device', async () => {
   const { user } = await renderQueue('business-1');
 
-    await user.press(screen.getByRole('button', { name: 'Leave' }));
-    await user.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await user.press(screen.getByRole('button', { name: 'Leave' }));
+  await user.press(await screen.findByRole('button', { name: 'Sign out' }));
 
   await waitFor(async () => expect(await readStoredDrafts('user-1')).toEqual([]));
 });

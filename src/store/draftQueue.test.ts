@@ -100,7 +100,10 @@ describe('saving', () => {
 describe('syncing', () => {
   test('uploads a customer before their invoice, also if it was edited later', async () => {
     const app = await startApp();
-    await app.saveOffline(createCustomerDraft('customer'), createInvoiceDraft('invoice', 'customer'));
+    await app.saveOffline(
+      createCustomerDraft('customer'),
+      createInvoiceDraft('invoice', 'customer'),
+    );
     jest.advanceTimersByTime(1000);
     await app.saveOffline(createCustomerDraft('customer', 'Edited'));
 
@@ -193,7 +196,10 @@ describe('storage', () => {
   });
 
   test('ignores drafts of another storage version', async () => {
-    await AsyncStorage.setItem('draft-queue:v0:user-1:business-1:old', '{"id":"old","userId":"user-1"}');
+    await AsyncStorage.setItem(
+      'draft-queue:v0:user-1:business-1:old',
+      '{"id":"old","userId":"user-1"}',
+    );
 
     expect((await startApp()).getQueue()).toEqual([]);
   });

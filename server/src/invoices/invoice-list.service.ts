@@ -68,9 +68,7 @@ export class InvoiceListService {
     const rows = await this.database.db
       .select(summaryColumns)
       .from(invoices)
-      .where(
-        and(buildInvoiceFilter(business.id, today, query), keyset.startAfter(query.cursor)),
-      )
+      .where(and(buildInvoiceFilter(business.id, today, query), keyset.startAfter(query.cursor)))
       .orderBy(...keyset.orderBy)
       .limit(query.limit + 1);
     const summaries = rows.map((row) => ({

@@ -67,7 +67,12 @@ export const invoices = pgTable(
       index('invoices_currency_index').on(table.businessId, table.currency, ...listOrder),
       index('invoices_customer_index').on(table.customerId, ...listOrder),
       index('invoices_due_date_index').on(table.businessId, table.dueDate, table.id),
-      index('invoices_status_due_date_index').on(table.businessId, table.status, table.dueDate, table.id),
+      index('invoices_status_due_date_index').on(
+        table.businessId,
+        table.status,
+        table.dueDate,
+        table.id,
+      ),
       index('invoices_search_index').using(
         'gin',
         table.businessId,

@@ -77,7 +77,9 @@ it('shows a refund without reopening the invoice', async () => {
   const { id } = await createSentInvoice(owner);
   const payment = await payOnline(owner, id, 10_000);
 
-  await owner.api.post('/refunds', { paymentId: payment.id, amountMinor: 2500, pin: PIN }).expect(200);
+  await owner.api
+    .post('/refunds', { paymentId: payment.id, amountMinor: 2500, pin: PIN })
+    .expect(200);
   await server.runDueWork();
 
   expect(await getInvoice(owner, id)).toMatchObject({

@@ -45,7 +45,11 @@ function validateItems(items: InvoiceItem[], values: InvoiceFormValues): string 
 export function ItemsField({ form }: InvoiceFormProps): ReactNode {
   const { control, getValues } = form;
   const currency = useWatch({ control, name: 'currency' });
-  const { value: items, error, onChange } = useFormField<InvoiceFormValues, InvoiceItem[]>({
+  const {
+    value: items,
+    error,
+    onChange,
+  } = useFormField<InvoiceFormValues, InvoiceItem[]>({
     control,
     name: 'items',
     validate: validateItems,
@@ -120,7 +124,11 @@ export function ItemsField({ form }: InvoiceFormProps): ReactNode {
           form={sheet.index === null ? newItemForm : editedItemForm}
           currency={currency}
           onSave={saveItem}
-          onRemove={sheet.index === null ? undefined : () => commitItems(items.filter((_item, index) => index !== sheet.index))}
+          onRemove={
+            sheet.index === null
+              ? undefined
+              : () => commitItems(items.filter((_item, index) => index !== sheet.index))
+          }
         />
       </Sheet>
     </Section>

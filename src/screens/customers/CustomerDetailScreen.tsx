@@ -1,7 +1,16 @@
 import type { ReactNode } from 'react';
 import { QueryScreen } from '../../components/common';
 import { QueuedDraftBanner } from '../../components/common/QueuedDraftBanner';
-import { Avatar, Button, IconButton, IconTile, ListCard, ListRow, Stack, Text } from '../../components/ui';
+import {
+  Avatar,
+  Button,
+  IconButton,
+  IconTile,
+  ListCard,
+  ListRow,
+  Stack,
+  Text,
+} from '../../components/ui';
 import { useCopyText, usePermissions, useReference } from '../../hooks';
 import { useCustomer } from '../../hooks/useCustomers';
 import { useQueuedDrafts } from '../../hooks/useDraftQueue';
@@ -25,7 +34,14 @@ function ContactRow({ label, icon, value }: ContactRowProps): ReactNode {
       subtitle={value}
       subtitleLineCount={3}
       leading={<IconTile icon={icon} tone="info" />}
-      trailing={<IconButton icon="content-copy" label={`Copy ${label.toLowerCase()}`} color="brand" onPress={() => copyText(value, label)} />}
+      trailing={
+        <IconButton
+          icon="content-copy"
+          label={`Copy ${label.toLowerCase()}`}
+          color="brand"
+          onPress={() => copyText(value, label)}
+        />
+      }
     />
   );
 }
@@ -40,7 +56,9 @@ function CustomerProfile({ customer }: { customer: Customer }): ReactNode {
         <Text variant="title" role="heading" align="center">
           {name}
         </Text>
-        <Text variant="secondary" align="center">{getCountryName(country)}</Text>
+        <Text variant="secondary" align="center">
+          {getCountryName(country)}
+        </Text>
       </Stack>
       {(email || phone) && (
         <ListCard>

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { createApiStub, createProblem, renderScreen, setOnline } from '../../../dev/jest';
+import {
+  createApiStub,
+  createProblem,
+  NO_RESPONSE,
+  renderScreen,
+  setOnline,
+} from '../../../dev/jest';
 import { toFormValues } from '../../components/invoices/invoiceForm';
 import * as itemRowModule from '../../components/invoices/ItemRow';
 import type { InvoiceDraft } from '../../services/drafts';
@@ -30,9 +36,15 @@ function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name });
 }
 
-async function chooseCurrency(user: Awaited<ReturnType<typeof renderEditor>>['user'], code: string) {
+async function chooseCurrency(
+  user: Awaited<ReturnType<typeof renderEditor>>['user'],
+  code: string,
+) {
   await user.press(getButton(/^Currency/));
-  await user.press(await screen.findByRole('radio', { name: new RegExp(code) }));
+  // The library reads the hidden style of the picker's own button as hiding its options too.
+  await user.press(
+    await screen.findByText(new RegExp(`^${code}`), { includeHiddenElements: true }),
+  );
 }
 
 test('rounds 7.5% of ₦1,003.00 half up', async () => {
@@ -105,4 +117,13 @@ test('cannot send while offline', async () => {
   await setOnline(false);
 
   expect(getButton('Send invoice')).toBeDisabled();
+});
+
+test('says that an invoice was not sent when it could only be queued', async () => {
+  const { user, api } = await renderEditor();
+  api.on(SAVE_INVOICE, NO_RESPONSE);
+
+  await user.press(getButton('Send invoice'));
+
+  expect(await screen.findByText(/^Not sent yet/)).toBeOnTheScreen();
 });

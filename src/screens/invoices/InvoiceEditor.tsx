@@ -14,7 +14,7 @@ import {
 } from '../../components/invoices/invoiceForm';
 import { FormTotalRows } from '../../components/invoices/InvoiceTotalRows';
 import { Button, ButtonRow } from '../../components/ui';
-import { useAppNavigation, useDates, useFormSubmit, useIsOnline } from '../../hooks';
+import { useAppNavigation, useDates, useFormSubmit, useIsOnline, useToast } from '../../hooks';
 import { useDraftActions, useQueuedDrafts, useRejectionErrors } from '../../hooks/useDraftQueue';
 
 type Intent = 'save' | 'send';
@@ -75,6 +75,7 @@ export function InvoiceEditor({
   ...props
 }: InvoiceEditorProps): ReactNode {
   const navigation = useAppNavigation();
+  const showToast = useToast();
   const { saveDraft } = useDraftActions();
   const [id] = useState(() => props.id ?? createUuid());
   const queuedDraft = useQueuedDrafts('invoice').find((draft) => draft.id === props.id);
@@ -86,6 +87,8 @@ export function InvoiceEditor({
     const body = toInvoiceBody(values);
     const outcome = await saveDraft({ kind: 'invoice', id, isNew, body, customerName });
     const params = { invoiceId: id, opensSendSheet: intent === 'send' };
+    if (outcome === 'queued' && intent === 'send')
+      showToast('Not sent yet. It’s saved as a draft, so send it once it has synced.', 'error');
     if (outcome === 'queued') navigation.goBack();
     else if (isNew) navigation.replace('InvoiceDetail', params);
     else navigation.popTo('InvoiceDetail', params);
