@@ -74,7 +74,7 @@ test('declines an invitation in the switcher', async ({ page, account }) => {
     'Finance',
   );
   await openApp(page, account);
-  await getButton(page, 'Okafor Textiles 1 invite').click();
+  await getButton(page, 'Okafor Textiles 1 invitation').click();
   await getButton(getSwitcher(page), 'Decline').click();
   await getButton(
     page.getByRole('dialog', { name: 'Decline this invitation?' }),

@@ -77,7 +77,7 @@ test('resends an invitation', async ({ page, account }) => {
   const { email } = await inviteByEmail(account, createEmail(), 'Finance');
   await openApp(page, account, '/team');
   await getRow(page, email).click();
-  await getButton(page, 'Resend invitation').click();
+  await getRow(page, 'Resend invitation').click();
 
   await expect(getText(page, 'Invitation sent again')).toBeVisible();
 });
@@ -147,4 +147,16 @@ test('creates, edits and deletes a custom role', async ({ page, account }) => {
   await getButton(page, 'Delete').click();
   await getButton(page, 'Delete role').click();
   await expect(getText(page, 'Make your own role')).toBeVisible();
+});
+
+test('searches a large team by role', async ({ page, account }) => {
+  const { email } = await inviteByEmail(account, createEmail(), 'Finance');
+  await Promise.all(
+    Array.from({ length: 6 }, () => inviteByEmail(account, createEmail(), 'Sales')),
+  );
+  await openApp(page, account, '/team');
+  await page.getByRole('searchbox').fill('finance');
+
+  await expect(getRow(page, '@okafor.example')).toContainText([email]);
+  await expect(getRow(page, '@okafor.example')).toHaveCount(1);
 });

@@ -24,7 +24,7 @@ test('switcher', async ({ page, account }) => {
   await postDevRoute(`businesses/${businessId}/agent`);
   await inviteByEmail(await createAccount({ businessName: LONG_NAME }), account.email, 'Finance');
   await openApp(page, account);
-  await expect(getText(page, '1 invite')).toBeVisible();
+  await expect(page.getByRole('img', { name: '1 invitation' })).toBeVisible();
   await captureScreen(page, 'business-home');
 
   await page.getByRole('button', { name: 'Okafor Textiles' }).click();

@@ -33,7 +33,7 @@ test('team', async ({ page, account }) => {
   await captureScreen(page, 'team');
 
   await page.getByRole('button', { name: 'Expires' }).click();
-  await expect(getButton(page, 'Resend invitation')).toBeVisible();
+  await expect(getText(page, 'Resend invitation')).toBeVisible();
   await captureScreen(page, 'team-invitation-actions');
 });
 

@@ -8,7 +8,8 @@ export interface Entry {
   label: string;
   icon: IconName;
   route: ParameterlessRouteName;
-  permission?: Permission;
+  /** Any one permission of a list suffices. */
+  permission?: Permission | Permission[];
   tone?: Tone;
   description?: string;
 }
@@ -111,7 +112,7 @@ export const MENU_SECTIONS: { title: string; entries: Entry[] }[] = [
         icon: 'event',
         tone: 'info',
         route: 'Schedules',
-        permission: 'transfer.create',
+        permission: ['transfer.create', 'transfer.approve'],
       },
 
       {

@@ -22,16 +22,19 @@ export function useBusiness(): MemberBusiness {
   return business;
 }
 
+/** One permission, or a list of which any one suffices. */
+type PermissionRule = Permission | Permission[];
+
 interface Permissions {
   /** True for `undefined`, which stands for "no permission required". */
-  hasPermission: (permission: Permission | undefined) => boolean;
-  filterPermitted: <Item extends { permission?: Permission }>(items: readonly Item[]) => Item[];
+  hasPermission: (permission: PermissionRule | undefined) => boolean;
+  filterPermitted: <Item extends { permission?: PermissionRule }>(items: readonly Item[]) => Item[];
 }
 
 export function usePermissions(): Permissions {
   const granted = useContext(AccountContext)?.business?.permissions ?? [];
   const hasPermission: Permissions['hasPermission'] = (permission) =>
-    permission === undefined || granted.includes(permission);
+    permission === undefined || [permission].flat().some((name) => granted.includes(name));
   return {
     hasPermission,
     filterPermitted: (items) => items.filter((item) => hasPermission(item.permission)),

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAccount, useAppNavigation, useBusiness, useReference, useSession } from '../../hooks';
 import { useReceivedInvitations } from '../../hooks/useBusinesses';
 import { useAppDispatch, useAppSelector } from '../../store';
@@ -11,6 +11,7 @@ import {
   Avatar,
   Button,
   Icon,
+  IconTile,
   RadioRow,
   Section,
   Sheet,
@@ -84,7 +85,9 @@ export function BusinessSwitcher(): ReactNode {
         </Text>
         <Icon name="expand-more" />
         {invitations.length > 0 && (
-          <StatusBadge label={formatCount(invitations.length, 'invite')} tone="info" />
+          <View role="img" aria-label={formatCount(invitations.length, 'invitation')}>
+            <IconTile icon="mail" tone="info" size={26} isRound />
+          </View>
         )}
       </Touchable>
       <Sheet

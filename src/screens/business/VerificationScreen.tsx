@@ -46,8 +46,8 @@ const HEADERS: Record<
   rejected: {
     icon: 'gpp-bad',
     tone: 'danger',
-    title: 'We couldn’t verify you',
-    message: 'Correct your details, then submit them again.',
+    title: 'We couldn’t verify your details',
+    message: 'Correct them, then submit them again.',
   },
 };
 
@@ -117,7 +117,7 @@ export default function VerificationScreen(): ReactNode {
               status={VERIFICATION_STATUSES[state]}
             />
             {rejectionReason && (
-              <Banner icon="error-outline" tone="danger" title="Why" message={rejectionReason} />
+              <Banner icon="error-outline" tone="danger" title="Reason" message={rejectionReason} />
             )}
             <Section title="Legal details" action={{ label: 'Edit', onPress: openDetails }}>
               <LegalDetailsCard details={details} />

@@ -4,7 +4,7 @@ import { NoDataState, Screen } from '../../components/common';
 import { RefetchErrorBanner, useRefetchOnFocus } from '../../components/common/queryStatus';
 import { MissingAccountBanner } from '../../components/settlements/MissingAccountBanner';
 import { ListSkeleton, Skeleton } from '../../components/ui';
-import { useIsOnline } from '../../hooks';
+import { useIsOnline, useRefreshQueries } from '../../hooks';
 import { useHome } from '../../hooks/useHome';
 import { BalanceCard } from './BalanceCard';
 import { HomeHeader } from './HomeHeader';
@@ -17,13 +17,15 @@ const BALANCE_CARD_HEIGHT = 180;
 export default function HomeScreen(): ReactNode {
   const query = useHome();
   useRefetchOnFocus(query, true);
+  // A pull also reloads the user's role and invitations.
+  const refreshQueries = useRefreshQueries();
   const home = query.data;
   const isLoading = useIsOnline() && !home && !query.error;
   return (
     <Screen
       header={<HomeHeader unreadCount={home?.unreadNotificationCount} />}
       updatedAt={query.dataUpdatedAt}
-      onRefresh={query.refetch}
+      onRefresh={refreshQueries}
     >
       <RefetchErrorBanner query={query} />
       {home && <ProfileBanner checklist={home.profileChecklist} />}

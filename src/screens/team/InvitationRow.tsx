@@ -40,12 +40,13 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
         onPress={isManageable && !isPending ? () => setIsSheetOpen(true) : undefined}
       />
       <ActionSheet
-        title={email}
+        title={`Invited as ${roleName}`}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         actions={[
           {
             label: 'Resend invitation',
+            description: `To ${email}`,
             icon: 'send',
             tone: 'info',
             onPress: () => resend.mutate(undefined, () => showToast('Invitation sent again')),

@@ -44,7 +44,7 @@ function PermissionSwitches({
     const labels = catalogue
       .filter((entry) => requires.includes(entry.permission))
       .map(({ label }) => label);
-    return labels.length > 0 ? `Needs: ${labels.join(' · ')}` : undefined;
+    return labels.length > 0 ? `Includes: ${labels.join(', ').toLowerCase()}` : undefined;
   }
 
   return groupPermissions(catalogue).map(({ title, entries }) => (
