@@ -10,6 +10,7 @@ import {
   PASSWORD,
   PIN,
   postDevRoute,
+  setDeviceSettings,
   test,
   waitForEmail,
 } from './support';
@@ -149,4 +150,30 @@ test('hides the business’s settings from a Sales member', async ({ page, accou
 
   await expect(getButton(page, 'Delete your account')).toBeVisible();
   await expect(getButton(page, /Delete this business|Plan/)).toBeHidden();
+});
+
+test('the PIN sheet leads to the PIN reset', async ({ page, account }) => {
+  await setDeviceSettings(page, { hasBiometrics: true });
+  await openApp(page, account, '/settings/biometrics');
+  await getButton(page, 'Not now').click();
+  await page.getByRole('switch', { name: /Confirm payments/ }).click();
+  await answerDialog(page, 'Save PIN');
+
+  await getButton(page, 'Forgot PIN?').click();
+
+  await expect(page.getByRole('heading', { name: 'Reset your PIN' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a screen that crashes is reported and offers a way back', async ({ page, account }) => {
+  await page.route('**/v1/fees', (route) => route.fulfill({ json: { items: null } }));
+  await openApp(page, account, '/settings');
+  await getButton(page, 'Fees').click();
+
+  await getButton(page, 'Go back').click();
+
+  await expect(getButton(page, 'Signed-in devices')).toBeVisible();
+  expect(await page.evaluate(() => fakeDevice.getEvents())).toContainEqual(
+    expect.objectContaining({ type: 'recordedError', businessId: account.businessId }),
+  );
 });

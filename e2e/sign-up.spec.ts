@@ -83,3 +83,11 @@ test('an invitee signs up without a business and sees the invitation', async ({
   await expect(getText(page, account.businessName)).toBeVisible();
   await expect(getText(page, 'You’re invited')).toBeVisible();
 });
+
+test('an invitation’s link opens above Welcome', async ({ page }) => {
+  await page.goto('/join');
+
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Create a business account')).toBeVisible();
+});

@@ -109,7 +109,7 @@ export async function createAccount({
   };
   await signUp({ body });
   const { data } = await verifySignUp({
-    body: { ...body, code: await readEmailedCode(body.email) },
+    body: { ...body, deviceName: 'Google Pixel 8', code: await readEmailedCode(body.email) },
   });
   const account = await loadAccount(data.token);
   if (hasPin)

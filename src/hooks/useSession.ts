@@ -1,6 +1,6 @@
 import { useAppDispatch, useAppSelector } from '../store';
 import { discardDrafts, selectUserDrafts } from '../store/draftQueue';
-import { revokeSession, selectBusiness, startSession } from '../store/session';
+import { endSession, revokeSession, selectBusiness, startSession } from '../store/session';
 import { formatCount } from '../utils/text';
 import { useConfirm } from './useConfirm';
 
@@ -9,6 +9,8 @@ interface SessionActions {
   startSession: (token: string) => Promise<void>;
   /** Asks for confirmation, then signs out. */
   confirmSignOut: () => Promise<void>;
+  /** Removes the session and the unsynced drafts of an account that has been deleted. */
+  clearDeletedAccount: () => Promise<void>;
   /** Remounts the stack on that business's Home. */
   switchBusiness: (businessId: string) => Promise<void>;
 }
@@ -20,6 +22,9 @@ export function useSession(): SessionActions {
   return {
     startSession: (token) => dispatch(startSession(token)),
     switchBusiness: (businessId) => dispatch(selectBusiness(businessId)),
+    async clearDeletedAccount() {
+      await Promise.all([dispatch(endSession()), dispatch(discardDrafts(drafts))]);
+    },
     async confirmSignOut() {
       const isConfirmed = await confirm({
         title: 'Sign out?',

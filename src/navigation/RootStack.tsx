@@ -47,15 +47,17 @@ const screens = definitions.map(([name, definition]) => ({
   component: createRouteComponent(definition),
 }));
 
-export const linking: LinkingOptions<ParamListBase> = {
-  prefixes: ['tillwell://'],
-  config: {
-    initialRouteName: INITIAL_ROUTE_NAMES.member,
-    screens: Object.fromEntries(
-      definitions.flatMap(([name, { path }]) => (path === undefined ? [] : [[name, path]])),
-    ),
-  },
-};
+const pathsByRouteName = Object.fromEntries(
+  definitions.flatMap(([name, { path }]) => (path === undefined ? [] : [[name, path]])),
+);
+
+/** A link opens above the session's first screen, so that it always has a way back. */
+export function createLinking(sessionAccess: RootStackProps['sessionAccess']): LinkingOptions<ParamListBase> {
+  return {
+    prefixes: ['tillwell://'],
+    config: { initialRouteName: INITIAL_ROUTE_NAMES[sessionAccess], screens: pathsByRouteName },
+  };
+}
 
 export function RootStack({ sessionAccess }: RootStackProps): ReactNode {
   return (

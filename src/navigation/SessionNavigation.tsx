@@ -8,7 +8,7 @@ import { AccountContext } from '../hooks/useAccount';
 import { useDraftSync } from '../hooks/useDraftQueue';
 import { useStartup } from '../hooks/useStartup';
 import { useTheme } from '../theme';
-import { linking, type RootStackProps } from './RootStack';
+import { createLinking, type RootStackProps } from './RootStack';
 
 const HOME_STATE = { routes: [{ name: 'Home' }] };
 
@@ -29,10 +29,11 @@ export function SessionNavigation({
   }
   const { account } = startup;
   const business = account?.business;
+  const sessionAccess = business ? 'member' : account ? 'noBusiness' : 'signedOut';
   const navigation = (
     <NavigationContainer
       key={`${account?.user.id}:${business?.id}`}
-      linking={linking}
+      linking={createLinking(sessionAccess)}
       initialState={hasOpenedBusiness ? HOME_STATE : undefined}
       onReady={() => business && setHasOpenedBusiness(true)}
       documentTitle={{ enabled: false }}
@@ -44,11 +45,11 @@ export function SessionNavigation({
     >
       {business ? (
         <MoneyProvider>
-          <Navigator sessionAccess="member" />
+          <Navigator sessionAccess={sessionAccess} />
         </MoneyProvider>
       ) : (
         <PortalProvider>
-          <Navigator sessionAccess={account ? 'noBusiness' : 'signedOut'} />
+          <Navigator sessionAccess={sessionAccess} />
         </PortalProvider>
       )}
     </NavigationContainer>

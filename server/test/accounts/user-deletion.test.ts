@@ -167,7 +167,9 @@ describe('carrying out a deletion', () => {
         $$ begin new.run_at = 'infinity'; return new; end $$;
       create trigger hold_job before insert on graphile_worker._private_jobs
         for each row execute function hold_job()`);
-    onTestFinished(async () => void (await server.db.execute(sql`drop function hold_job cascade`)));
+    onTestFinished(async () => {
+ await server.db.execute(sql`drop function hold_job cascade`);
+});
 
     await server.runDueWork();
 

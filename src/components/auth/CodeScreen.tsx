@@ -48,7 +48,7 @@ export function CodeScreen({
       </Stack>
       <CodeEntry email={email} onSubmit={submitCode} onResend={onResend} />
       <Text variant="secondary" align="center">
-        The code works for 10 minutes. If it isn’t in your inbox, look in spam.
+        It works for 10 minutes. No email? Look in spam.
       </Text>
     </Screen>
   );

@@ -83,7 +83,7 @@ export default function NotificationsScreen({
             <IconButton
               icon="done-all"
               label="Mark all as read"
-              disabled={markAllRead.isPending}
+              disabled={!isOnline || markAllRead.isPending}
               onPress={() => markAllRead.mutate()}
             />
           )}

@@ -12,8 +12,6 @@ import {
   sendDeletionCode,
   type UserDeletionBlockers,
 } from '../../services/api';
-import { useAppDispatch } from '../../store';
-import { endSession } from '../../store/session';
 import { DeletionConsequences, type Consequence } from './DeletionConsequences';
 
 const TITLE = 'Delete your account';
@@ -68,7 +66,7 @@ function OwnedBusinessCard({ id, name }: UserDeletionBlockers['businesses'][numb
 }
 
 function DeletionForm(): ReactNode {
-  const dispatch = useAppDispatch();
+  const { clearDeletedAccount } = useSession();
   const { email } = useAccount().user;
   const showToast = useToast();
   const form = useForm({ defaultValues: { password: '' } });
@@ -76,7 +74,7 @@ function DeletionForm(): ReactNode {
     sendCode: (body) => sendDeletionCode({ body }),
     async verifyCode(_values, code) {
       await createDeletionRequest({ body: { code } });
-      await dispatch(endSession());
+      await clearDeletedAccount();
       showToast('Your account is closed. We’ve emailed you a confirmation.');
     },
   });

@@ -10,6 +10,7 @@ import {
   useConfirm,
   useFormSubmit,
   useMoneyFormatter,
+  useOpenRoute,
   useOpenSubject,
   useRefreshQueries,
   useToast,
@@ -38,6 +39,7 @@ const CONSEQUENCES: Consequence[] = [
 
 function BalanceBlockers({ balances }: Pick<BusinessDeletionBlockers, 'balances'>): ReactNode {
   const formatMoney = useMoneyFormatter();
+  const openRoute = useOpenRoute();
   const rows = balances
     .flatMap(({ currency, availableMinor, pendingMinor }) => [
       {
@@ -67,6 +69,7 @@ function BalanceBlockers({ balances }: Pick<BusinessDeletionBlockers, 'balances'
             subtitle={subtitle}
             leading={<IconTile icon={icon} />}
             value={formatMoney(amountMinor, currency)}
+onPress={() => openRoute('Balances')}
           />
         ))}
       </ListCard>

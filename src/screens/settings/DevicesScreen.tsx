@@ -21,7 +21,7 @@ import {
 
 function SessionRow({ session }: { session: DeviceSession }): ReactNode {
   const { id, deviceName, isCurrent, createdAt, lastUsedAt } = session;
-  const { formatDay, formatDayAndTime } = useDates();
+  const { formatDay } = useDates();
   const confirm = useConfirm();
   const showToast = useToast();
   const revoke = useApiMutation(() => deleteSession({ path: { sessionId: id } }));
@@ -49,7 +49,7 @@ function SessionRow({ session }: { session: DeviceSession }): ReactNode {
   return (
     <ListRow
       title={deviceName}
-      subtitle={`Signed in: ${formatDayAndTime(createdAt)}\nLast used: ${isCurrent ? 'Now' : formatDay(lastUsedAt)}`}
+      subtitle={`Signed in: ${formatDay(createdAt)}\nLast used: ${isCurrent ? 'Now' : formatDay(lastUsedAt)}`}
       subtitleLineCount={4}
       leading={<IconTile icon="smartphone" tone={isCurrent ? 'brand' : 'info'} />}
       trailing={!isCurrent && revokeButton}

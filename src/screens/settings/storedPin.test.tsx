@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { createApiStub, createProblem, enterPin, renderScreen } from '../../../dev/jest';
+import type { ScreenProps } from '../../types/routes';
 import BiometricsScreen from './BiometricsScreen';
 import PinScreen from './PinScreen';
 
@@ -60,6 +61,11 @@ describe('saving the PIN behind biometrics', () => {
 });
 
 describe('changing the PIN', () => {
+  // The screen under test is the stack's first, so it has nowhere to go back to.
+  function PinForm(props: ScreenProps<'Pin'>) {
+    return <PinScreen {...props} navigation={{ ...props.navigation, goBack: jest.fn() }} />;
+  }
+
   async function changePin({ user }: Rendered) {
     await user.type(screen.getByLabelText('Current PIN'), '2580');
     await user.type(screen.getByLabelText('New PIN'), '7391');
@@ -69,7 +75,7 @@ describe('changing the PIN', () => {
   }
 
   it('updates the stored PIN', async () => {
-    const app = await renderWithSensor(PinScreen);
+    const app = await renderWithSensor(PinForm);
     await app.services.secureStorage.setPin(USER_ID, '2580');
 
     await changePin(app);
@@ -78,7 +84,7 @@ describe('changing the PIN', () => {
   });
 
   it('removes the stored PIN if the keychain refuses the new one', async () => {
-    const app = await renderWithSensor(PinScreen);
+    const app = await renderWithSensor(PinForm);
     await app.services.secureStorage.setPin(USER_ID, '2580');
     jest.spyOn(app.services.secureStorage, 'setPin').mockRejectedValue(new Error('Cancelled'));
 
@@ -88,7 +94,7 @@ describe('changing the PIN', () => {
   });
 
   it('stores nothing if no PIN was stored', async () => {
-    const app = await renderWithSensor(PinScreen);
+    const app = await renderWithSensor(PinForm);
 
     await changePin(app);
 
