@@ -52,7 +52,9 @@ const pathsByRouteName = Object.fromEntries(
 );
 
 /** A link opens above the session's first screen, so that it always has a way back. */
-export function createLinking(sessionAccess: RootStackProps['sessionAccess']): LinkingOptions<ParamListBase> {
+export function createLinking(
+  sessionAccess: RootStackProps['sessionAccess'],
+): LinkingOptions<ParamListBase> {
   return {
     prefixes: ['tillwell://'],
     config: { initialRouteName: INITIAL_ROUTE_NAMES[sessionAccess], screens: pathsByRouteName },

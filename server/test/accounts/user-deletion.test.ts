@@ -168,8 +168,8 @@ describe('carrying out a deletion', () => {
       create trigger hold_job before insert on graphile_worker._private_jobs
         for each row execute function hold_job()`);
     onTestFinished(async () => {
- await server.db.execute(sql`drop function hold_job cascade`);
-});
+      await server.db.execute(sql`drop function hold_job cascade`);
+    });
 
     await server.runDueWork();
 

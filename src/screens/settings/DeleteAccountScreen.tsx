@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { CodeScreen } from '../../components/auth/CodeScreen';
-import { CurrentPasswordField } from '../../components/auth/CredentialFields';
-import { FormScreen, QueryScreen } from '../../components/common';
+import { QueryScreen } from '../../components/common';
 import { Avatar, Banner, Button, ButtonRow, Card, Row, Stack, Text } from '../../components/ui';
 import { useAccount, useOpenRoute, useSession, useToast, useUserQuery } from '../../hooks';
 import { useCodeStep } from '../../hooks/useCodeStep';
@@ -13,6 +12,7 @@ import {
   type UserDeletionBlockers,
 } from '../../services/api';
 import { DeletionConsequences, type Consequence } from './DeletionConsequences';
+import { DeletionFormScreen } from './DeletionFormScreen';
 
 const TITLE = 'Delete your account';
 
@@ -81,33 +81,13 @@ function DeletionForm(): ReactNode {
 
   if (codeProps) return <CodeScreen title={TITLE} email={email} {...codeProps} />;
   return (
-    <FormScreen
+    <DeletionFormScreen
       title={TITLE}
+      warning="Your account is deleted as soon as you enter the code."
+      consequences={CONSEQUENCES}
       form={form}
-      confirmsDiscard={false}
-      footer={
-        <Button
-          variant="danger"
-          label="Email me a code to delete"
-          isLoading={form.formState.isSubmitting}
-          onPress={submit}
-        />
-      }
-    >
-      <Banner
-        tone="danger"
-        icon="warning"
-        title="This can’t be undone"
-        message="Your account is deleted as soon as you enter the code."
-      />
-      <DeletionConsequences consequences={CONSEQUENCES} />
-      <CurrentPasswordField
-        control={form.control}
-        name="password"
-        label="Your password"
-        onSubmit={submit}
-      />
-    </FormScreen>
+      submit={{ label: 'Email me a code to delete', onPress: submit }}
+    />
   );
 }
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { CurrentPasswordField } from '../../components/auth/CredentialFields';
-import { FormScreen, QueryScreen } from '../../components/common';
-import { Banner, Button, IconTile, ListCard, ListRow, Section } from '../../components/ui';
+import { QueryScreen } from '../../components/common';
+import { Banner, IconTile, ListCard, ListRow, Section } from '../../components/ui';
 import {
   useBusiness,
   useBusinessMutation,
@@ -21,6 +20,7 @@ import {
   type BusinessDeletionBlockers,
 } from '../../services/api';
 import { DeletionConsequences, type Consequence } from './DeletionConsequences';
+import { DeletionFormScreen } from './DeletionFormScreen';
 
 const TITLE = 'Delete this business';
 
@@ -69,7 +69,7 @@ function BalanceBlockers({ balances }: Pick<BusinessDeletionBlockers, 'balances'
             subtitle={subtitle}
             leading={<IconTile icon={icon} />}
             value={formatMoney(amountMinor, currency)}
-onPress={() => openRoute('Balances')}
+            onPress={() => openRoute('Balances')}
           />
         ))}
       </ListCard>
@@ -131,33 +131,13 @@ function DeletionForm(): ReactNode {
   });
 
   return (
-    <FormScreen
+    <DeletionFormScreen
       title={TITLE}
+      warning={`${name} has no money left, so it can be deleted.`}
+      consequences={CONSEQUENCES}
       form={form}
-      confirmsDiscard={false}
-      footer={
-        <Button
-          variant="danger"
-          label="Delete business"
-          isLoading={form.formState.isSubmitting}
-          onPress={submit}
-        />
-      }
-    >
-      <Banner
-        tone="danger"
-        icon="warning"
-        title="This can’t be undone"
-        message={`${name} has no money left, so it can be deleted.`}
-      />
-      <DeletionConsequences consequences={CONSEQUENCES} />
-      <CurrentPasswordField
-        control={form.control}
-        name="password"
-        label="Your password"
-        onSubmit={submit}
-      />
-    </FormScreen>
+      submit={{ label: 'Delete business', onPress: submit }}
+    />
   );
 }
 

@@ -50,7 +50,7 @@ export default function SettingsScreen(): ReactNode {
         <ListRow
           title={user.displayName ?? 'Add your name'}
           subtitle={user.email}
-subtitleLineCount={1}
+          subtitleLineCount={1}
           leading={
             <Avatar name={user.displayName ?? business?.name ?? user.email} tone="inverse" />
           }
