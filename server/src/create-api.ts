@@ -3,6 +3,7 @@ import { NestFactory, Reflector } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module.js';
 import { PageProblemFilter } from './checkout/page-problem.filter.js';
+import { Problem } from './common/problem.js';
 import { ValidationPipe } from './common/validation.pipe.js';
 import type { Dependencies } from './platform.module.js';
 
@@ -11,9 +12,12 @@ const MAX_BODY_BYTES = 256 * 1024;
 /** Builds the HTTP application. The caller starts it with `listen`. */
 export async function createApi(dependencies: Dependencies): Promise<NestFastifyApplication> {
   const { config, logger } = dependencies;
+  const problemFilter = new PageProblemFilter(logger);
   const adapter = new FastifyAdapter({
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: config.TRUSTED_PROXIES,
+    // The router rejects a malformed or overlong path before Nest's filters can run.
+    frameworkErrors: (_error, _request, reply) => problemFilter.sendProblem(reply, Problem.notFound('page')),
   });
   adapter.getInstance().addHook('onRequest', (_request, reply, done) => {
     // A phone's HTTP cache would otherwise keep financial data after sign-out.
@@ -44,6 +48,6 @@ export async function createApi(dependencies: Dependencies): Promise<NestFastify
   });
   app.useGlobalPipes(new ValidationPipe());
   app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
-  app.useGlobalFilters(new PageProblemFilter(logger));
+  app.useGlobalFilters(problemFilter);
   return app;
 }

@@ -5,11 +5,14 @@ import { COMPLETED_STATUSES } from '../transactions/transactions.tables.js';
 import type { Attempt } from './attempts.js';
 import { getAttemptPath, getPayPath } from './checkout-paths.js';
 import type { CheckoutPage, PageAction, PageNotice } from './page.js';
-import { buildMerchantHeader } from './payable-pages.js';
-import type { Payable } from './payable.js';
+import { buildClosedPage, buildMerchantHeader } from './payable-pages.js';
+import type { ClosedReason, Payable } from './payable.js';
 import { describeUnexpectedPayment, listReceiptRows } from './receipt-rows.js';
 
 type PageContent = Partial<CheckoutPage> & { notice: PageNotice };
+
+/** A payable that is closed for another reason would flag the money of a pending attempt. */
+const REASONS_THAT_HONOUR_RESERVATIONS: ClosedReason[] = ['link_inactive', 'charge_expired'];
 
 function buildPaidContent(payable: Payable, attempt: Attempt): PageContent {
   const { business, amountMinor, currency } = payable;
@@ -29,10 +32,10 @@ function buildPaidContent(payable: Payable, attempt: Attempt): PageContent {
         ? describeUnexpectedPayment(business.name)
         : `Thank you. ${receiptText}`,
     },
-    rows: [
+    rowGroups: [[
       ...listReceiptRows(attempt, business.timeZone),
       ...(balance ? [{ label: 'Left to pay', value: balance }] : []),
-    ],
+    ]],
     actions: balance ? [{ label: 'Back to the invoice', url: getPayPath(payable) }] : [],
   };
 }
@@ -95,10 +98,10 @@ function buildUnpaidContent(payable: Payable, attempt: Attempt): PageContent {
   const retryUrl = `${getPayPath(payable)}?retry=${attempt.id}`;
   return {
     notice,
-    rows: [
+    rowGroups: [[
       ...(attempt.failureCode ? [{ label: 'Reason code', value: attempt.failureCode }] : []),
       { label: 'Reference', value: attempt.reference },
-    ],
+    ]],
     actions: [{ label: 'Try again', url: retryUrl, isPrimary: true }],
   };
 }
@@ -114,6 +117,10 @@ export function buildAttemptPage(
   if (COMPLETED_STATUSES.includes(attempt.status)) {
     content = buildPaidContent(payable, attempt);
   } else if (hasReservation(attempt, now)) {
+    const { closedReason } = payable;
+    if (closedReason && !REASONS_THAT_HONOUR_RESERVATIONS.includes(closedReason)) {
+      return buildClosedPage(payable, closedReason);
+    }
     content = buildPendingContent(payable, attempt, isOwnAttempt, now);
   } else {
     content = buildUnpaidContent(payable, attempt);

@@ -14,6 +14,8 @@ const typedTextSchema = z
   .catch('')
   .transform((text) => text.slice(0, MAX_TYPED_LENGTH));
 
+const fieldsSchema = z.looseObject({}).catch({});
+
 const formValuesSchema = z.object({
   idempotencyKey: typedTextSchema,
   /** The amount in minor units that the page showed, where the payer cannot change it. */
@@ -29,7 +31,7 @@ export type FormValues = z.output<typeof formValuesSchema>;
 
 /** Never fails: a field that is missing or is not text reads as empty. */
 export function readFormValues(body: unknown): FormValues {
-  return formValuesSchema.parse(Object.assign({}, body));
+  return formValuesSchema.parse(fieldsSchema.parse(body));
 }
 
 export interface CheckoutInput {

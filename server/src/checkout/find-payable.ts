@@ -64,7 +64,7 @@ const findInvoicePayable: PayableFinder = async (executor, address, now) => {
     reservationLimit: 1,
     description: `Invoice ${invoice.number}`,
     statusText: isOpen ? dueText : undefined,
-    rows: [...listItemRows(invoice), ...listSummaryRows(invoice)],
+    rowGroups: [listItemRows(invoice), listSummaryRows(invoice)],
     note: invoice.note,
     customer: { id: invoice.customerId, name: invoice.customerName, email: invoice.customerEmail },
   };

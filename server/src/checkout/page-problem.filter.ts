@@ -25,7 +25,7 @@ function describeProblem({ status, message }: Problem): PageNotice {
  */
 @Catch()
 export class PageProblemFilter extends ProblemFilter {
-  protected override sendProblem(reply: FastifyReply, problem: Problem): void {
+  override sendProblem(reply: FastifyReply, problem: Problem): void {
     if (findUrlSource(reply.request.url)) {
       const notice = describeProblem(problem);
       sendPage(reply, { status: problem.status, title: notice.title, notice });

@@ -42,7 +42,7 @@ export interface CheckoutPage {
   notice?: PageNotice;
   /** Values that the payer copies into a banking app or dials. */
   instructions?: SummaryRow[];
-  rows?: SummaryRow[];
+  rowGroups?: SummaryRow[][];
   note?: string | null;
   form?: PageForm;
   actions?: PageAction[];

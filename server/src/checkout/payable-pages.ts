@@ -67,13 +67,13 @@ export function buildMerchantHeader(payable: Payable, money?: Money): CheckoutPa
 }
 
 function buildNoticePage(payable: Payable, status: number, notice: PageNotice): CheckoutPage {
-  const { rows, note } = payable;
+  const { rowGroups, note } = payable;
   return {
     status,
     title: notice.title,
     merchant: buildMerchantHeader(payable),
     notice,
-    rows,
+    rowGroups,
     note,
   };
 }
@@ -83,7 +83,7 @@ export function buildClosedPage(payable: Payable, reason: ClosedReason): Checkou
   const isPaid = reason === 'invoice_paid' || reason === 'charge_paid';
   return isPaid
     ? buildNoticePage(payable, 200, notice)
-    : buildNoticePage({ ...payable, amountMinor: null, rows: undefined, note: null }, 410, notice);
+    : buildNoticePage({ ...payable, amountMinor: null, rowGroups: undefined, note: null }, 410, notice);
 }
 
 export function buildNoRailPage(payable: Payable): CheckoutPage {
@@ -153,7 +153,7 @@ export function buildFormPage(
     status: refusal?.status ?? 200,
     title: `Pay ${payable.business.name}`,
     merchant: buildMerchantHeader(payable),
-    rows: payable.rows,
+    rowGroups: payable.rowGroups,
     note: payable.note,
     form: buildForm(payable, methods, typedValues, refusal),
   };

@@ -33,7 +33,8 @@ export interface Payable extends PayAddress {
   description: string;
   /** Follows the description on the page, for example `due 25 Jan 2027`. */
   statusText?: string;
-  rows?: SummaryRow[];
+  /** An invoice's items, then its totals. */
+  rowGroups?: SummaryRow[][];
   note?: string | null;
   customer?: { id: string; name: string; email: string | null };
   locationId?: string | null;

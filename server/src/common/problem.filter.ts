@@ -40,7 +40,7 @@ export class ProblemFilter implements ExceptionFilter {
     this.sendProblem(host.switchToHttp().getResponse<FastifyReply>(), problem);
   }
 
-  protected sendProblem(reply: FastifyReply, { status, code, message, extensions }: Problem): void {
+  sendProblem(reply: FastifyReply, { status, code, message, extensions }: Problem): void {
     const title = STATUS_CODES[status] ?? 'Error';
     const body: ProblemDetails = { status, code, title, detail: message, ...extensions };
     void reply.status(status).type('application/problem+json').send(body);

@@ -66,10 +66,10 @@ const COLUMNS = {
   full: defineColumn(0, CONTENT_WIDTH, 'left'),
   left: defineColumn(0, 310, 'left'),
   right: defineColumn(330, 169, 'right'),
-  description: defineColumn(0, 205, 'left'),
-  quantity: defineColumn(210, 55, 'right'),
-  unitPrice: defineColumn(270, 112, 'right'),
-  amount: defineColumn(387, 112, 'right'),
+  description: defineColumn(0, 200, 'left'),
+  quantity: defineColumn(205, 50, 'right'),
+  unitPrice: defineColumn(260, 114, 'right'),
+  amount: defineColumn(379, 120, 'right'),
   summaryLabel: defineColumn(235, 90, 'left'),
 };
 
@@ -83,15 +83,22 @@ const STATUS_STAMPS: Record<InvoiceStatus, [text: string, style: TextStyle]> = {
   cancelled: ['CANCELLED', 'danger'],
 };
 
+const EMOJI_PATTERN = /(?![©®™])[\p{Extended_Pictographic}\p{Emoji_Presentation}]|\u200d|\ufe0f/gu;
+
 function applyStyle(document: Document, style: TextStyle): Document {
   const { font, size, color } = TEXT_STYLES[style];
   return document.font(font).fontSize(size).fillColor(color).lineGap(LINE_GAP);
 }
 
+/** Inter has no glyph for an emoji or a tab, and would draw a box. */
+function removeUnprintable(text: string): string {
+  return text.replace(EMOJI_PATTERN, '').replaceAll('\t', ' ');
+}
+
 function measureRow(document: Document, cells: Cell[]): number {
   return Math.max(
     ...cells.map(([text, style, { width }]) =>
-      applyStyle(document, style).heightOfString(text, { width }),
+      applyStyle(document, style).heightOfString(removeUnprintable(text), { width }),
     ),
   );
 }
@@ -101,7 +108,7 @@ function drawRow(document: Document, cells: Cell[], gap = 0): void {
   const top = document.y;
   const height = measureRow(document, cells);
   for (const [text, style, { x, width, align }] of cells) {
-    applyStyle(document, style).text(text, x, top, { width, align });
+    applyStyle(document, style).text(removeUnprintable(text), x, top, { width, align });
   }
   document.y = top + height + gap;
 }
@@ -233,7 +240,7 @@ function drawSection(document: Document, heading: string, text: string, link?: s
   const { x, width } = COLUMNS.full;
   breakPageIfNeeded(document, 44);
   drawRow(document, [[heading, 'label', COLUMNS.full]], 4);
-  applyStyle(document, link ? 'brand' : 'body').text(text, x, document.y, { width, link });
+  applyStyle(document, link ? 'brand' : 'body').text(removeUnprintable(text), x, document.y, { width, link });
   document.y += 16;
 }
 

@@ -93,6 +93,7 @@ button {
   justify-items: center;
   gap: 4px;
   text-align: center;
+  text-wrap: balance;
 }
 .merchant h1 {
   font-size: 1rem;
@@ -185,10 +186,12 @@ footer {
   flex: none;
   font-weight: 700;
 }
-.note {
+.rows + * {
   margin-top: 12px;
   padding-top: 12px;
   border-top: 1px solid var(--outline);
+}
+.note {
   white-space: pre-line;
 }
 .instructions dd {

@@ -98,7 +98,7 @@ describe('a checkout page', () => {
     await payer.openPage(`${url}.`).expect(200);
   });
 
-  it.each(['/i/unknown', '/l/%00', '/c', '/i/a/b/c', '/l/unknown/payments/1', '/i/unknown/pdf'])(
+  it.each(['/i/unknown', '/l/%00', '/c', '/i/a/b/c', '/l/unknown/payments/1', '/i/unknown/pdf', '/l/%zz', `/l/${'x'.repeat(101)}`])(
     'answers %s with the unknown-link page',
     async (path) => {
       await new Payer(server)

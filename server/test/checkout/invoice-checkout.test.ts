@@ -103,6 +103,15 @@ describe('paying an invoice', () => {
     await payer.openPage(url).expect(410, /This invoice was cancelled/);
   });
 
+  it('withdraws the transfer instructions when the invoice is cancelled', async () => {
+    const { owner, invoice, url, payer } = await setUpInvoice();
+    const paymentId = await payer.startAttempt(url, { method: 'bank_transfer' });
+
+    await owner.api.post(`/invoices/${invoice.id}/cancel`).expect(200);
+
+    await payer.openPage(`${url}/payments/${paymentId}`).expect(410, /This invoice was cancelled/);
+  });
+
   it('keeps a cancelled invoice cancelled when its money arrives', async () => {
     const { owner, invoice, url, payer } = await setUpInvoice();
     const paymentId = await payer.startAttempt(url);

@@ -156,6 +156,16 @@ describe('paying a link', () => {
     expect(await getLink(owner, link.id)).toMatchObject({ uses: 4, collectedMinor: 96_000 });
   });
 
+  it('accepts a payment that started before the link was turned off', async () => {
+    const { owner, link, payer } = await setUpLink();
+    const paymentId = await payer.startAttempt(link.url);
+    await owner.api.put(`/payment-links/${link.id}/activation`, { isActive: false });
+
+    await server.rail.charges.completeCharge(paymentId);
+
+    expect((await getTransaction(server, paymentId)).requiresRefund).toBe(false);
+  });
+
   it('uses nothing for a declined attempt', async () => {
     const { owner, link, payer } = await setUpLink({ maxUses: 1 });
     const paymentId = await payer.startAttempt(link.url);
