@@ -1,6 +1,7 @@
 import { StandardSchemaSerializerInterceptor } from '@nestjs/common';
 import { NestFactory, Reflector } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { AppModule } from './app.module.js';
 import { PageProblemFilter } from './checkout/page-problem.filter.js';
 import { Problem } from './common/problem.js';
@@ -17,7 +18,8 @@ export async function createApi(dependencies: Dependencies): Promise<NestFastify
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: config.TRUSTED_PROXIES,
     // The router rejects a malformed or overlong path before Nest's filters can run.
-    frameworkErrors: (_error, _request, reply) => problemFilter.sendProblem(reply, Problem.notFound('page')),
+    frameworkErrors: (_error: Error, _request: FastifyRequest, reply: FastifyReply) =>
+      problemFilter.sendProblem(reply, Problem.notFound('page')),
   });
   adapter.getInstance().addHook('onRequest', (_request, reply, done) => {
     // A phone's HTTP cache would otherwise keep financial data after sign-out.

@@ -1,10 +1,10 @@
 import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
 import { z } from 'zod';
-import { METHOD_OPTIONS } from '../../src/checkout/payment-methods.js';
 import { formatAmount } from '../../src/common/currencies.js';
 import { Problem } from '../../src/common/problem.js';
 import { readTemplateFile } from '../../src/common/templates.js';
+import { METHOD_LABELS } from '../../src/rail/method-labels.js';
 import type { ChargeRequest, ChargeResult } from '../../src/rail/payment-rail.js';
 import type { DevServer } from '../dev-server.js';
 import { DECLINES, type ChargeCompletion } from '../fake-rail/charges.js';
@@ -61,7 +61,7 @@ export function registerStandInCheckout({ app, rail }: DevServer): void {
       style,
       request,
       amount: formatAmount(request.amountMinor, request.currency),
-      method: METHOD_OPTIONS[request.method].label,
+      method: METHOD_LABELS[request.method],
       status: result.status,
       outcomes: listOutcomes(request),
     });

@@ -32,10 +32,12 @@ function buildPaidContent(payable: Payable, attempt: Attempt): PageContent {
         ? describeUnexpectedPayment(business.name)
         : `Thank you. ${receiptText}`,
     },
-    rowGroups: [[
-      ...listReceiptRows(attempt, business.timeZone),
-      ...(balance ? [{ label: 'Left to pay', value: balance }] : []),
-    ]],
+    rowGroups: [
+      [
+        ...listReceiptRows(attempt, business.timeZone),
+        ...(balance ? [{ label: 'Left to pay', value: balance }] : []),
+      ],
+    ],
     actions: balance ? [{ label: 'Back to the invoice', url: getPayPath(payable) }] : [],
   };
 }
@@ -98,10 +100,12 @@ function buildUnpaidContent(payable: Payable, attempt: Attempt): PageContent {
   const retryUrl = `${getPayPath(payable)}?retry=${attempt.id}`;
   return {
     notice,
-    rowGroups: [[
-      ...(attempt.failureCode ? [{ label: 'Reason code', value: attempt.failureCode }] : []),
-      { label: 'Reference', value: attempt.reference },
-    ]],
+    rowGroups: [
+      [
+        ...(attempt.failureCode ? [{ label: 'Reason code', value: attempt.failureCode }] : []),
+        { label: 'Reference', value: attempt.reference },
+      ],
+    ],
     actions: [{ label: 'Try again', url: retryUrl, isPrimary: true }],
   };
 }

@@ -3,12 +3,19 @@ import type { Problem } from '../common/problem.js';
 import { createToken } from '../common/random.js';
 import { RESERVATION_MINUTES } from '../payments/reservations.js';
 import { formatDecimal, formatMoneyParts } from '../portable/money-text.js';
+import { METHOD_LABELS } from '../rail/method-labels.js';
 import type { Money, PaymentMethod } from '../rail/payment-rail.js';
 import { isNameRequired, readFormValues, type FormValues } from './checkout-form.js';
 import { getPayPath } from './checkout-paths.js';
 import type { CheckoutPage, PageForm, PageNotice } from './page.js';
 import type { ClosedReason, Payable } from './payable.js';
-import { METHOD_OPTIONS } from './payment-methods.js';
+
+const METHOD_ICONS: Record<PaymentMethod, string> = {
+  card: 'credit-card',
+  bank_transfer: 'account-balance',
+  mobile_money: 'smartphone',
+  ussd: 'dialpad',
+};
 
 const CLOSED_NOTICES: Record<ClosedReason, PageNotice> = {
   invoice_paid: {
@@ -83,7 +90,11 @@ export function buildClosedPage(payable: Payable, reason: ClosedReason): Checkou
   const isPaid = reason === 'invoice_paid' || reason === 'charge_paid';
   return isPaid
     ? buildNoticePage(payable, 200, notice)
-    : buildNoticePage({ ...payable, amountMinor: null, rowGroups: undefined, note: null }, 410, notice);
+    : buildNoticePage(
+        { ...payable, amountMinor: null, rowGroups: undefined, note: null },
+        410,
+        notice,
+      );
 }
 
 export function buildNoRailPage(payable: Payable): CheckoutPage {
@@ -137,7 +148,11 @@ function buildForm(
     alert: refusal && (ALERTS_BY_CODE[refusal.code] ?? refusal.message),
     amountField: isAmountEditable ? { label: `Amount in ${currency}`, hint } : undefined,
     hasNameField: isNameRequired(payable),
-    methods: methods.map((method) => ({ value: method, ...METHOD_OPTIONS[method] })),
+    methods: methods.map((method) => ({
+      value: method,
+      label: METHOD_LABELS[method],
+      icon: METHOD_ICONS[method],
+    })),
     submitLabel:
       fixedMinor === null ? 'Continue to payment' : `Pay ${formatAmount(fixedMinor, currency)}`,
   };

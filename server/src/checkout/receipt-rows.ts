@@ -1,13 +1,13 @@
 import { formatLocalDate, getLocalDate } from '../common/local-date.js';
 import type { SummaryRow } from '../invoices/invoice-summary.js';
+import { METHOD_LABELS } from '../rail/method-labels.js';
 import type { TransactionRow } from '../transactions/transactions.tables.js';
-import { METHOD_OPTIONS } from './payment-methods.js';
 
 /** The details of a payment, for its checkout page and its receipt email. */
 export function listReceiptRows(payment: TransactionRow, timeZone: string): SummaryRow[] {
   return [
     { label: 'Date', value: formatLocalDate(getLocalDate(payment.occurredAt, timeZone)) },
-    ...(payment.method ? [{ label: 'Method', value: METHOD_OPTIONS[payment.method].label }] : []),
+    ...(payment.method ? [{ label: 'Method', value: METHOD_LABELS[payment.method] }] : []),
     { label: 'Reference', value: payment.reference },
   ];
 }

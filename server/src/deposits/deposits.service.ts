@@ -12,6 +12,7 @@ import { IdempotencyService } from '../idempotency/idempotency.service.js';
 import type { IdempotentRequest } from '../idempotency/idempotent-request.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import { payments } from '../payments/payments.tables.js';
+import { METHOD_LABELS } from '../rail/method-labels.js';
 import { RailService } from '../rail/rail.service.js';
 import { transactions } from '../transactions/transactions.tables.js';
 import {
@@ -23,11 +24,6 @@ import {
 
 /** A deposit reserves nothing, so it can wait longer than a checkout attempt. */
 const EXPIRY_MINUTES = 60;
-
-const METHOD_NAMES: Record<DepositMethod, string> = {
-  bank_transfer: 'Bank transfer',
-  mobile_money: 'Mobile money',
-};
 
 /** Starts "Add money" charges. `ChargeResultsService` credits them to `available`. */
 @Injectable()
@@ -91,7 +87,7 @@ export class DepositsService {
     if (!this.listMethods(currency).includes(method)) {
       throw Problem.invalidField(
         'method',
-        `${METHOD_NAMES[method]} isn’t available for ${currency}.`,
+        `${METHOD_LABELS[method]} isn’t available for ${currency}.`,
       );
     }
   }
@@ -108,7 +104,7 @@ export class DepositsService {
         ...input,
         type: 'deposit',
         counterpartyName: 'Money added',
-        description: METHOD_NAMES[input.method],
+        description: METHOD_LABELS[input.method],
       },
       expiresAt: addMinutes(this.clock.now(), EXPIRY_MINUTES),
     });

@@ -1,5 +1,4 @@
 import type { InvoiceStatus } from '../invoices/invoice-state.js';
-import type { PaymentMethod } from '../rail/payment-rail.js';
 import type {
   PaymentSource,
   TransactionStatus,
@@ -35,13 +34,6 @@ export const SOURCE_LABELS: Record<PaymentSource, string> = {
   checkout: 'Quick charge',
   pos: 'Terminal',
   tap: 'Tap to Pay',
-};
-
-export const METHOD_LABELS: Record<PaymentMethod, string> = {
-  card: 'Card',
-  bank_transfer: 'Bank transfer',
-  mobile_money: 'Mobile money',
-  ussd: 'USSD',
 };
 
 export const INVOICE_STATUS_LABELS: Record<InvoiceStatus, string> = {

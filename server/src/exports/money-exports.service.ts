@@ -15,7 +15,8 @@ import {
   readAllPages,
   type CsvColumns,
 } from './csv.js';
-import { METHOD_LABELS, SOURCE_LABELS, STATUS_LABELS, TYPE_LABELS } from './labels.js';
+import { METHOD_LABELS } from '../rail/method-labels.js';
+import { SOURCE_LABELS, STATUS_LABELS, TYPE_LABELS } from './labels.js';
 
 type StatementLine = Partial<StatementEntry> &
   Pick<StatementEntry, 'description' | 'balanceAfterMinor'>;

@@ -240,7 +240,10 @@ function drawSection(document: Document, heading: string, text: string, link?: s
   const { x, width } = COLUMNS.full;
   breakPageIfNeeded(document, 44);
   drawRow(document, [[heading, 'label', COLUMNS.full]], 4);
-  applyStyle(document, link ? 'brand' : 'body').text(removeUnprintable(text), x, document.y, { width, link });
+  applyStyle(document, link ? 'brand' : 'body').text(removeUnprintable(text), x, document.y, {
+    width,
+    link,
+  });
   document.y += 16;
 }
 

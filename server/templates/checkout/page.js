@@ -3,17 +3,21 @@
 const POLL_INTERVAL_MS = 3000;
 const { statusPath } = document.querySelector('main').dataset;
 
-setInterval(async () => {
+async function reloadIfConcluded() {
   const response = await fetch(statusPath).catch(() => null);
   if (response?.ok && (await response.text()) !== 'pending') {
     location.reload();
   }
-}, POLL_INTERVAL_MS);
+}
+
+async function copyValue(button) {
+  await navigator.clipboard.writeText(button.dataset.copy);
+  button.textContent = 'Copied';
+}
+
+setInterval(() => void reloadIfConcluded(), POLL_INTERVAL_MS);
 
 for (const button of document.querySelectorAll('[data-copy]')) {
   button.hidden = !navigator.clipboard;
-  button.addEventListener('click', async () => {
-    await navigator.clipboard.writeText(button.dataset.copy);
-    button.textContent = 'Copied';
-  });
+  button.addEventListener('click', () => void copyValue(button));
 }

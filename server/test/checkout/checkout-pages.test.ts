@@ -98,15 +98,21 @@ describe('a checkout page', () => {
     await payer.openPage(`${url}.`).expect(200);
   });
 
-  it.each(['/i/unknown', '/l/%00', '/c', '/i/a/b/c', '/l/unknown/payments/1', '/i/unknown/pdf', '/l/%zz', `/l/${'x'.repeat(101)}`])(
-    'answers %s with the unknown-link page',
-    async (path) => {
-      await new Payer(server)
-        .openPage(path)
-        .expect('content-type', /^text\/html/)
-        .expect(404, /We can’t find this link/);
-    },
-  );
+  it.each([
+    '/i/unknown',
+    '/l/%00',
+    '/c',
+    '/i/a/b/c',
+    '/l/unknown/payments/1',
+    '/i/unknown/pdf',
+    '/l/%zz',
+    `/l/${'x'.repeat(101)}`,
+  ])('answers %s with the unknown-link page', async (path) => {
+    await new Payer(server)
+      .openPage(path)
+      .expect('content-type', /^text\/html/)
+      .expect(404, /We can’t find this link/);
+  });
 
   it('does not show the payment of another link', async () => {
     const { owner, url, payer } = await setUpLink();

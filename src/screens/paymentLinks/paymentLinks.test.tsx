@@ -1,5 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { createApiStub, createBusiness, createMe, createProblem, renderScreen, setOnline } from '../../../dev/jest';
+import {
+  createApiStub,
+  createBusiness,
+  createMe,
+  createProblem,
+  renderScreen,
+  setOnline,
+} from '../../../dev/jest';
 import { REFERENCE } from '../../../dev/jest/fixtures';
 import type { PaymentLink, Permission } from '../../services/api';
 import PaymentLinkDetailScreen from './PaymentLinkDetailScreen';
@@ -33,7 +40,10 @@ describe('the payment link screen', () => {
   const params = { linkId: 'link-1' };
 
   it('does not let a viewer change the link', async () => {
-    await renderScreen(PaymentLinkDetailScreen, { ...setUp({ permissions: ['payment.view'] }), params });
+    await renderScreen(PaymentLinkDetailScreen, {
+      ...setUp({ permissions: ['payment.view'] }),
+      params,
+    });
 
     expect(await screen.findByRole('switch', { name: 'Accepting payments' })).toBeDisabled();
     expect(screen.queryByRole('button', { name: 'Edit link' })).toBeNull();
@@ -48,7 +58,10 @@ describe('the payment link screen', () => {
 
   it('keeps the switch on and shows the error if turning it off fails', async () => {
     const { api, user } = await renderScreen(PaymentLinkDetailScreen, { ...setUp(), params });
-    api.on('PUT /v1/businesses/*/payment-links/link-1/activation', createProblem(403, 'permission_denied', 'Not allowed.'));
+    api.on(
+      'PUT /v1/businesses/*/payment-links/link-1/activation',
+      createProblem(403, 'permission_denied', 'Not allowed.'),
+    );
 
     await user.press(await screen.findByRole('switch', { name: 'Accepting payments' }));
 
