@@ -10,6 +10,7 @@ export const REFERENCE = {
     { code: 'NG', name: 'Nigeria', currency: 'NGN' },
     { code: 'UG', name: 'Uganda', currency: 'UGX' },
   ],
+  approvedCountries: { payouts: ['NG', 'UG'], terminals: ['NG'], airtime: ['NG', 'UG'] },
 } as GetReferenceResponse;
 
 export function createBusiness(overrides: Partial<MemberBusiness> = {}): MemberBusiness {

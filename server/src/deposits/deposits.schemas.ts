@@ -28,6 +28,7 @@ const depositActionSchema = z.discriminatedUnion('type', [
     type: z.literal('instructions'),
     message: z.string(),
     details: z.array(z.object({ label: z.string(), value: z.string() })),
+    link: z.object({ label: z.string(), url: z.string() }).optional(),
   }),
 ]);
 

@@ -117,17 +117,11 @@ export default function DepositScreen({ navigation, route }: ScreenProps<'Deposi
           onPress={() => navigation.replace('AddMoney', { currency, amountMinor })}
         />
       );
+    const link = action?.type === 'redirect' ? { label: 'Open payment page', url: action.url } : action?.link;
     return (
       <>
-        {action?.type === 'redirect' && (
-          <Button
-            label="Open payment page"
-            icon="open-in-new"
-            onPress={() => openProvider(action.url)}
-          />
-        )}
-        <Button
-          variant="neutral"
+        {link && <Button label={link.label} icon="open-in-new" onPress={() => openProvider(link.url)} />}
+        <Button variant="neutral"
           label="Cancel"
           isLoading={cancel.isPending}
           onPress={confirmCancel}
