@@ -57,9 +57,10 @@ test('a refund whose response is lost is shown, not repeated', async ({ page, ac
 
 test('a late payment is held until it is kept', async ({ page, account }) => {
   await addSettlementAccount(account);
-  const paymentId = await receiveLatePayment(account, { amountMinor: 10_000_000 });
-  await openApp(page, account, `/transactions/${paymentId}`);
+  await receiveLatePayment(account, { amountMinor: 10_000_000 });
+  await openApp(page, account, '/balances');
 
+  await getButton(page, /Bello Interiors.*On hold/).click();
   await getButton(page, 'Keep').click();
   await getButton(page, 'Keep it').click();
 

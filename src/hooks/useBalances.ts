@@ -2,9 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import {
   getBalances,
   getStatement,
+  listHeldPayments,
   type BalanceOverview,
   type CurrencyCode,
   type GetStatementData,
+  type ListHeldPaymentsResponse,
   type Statement,
 } from '../services/api';
 import { useBusinessList, useBusinessQuery, type ListQuery } from './useScopedQuery';
@@ -36,6 +38,10 @@ export function useMissingAmount(
   return charge && availableMinor !== undefined
     ? Math.max(0, charge.totalMinor - availableMinor)
     : 0;
+}
+
+export function useHeldPayments(): UseQueryResult<ListHeldPaymentsResponse> {
+  return useBusinessQuery(['heldPayments'], (businessId) => listHeldPayments({ path: { businessId } }));
 }
 
 export function useStatement(filters: StatementFilters): ListQuery<Statement> {

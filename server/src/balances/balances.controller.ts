@@ -8,7 +8,9 @@ import {
 } from '../common/route.decorators.js';
 import {
   balanceOverviewSchema,
+  heldPaymentListSchema,
   type BalanceOverview,
+  type HeldPaymentList,
 } from '../settlements/settlement-status.schemas.js';
 import { SettlementStatusService } from '../settlements/settlement-status.service.js';
 import {
@@ -31,6 +33,13 @@ export class BalancesController {
   @Returns(balanceOverviewSchema)
   getBalances(@CurrentMember() member: Member): Promise<BalanceOverview> {
     return this.settlementStatus.getBalanceOverview(member.business);
+  }
+
+  @Get('held-payments')
+  @RequirePermission('balance.view')
+  @Returns(heldPaymentListSchema)
+  async listHeldPayments(@CurrentMember() member: Member): Promise<HeldPaymentList> {
+    return { items: await this.settlementStatus.listHeldPayments(member.business) };
   }
 
   @Get('statement')

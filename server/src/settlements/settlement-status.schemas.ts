@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { currencySchema, timestampSchema } from '../common/schemas.js';
 import { SETTLEMENT_DESTINATIONS } from '../ledger/ledger.tables.js';
+import { transactionSchema } from '../transactions/transactions.schemas.js';
 
 export const settlementDestinationSchema = z
   .enum(SETTLEMENT_DESTINATIONS, 'Choose where the money goes.')
@@ -29,6 +30,9 @@ export const balanceOverviewSchema = z
   .object({ nextRunAt: timestampSchema, items: z.array(balanceSchema) })
   .meta({ id: 'BalanceOverview' });
 export type BalanceOverview = z.input<typeof balanceOverviewSchema>;
+
+export const heldPaymentListSchema = z.object({ items: z.array(transactionSchema) });
+export type HeldPaymentList = z.input<typeof heldPaymentListSchema>;
 
 /** Where a successful payment's money is. */
 export const paymentSettlementSchema = z

@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { formatAccountLabel } from '../banks/account-label.js';
 import type { BusinessContext } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../database/database.js';
 import { LedgerService } from '../ledger/ledger.service.js';
 import type { WalletRow } from '../ledger/ledger.tables.js';
+import { unsettledItems } from '../payments/payments.tables.js';
 import { sumHeldItems } from '../payments/unsettled-items.js';
 import {
   COMPLETED_STATUSES,
@@ -16,6 +17,8 @@ import { findDefaultAccount } from './account-queries.js';
 import { getRunTimes } from './run-times.js';
 import type { Balance, BalanceOverview, PaymentSettlement } from './settlement-status.schemas.js';
 import { settlementItems, settlements } from './settlements.tables.js';
+
+const MAX_HELD_PAYMENT_COUNT = 20;
 
 function getWaitingState(payment: TransactionRow, balance: Balance): PaymentSettlement['state'] {
   if (payment.requiresRefund) {
@@ -46,6 +49,17 @@ export class SettlementStatusService {
       items.push(await this.getBalance(wallet));
     }
     return { nextRunAt: getRunTimes(this.clock.now(), business.timeZone).nextRunAt, items };
+  }
+
+  /** Lists the oldest payments that wait for a refund-or-keep decision. */
+  listHeldPayments(business: BusinessContext): Promise<TransactionRow[]> {
+    return this.database.db
+      .select(getTableColumns(transactions))
+      .from(unsettledItems)
+      .innerJoin(transactions, eq(transactions.id, unsettledItems.transactionId))
+      .where(and(eq(unsettledItems.businessId, business.id), sql`${unsettledItems.isHeld}`, eq(transactions.type, 'payment')))
+      .orderBy(unsettledItems.createdAt)
+      .limit(MAX_HELD_PAYMENT_COUNT);
   }
 
   /** Returns null unless `payment` is a payment whose money has arrived. */

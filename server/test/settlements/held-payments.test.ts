@@ -33,6 +33,16 @@ describe('a held payment', () => {
     expect(await listSettlements(owner)).toMatchObject([{ payoutMinor: 19_900 }]);
   });
 
+  it('is listed without its refunds or other payments', async () => {
+    const { owner, heldPayment } = await createBusinessWithHeldPayment();
+    await receivePayment(server, owner, 20_000);
+    await postRefund(owner, heldPayment, 40_000).expect(200);
+
+    const { body } = await owner.api.get('/held-payments').expect(200);
+
+    expect(body.items).toMatchObject([{ id: heldPayment.id }]);
+  });
+
   it('settles once it is kept', async () => {
     const { owner, heldPayment } = await createBusinessWithHeldPayment();
 

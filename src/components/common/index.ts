@@ -5,6 +5,7 @@ export { FormScreen } from './FormScreen';
 export { ListScreen } from './ListScreen';
 export { CopyField, QrCodeCard } from './QrCodeCard';
 export { QueryGate, QueryScreen } from './QueryScreen';
+export { useRefetchOnFocus } from './queryStatus';
 export { Receipt } from './Receipt';
 export { Screen } from './Screen';
 export { EmptyState, ErrorState, NoDataState, NoPermissionState, NoResultsState } from './States';

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   ButtonRow,
@@ -19,6 +20,7 @@ import {
   useReference,
 } from '../../hooks';
 import type { Balance } from '../../services/api';
+import { spacing } from '../../theme';
 import { getDestinationName, getSettlingAmount } from '../../utils/balances';
 
 export function BalanceCard({
@@ -36,7 +38,7 @@ export function BalanceCard({
   const currencyName = useReference().getCurrency(currency).name;
   const destinationName = getDestinationName(balance);
   return (
-    <Card>
+    <Card style={styles.card}>
       <Stack>
         <Stack gap="none">
           <Row justify="space-between">
@@ -98,3 +100,8 @@ export function BalanceCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The Statement button's touch target supplies the rest of the top padding.
+  card: { paddingTop: spacing.xs },
+});

@@ -5,6 +5,7 @@ import { SettlementAccountsLink } from '../../components/settlements/SettlementA
 import { usePermissions } from '../../hooks';
 import { useBalances } from '../../hooks/useBalances';
 import { BalanceCard } from './BalanceCard';
+import { HeldPayments } from './HeldPayments';
 
 export default function BalancesScreen(): ReactNode {
   const query = useBalances();
@@ -17,6 +18,7 @@ export default function BalancesScreen(): ReactNode {
           {items.map((balance) => (
             <BalanceCard key={balance.currency} balance={balance} nextRunAt={nextRunAt} />
           ))}
+          {items.some((balance) => balance.heldMinor > 0) && <HeldPayments />}
           {hasPermission('settlement.view') && <SettlementAccountsLink />}
         </>
       )}

@@ -28,6 +28,12 @@ const DIRECTION_OPTIONS: Option<StatementFilters['direction']>[] = [
   { value: 'out', label: 'Money out' },
 ];
 
+function getEntryTitles({ type, counterpartyName, description }: StatementEntry): [string, string] {
+  const { label } = TRANSACTION_TYPES[type];
+  if (type === 'settlement') return [label, counterpartyName];
+  return type === 'deposit' ? [label, description] : [counterpartyName, label];
+}
+
 function StatementRow({
   entry,
   currency,
@@ -37,13 +43,12 @@ function StatementRow({
 }): ReactNode {
   const navigation = useAppNavigation();
   const formatMoney = useMoneyFormatter();
-  const { formatTime } = useDates();
-  const { label, icon, tone } = TRANSACTION_TYPES[entry.type];
-  const isTitledByType = entry.type === 'settlement' || entry.type === 'deposit';
+  const { icon, tone } = TRANSACTION_TYPES[entry.type];
+  const [title, subtitle] = getEntryTitles(entry);
   return (
     <ListRow
-      title={isTitledByType ? label : entry.counterpartyName}
-      subtitle={entry.isReturn ? 'Returned' : formatTime(entry.createdAt)}
+      title={title}
+      subtitle={entry.isReturn ? 'Returned' : subtitle}
       leading={<IconTile icon={entry.isReturn ? 'undo' : icon} tone={tone} />}
       value={formatMoney(entry.amountMinor, currency, { isSigned: true })}
       valueColor={entry.amountMinor > 0 ? 'brand' : 'text'}

@@ -42,7 +42,7 @@ export function RefundBreakdown({ query }: { query: UseQueryResult<RefundPreview
         />
       </Card>
       <Text variant="secondary" align="center">
-        The money goes back the way it was paid. A refund can’t be undone.
+        It goes back the way it was paid, and can’t be undone.
       </Text>
     </>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { EmptyState, FormScreen, QueryGate, Screen } from '../../components/common';
+import { EmptyState, FormScreen, QueryGate, Screen, useRefetchOnFocus } from '../../components/common';
 import { LargeAmountField } from '../../components/form';
 import { CounterpartyCard, Row, SlideToConfirm, TextButton } from '../../components/ui';
 import { useAppNavigation, useDebouncedValue, useFormSubmit, useMoneyFormatter } from '../../hooks';
@@ -23,6 +23,7 @@ function RefundForm({ payment, refundableMinor }: RefundPreview): ReactNode {
     payment.id,
     useDebouncedValue(isPartial ? amountMinor : undefined),
   );
+  useRefetchOnFocus(preview, true);
   const isShort = preview.data?.amountMinor === amountMinor && preview.data.missingMinor > 0;
   const format = (valueMinor: number): string => formatMoney(valueMinor, payment.currency);
 
@@ -50,6 +51,7 @@ function RefundForm({ payment, refundableMinor }: RefundPreview): ReactNode {
       title={TITLE}
       form={form}
       confirmsDiscard={false}
+      onRefresh={preview.refetch}
       offlineMessage="Refunds need a connection"
       footer={
         <SlideToConfirm

@@ -12,7 +12,7 @@ async function typeAccountNumber(accountNumber: string, lookupResponse: object =
   api.on(LOOKUP, lookupResponse);
   const { user } = await renderScreen(AddSettlementAccountScreen, { api });
   await user.press(await screen.findByRole('button', { name: /^Bank, Choose/ }));
-  await user.press(await screen.findByRole('radio', { name: 'Niger Bank' }));
+  await user.press(await screen.findByRole('radio', { name: /Niger Bank/ }));
   await user.type(screen.getByLabelText('Account number'), accountNumber);
   await advanceTime(1000);
   return { api, user };

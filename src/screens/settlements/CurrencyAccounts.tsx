@@ -17,12 +17,12 @@ const DESTINATIONS: Record<SettlementDestination, Option<SettlementDestination>>
   bank_account: {
     value: 'bank_account',
     label: 'Send to my bank',
-    description: 'Sales go to your default account each morning',
+    description: 'Paid to your default account daily',
   },
   wallet: {
     value: 'wallet',
     label: 'Keep in my balance',
-    description: 'Sales become available to send each morning',
+    description: 'Ready to send the next morning',
   },
 };
 
@@ -40,8 +40,8 @@ function AccountRow({ account, isDeletable, canManage }: AccountRowProps): React
   return (
     <>
       <ListRow
-        title={getAccountLabel(account)}
-        subtitle={account.accountName}
+        title={account.bankName}
+        subtitle={`${account.maskedAccountNumber} · ${account.accountName}`}
         leading={<IconTile icon="account-balance" tone={account.isDefault ? 'brand' : 'neutral'} />}
         status={account.isDefault ? { label: 'Default', tone: 'brand' } : undefined}
         onPress={canManage ? () => setIsOpen(true) : undefined}

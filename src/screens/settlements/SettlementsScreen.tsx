@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { ListScreen } from '../../components/common';
+import { ListScreen, useRefetchOnFocus } from '../../components/common';
 import { MissingAccountBanner } from '../../components/settlements/MissingAccountBanner';
 import { SettlementAccountsLink } from '../../components/settlements/SettlementAccountsLink';
-import { IconTile, ListRow, Pills } from '../../components/ui';
+import { IconTile, ListRow, Pills, Skeleton } from '../../components/ui';
 import { useDates, useMoneyFormatter } from '../../hooks';
 import { useBalances } from '../../hooks/useBalances';
 import { useSettlements } from '../../hooks/useSettlements';
@@ -15,6 +15,7 @@ export default function SettlementsScreen({ navigation }: ScreenProps<'Settlemen
   const [currency, setCurrency] = useState<CurrencyCode>();
   const query = useSettlements(currency);
   const balancesQuery = useBalances();
+  useRefetchOnFocus(balancesQuery, true);
   const formatMoney = useMoneyFormatter();
   const { formatDay } = useDates();
   const overview = balancesQuery.data;
@@ -60,6 +61,7 @@ export default function SettlementsScreen({ navigation }: ScreenProps<'Settlemen
           <NextSettlementCard {...overview} />
         </>
       )}
+      {balancesQuery.isLoading && <Skeleton height={120} />}
       <SettlementAccountsLink />
       {currencyOptions.length > 1 && (
         <Pills<CurrencyCode | undefined>
