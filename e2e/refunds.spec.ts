@@ -1,4 +1,14 @@
-import { dropResponses, enterPin, expect, getButton, getField, getText, openApp, slideToConfirm, test } from './support';
+import {
+  dropResponses,
+  enterPin,
+  expect,
+  getButton,
+  getField,
+  getText,
+  openApp,
+  slideToConfirm,
+  test,
+} from './support';
 import {
   addSettlementAccount,
   completeNewestDeposit,
@@ -22,7 +32,10 @@ test('a payment is refunded in part', async ({ page, account }) => {
   await expect(getText(page, 'Part refunded').first()).toBeVisible();
 });
 
-test('a refund that the balances cannot cover goes through after Add money', async ({ page, account }) => {
+test('a refund that the balances cannot cover goes through after Add money', async ({
+  page,
+  account,
+}) => {
   await addSettlementAccount(account);
   const paymentId = await receiveInvoicePayment(account, { amountMinor: 10_000_000 });
   await runNextSettlement();

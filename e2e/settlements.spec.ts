@@ -1,4 +1,14 @@
-import { chooseOption, enterPin, expect, getButton, getField, getText, openApp, test, waitForEmail } from './support';
+import {
+  chooseOption,
+  enterPin,
+  expect,
+  getButton,
+  getField,
+  getText,
+  openApp,
+  test,
+  waitForEmail,
+} from './support';
 import {
   ACCOUNT_NUMBERS,
   addRefund,
@@ -18,7 +28,14 @@ test('a settlement’s items add up to its payout', async ({ page, account }) =>
   await getButton(page, 'Settlements').click();
   await getButton(page, /₦108,350\.00.*Paid/).click();
 
-  const expectedTexts = ['₦120,000.00', '−₦1,800.00', '₦108,350.00', '+₦98,500.00', '+₦19,700.00', '−₦9,850.00'];
+  const expectedTexts = [
+    '₦120,000.00',
+    '−₦1,800.00',
+    '₦108,350.00',
+    '+₦98,500.00',
+    '+₦19,700.00',
+    '−₦9,850.00',
+  ];
   for (const text of expectedTexts) await expect(getText(page, text).first()).toBeVisible();
 });
 

@@ -37,7 +37,11 @@ async function addHistory(account: Account): Promise<void> {
   await runNextSettlement();
   await addMoney(account, 128_456_050);
   await receiveInvoicePayment(account, { amountMinor: 8_800_000, payerName: 'Tunde Studio' });
-  await receiveInvoicePayment(account, { amountMinor: 24_000, currency: 'EUR', payerName: 'Hannah Weber' });
+  await receiveInvoicePayment(account, {
+    amountMinor: 24_000,
+    currency: 'EUR',
+    payerName: 'Hannah Weber',
+  });
   await receiveLatePayment(account, { amountMinor: 4_500_000, payerName: 'Zainab Events' });
 }
 
@@ -93,7 +97,9 @@ test('settlement accounts', async ({ page, account }) => {
   await expect(getText(page, 'Add your EUR account')).toBeVisible();
   await captureScreen(page, 'settlement-accounts');
 
-  await getButton(page, /Send to my bank/).first().click();
+  await getButton(page, /Send to my bank/)
+    .first()
+    .click();
   await expect(page.getByRole('radio', { name: /Keep in my balance/ })).toBeVisible();
   await captureScreen(page, 'settlement-destination');
 
@@ -121,7 +127,10 @@ test('refunds', async ({ page, account }) => {
   await expect(getText(page, /short$/)).toBeVisible();
   await captureScreen(page, 'refund-short');
 
-  const latePaymentId = await receiveLatePayment(account, { amountMinor: 99_999_999_999, payerName: LONG_NAME });
+  const latePaymentId = await receiveLatePayment(account, {
+    amountMinor: 99_999_999_999,
+    payerName: LONG_NAME,
+  });
   await openApp(page, account, `/transactions/${latePaymentId}`);
   await expect(getButton(page, 'Keep')).toBeVisible();
   await captureScreen(page, 'refund-or-keep');

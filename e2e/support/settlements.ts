@@ -25,7 +25,12 @@ export async function addSettlementAccount(
   { headers, path }: Account,
   overrides: Partial<CreateSettlementAccountData['body']> = {},
 ): Promise<void> {
-  const body = { country: 'NG', bankCode: 'NG001', accountNumber: ACCOUNT_NUMBERS.working, pin: PIN };
+  const body = {
+    country: 'NG',
+    bankCode: 'NG001',
+    accountNumber: ACCOUNT_NUMBERS.working,
+    pin: PIN,
+  };
   await createSettlementAccount({ headers, path, body: { ...body, ...overrides } });
 }
 
@@ -57,19 +62,30 @@ export async function receiveInvoicePayment(account: Account, sale: Sale): Promi
 /** Returns the id of a payment that arrived after its invoice was cancelled. */
 export async function receiveLatePayment(account: Account, sale: Sale): Promise<string> {
   const { invoice, paymentId } = await startInvoicePayment(account, sale);
-  await cancelInvoice({ headers: account.headers, path: { ...account.path, invoiceId: invoice.id } });
+  await cancelInvoice({
+    headers: account.headers,
+    path: { ...account.path, invoiceId: invoice.id },
+  });
   await postDevRoute(`rail/charges/${paymentId}`);
   return paymentId;
 }
 
-export async function addRefund(account: Account, paymentId: string, amountMinor: number): Promise<void> {
+export async function addRefund(
+  account: Account,
+  paymentId: string,
+  amountMinor: number,
+): Promise<void> {
   const body = { paymentId, amountMinor, pin: PIN };
   await createRefund({ headers: createMoneyHeaders(account), path: account.path, body });
 }
 
 export async function addMoney(account: Account, amountMinor: number): Promise<void> {
   const body = { amountMinor, currency: 'NGN', method: 'bank_transfer' } as const;
-  const { data } = await createDeposit({ headers: createMoneyHeaders(account), path: account.path, body });
+  const { data } = await createDeposit({
+    headers: createMoneyHeaders(account),
+    path: account.path,
+    body,
+  });
   await postDevRoute(`rail/charges/${data.id}`);
 }
 

@@ -41,7 +41,9 @@ export function useMissingAmount(
 }
 
 export function useHeldPayments(): UseQueryResult<ListHeldPaymentsResponse> {
-  return useBusinessQuery(['heldPayments'], (businessId) => listHeldPayments({ path: { businessId } }));
+  return useBusinessQuery(['heldPayments'], (businessId) =>
+    listHeldPayments({ path: { businessId } }),
+  );
 }
 
 export function useStatement(filters: StatementFilters): ListQuery<Statement> {

@@ -57,7 +57,13 @@ export class SettlementStatusService {
       .select(getTableColumns(transactions))
       .from(unsettledItems)
       .innerJoin(transactions, eq(transactions.id, unsettledItems.transactionId))
-      .where(and(eq(unsettledItems.businessId, business.id), sql`${unsettledItems.isHeld}`, eq(transactions.type, 'payment')))
+      .where(
+        and(
+          eq(unsettledItems.businessId, business.id),
+          sql`${unsettledItems.isHeld}`,
+          eq(transactions.type, 'payment'),
+        ),
+      )
       .orderBy(unsettledItems.createdAt)
       .limit(MAX_HELD_PAYMENT_COUNT);
   }

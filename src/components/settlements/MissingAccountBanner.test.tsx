@@ -25,7 +25,9 @@ it('opens the account form in the blocked currency', async () => {
 
   await user.press(screen.getByRole('button', { name: /Add a bank account for USD/ }));
 
-  expect(await screen.findByText('Route AddSettlementAccount {"currency":"USD"}')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Route AddSettlementAccount {"currency":"USD"}'),
+  ).toBeOnTheScreen();
 });
 
 it('tells a member who cannot add an account who can', async () => {

@@ -19,13 +19,19 @@ it('starts the deposit that it was opened for, by a method that the currency has
   await user.press(screen.getByRole('button', { name: 'Continue' }));
 
   expect(await screen.findByText('Route Deposit {"depositId":"deposit-1"}')).toBeOnTheScreen();
-  expect(api.getRequests(DEPOSITS)[0]?.body).toEqual({ amountMinor: 5000, currency: 'UGX', method: 'mobile_money' });
+  expect(api.getRequests(DEPOSITS)[0]?.body).toEqual({
+    amountMinor: 5000,
+    currency: 'UGX',
+    method: 'mobile_money',
+  });
 });
 
 it('says so when no payment provider is connected', async () => {
   await renderAddMoney(createProblem(503, 'rail_unavailable', 'No payment provider is connected.'));
 
-  expect(await screen.findByText('No payment provider is connected.', {}, { timeout: 10_000 })).toBeOnTheScreen();
+  expect(
+    await screen.findByText('No payment provider is connected.', {}, { timeout: 10_000 }),
+  ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 

@@ -117,8 +117,13 @@ export default function DepositScreen({ navigation, route }: ScreenProps<'Deposi
           onPress={() => navigation.replace('AddMoney', { currency, amountMinor })}
         />
       );
-    const link = action?.type === 'redirect' ? { label: 'Open payment page', url: action.url } : action?.link;
-    return link && <Button label={link.label} icon="open-in-new" onPress={() => openProvider(link.url)} />;
+    const link =
+      action?.type === 'redirect' ? { label: 'Open payment page', url: action.url } : action?.link;
+    return (
+      link && (
+        <Button label={link.label} icon="open-in-new" onPress={() => openProvider(link.url)} />
+      )
+    );
   }
 
   function renderContent(deposit: Deposit): ReactNode {
@@ -134,7 +139,15 @@ export default function DepositScreen({ navigation, route }: ScreenProps<'Deposi
         status={isPending ? { label: 'Waiting for your money', tone: status.tone } : status}
       >
         {isPending ? <PaymentInstructions action={action} /> : <DepositResult deposit={deposit} />}
-        {isPending && <Button variant="neutral" size="small" label="Cancel" isLoading={cancel.isPending} onPress={confirmCancel} />}
+        {isPending && (
+          <Button
+            variant="neutral"
+            size="small"
+            label="Cancel"
+            isLoading={cancel.isPending}
+            onPress={confirmCancel}
+          />
+        )}
       </Receipt>
     );
   }

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, createApiStub, createBusiness, createMe, renderScreen } from '../../../dev/jest';
+import {
+  advanceTime,
+  createApiStub,
+  createBusiness,
+  createMe,
+  renderScreen,
+} from '../../../dev/jest';
 import RefundScreen from './RefundScreen';
 
 const PREVIEW = 'GET /v1/businesses/*/payments/*/refund-preview';
@@ -50,7 +56,9 @@ it('offers to add exactly the missing amount', async () => {
 
   await user.press(await screen.findByRole('button', { name: 'Add money' }));
 
-  expect(await screen.findByText('Route AddMoney {"currency":"NGN","amountMinor":12345}')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Route AddMoney {"currency":"NGN","amountMinor":12345}'),
+  ).toBeOnTheScreen();
 });
 
 it('says so when nothing is left to refund', async () => {

@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { EmptyState, FormScreen, QueryGate, Screen, useRefetchOnFocus } from '../../components/common';
+import {
+  EmptyState,
+  FormScreen,
+  QueryGate,
+  Screen,
+  useRefetchOnFocus,
+} from '../../components/common';
 import { LargeAmountField } from '../../components/form';
 import { CounterpartyCard, Row, SlideToConfirm, TextButton } from '../../components/ui';
 import { useAppNavigation, useDebouncedValue, useFormSubmit, useMoneyFormatter } from '../../hooks';

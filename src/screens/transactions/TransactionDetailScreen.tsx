@@ -30,7 +30,12 @@ export default function TransactionDetailScreen({
   function renderFooter(transaction: TransactionDetail): ReactNode {
     const { id, type, status, requiresRefund } = transaction;
     if (type === 'deposit' && status === 'pending' && hasPermission('deposit.create'))
-      return <Button label="See how to pay" onPress={() => navigation.navigate('Deposit', { depositId: id })} />;
+      return (
+        <Button
+          label="See how to pay"
+          onPress={() => navigation.navigate('Deposit', { depositId: id })}
+        />
+      );
     const canRefund =
       type === 'payment' &&
       status === 'success' &&
