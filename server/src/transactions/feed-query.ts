@@ -1,42 +1,19 @@
-import { and, eq, gte, lt, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { BusinessContext } from '../common/caller.js';
-import type { CurrencyCode } from '../common/currencies.js';
 import { addLocalDays, getLocalInstant } from '../common/local-date.js';
 import type { Executor } from '../database/database.js';
 import { Keyset, type Page } from '../database/pagination.js';
 import { listSearchConditions } from './feed-search.js';
-import type { TransactionFilters, TransactionQuery } from './transactions.schemas.js';
+import { hasKeyFilter, selectFilterKeys } from './filter-keys.js';
+import type { TransactionQuery } from './transactions.schemas.js';
 import { transactions, type TransactionRow } from './transactions.tables.js';
 
 const NEWEST_FIRST = new Keyset(transactions.occurredAt, transactions.id, 'descending');
-
-/** Matches the filter keys in `keyColumn`. Undefined if none of the four filters is set. */
-function matchFilterKey(keyColumn: Column | SQL, filters: TransactionFilters): SQL | undefined {
-  const { type, status, currency, locationId } = filters;
-  return and(
-    ...[type, status, currency, locationId].map((values, index) =>
-      values ? sql`split_part(${keyColumn}, ':', ${index + 1}) in ${[values].flat()}` : undefined,
-    ),
-  );
-}
 
 function selectNewest(condition: SQL | undefined, rowCount: number): SQL {
   return sql`(
     select ${transactions.id}, ${transactions.occurredAt} from ${transactions} where ${condition}
     order by ${sql.join(NEWEST_FIRST.orderBy, sql`, `)} limit ${rowCount})`;
-}
-
-/** Lists the distinct filter keys of a business with one index probe each (a loose index scan). */
-function selectFilterKeys(businessId: string): SQL {
-  return sql`(
-    with recursive found (key) as (
-      select min(filter_key) from transactions where business_id = ${businessId}
-      union all
-      select (select min(filter_key) from transactions
-              where business_id = ${businessId} and filter_key > found.key)
-      from found where found.key is not null
-    )
-    select key from found)`;
 }
 
 /**
@@ -46,6 +23,7 @@ function selectFilterKeys(businessId: string): SQL {
 function selectCandidates(
   { id: businessId, timeZone }: Pick<BusinessContext, 'id' | 'timeZone'>,
   query: TransactionQuery,
+  filterKeys: string[] | undefined,
 ): SQL {
   const { customerId, sourceId, from, to, search } = query;
   const rowCount = query.limit + 1;
@@ -57,7 +35,7 @@ function selectCandidates(
     to ? lt(transactions.occurredAt, getLocalInstant(addLocalDays(to, 1), timeZone)) : undefined,
     NEWEST_FIRST.startAfter(query.cursor),
   );
-  const rowFilter = matchFilterKey(transactions.filterKey, query);
+  const rowFilter = filterKeys && inArray(transactions.filterKey, filterKeys);
   if (search) {
     const conditions = listSearchConditions(search);
     const parts = (conditions.length > 0 ? conditions : [sql`false`]).map((condition) =>
@@ -65,27 +43,13 @@ function selectCandidates(
     );
     return sql.join(parts, sql` union `);
   }
-  if (!rowFilter || customerId || sourceId) {
+  if (!filterKeys || customerId || sourceId) {
     return selectNewest(and(scope, rowFilter), rowCount);
   }
-  const key = sql`filter_keys.key`;
+  const hasKey = eq(transactions.filterKey, sql`filter_keys.key`);
   return sql`
-    select newest.* from ${selectFilterKeys(businessId)} as filter_keys,
-      lateral ${selectNewest(and(scope, eq(transactions.filterKey, key)), rowCount)} as newest
-    where ${matchFilterKey(key, query)}`;
-}
-
-/** Lists the currencies and location ids that occur in the feed rows of `type`, or of any type. */
-export async function selectFilterValues(
-  db: Executor,
-  businessId: string,
-  type: TransactionFilters['type'],
-): Promise<{ currency: CurrencyCode; locationId: string }[]> {
-  const { rows } = await db.execute<{ currency: CurrencyCode; locationId: string }>(sql`
-    select distinct split_part(key, ':', 3) as currency, split_part(key, ':', 4) as "locationId"
-    from ${selectFilterKeys(businessId)} as filter_keys
-    where ${and(sql`key is not null`, matchFilterKey(sql`key`, { type }))}`);
-  return rows;
+    select newest.* from unnest(${sql.param(filterKeys)}::text[]) as filter_keys (key),
+      lateral ${selectNewest(and(scope, hasKey), rowCount)} as newest`;
 }
 
 /** Returns one page of the feed, newest first. It does not check permissions. */
@@ -94,8 +58,10 @@ export async function selectFeedPage(
   business: Pick<BusinessContext, 'id' | 'timeZone'>,
   query: TransactionQuery,
 ): Promise<Page<TransactionRow>> {
+  const keys = hasKeyFilter(query) ? await selectFilterKeys(db, business.id, query) : undefined;
+  const candidates = selectCandidates(business, query, keys?.map(({ key }) => key));
   const pageIds = sql`array(
-    select id from (${selectCandidates(business, query)}) as candidates
+    select id from (${candidates}) as candidates
     order by occurred_at desc, id desc limit ${query.limit + 1})`;
   const rows = await db
     .select()

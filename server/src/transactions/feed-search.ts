@@ -1,4 +1,4 @@
-import { and, eq, inArray, like, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, like, or, sql, type SQL } from 'drizzle-orm';
 import { CURRENCIES, type CurrencyCode } from '../common/currencies.js';
 import { matchSearch } from '../database/search.js';
 import { parseAmount } from '../portable/money-text.js';
@@ -7,13 +7,16 @@ import { transactions } from './transactions.tables.js';
 
 const TRIGRAM_LENGTH = 3;
 
-/** `TW-` and the start of a code, or a whole code with optional prefix and separators. */
-const REFERENCE_PATTERN =
-  /^(?:TW[- ]([0-9A-Z]{1,5})|(?:TW[- ]?)?([0-9A-Z]{5})[- ]?([0-9A-Z]{5})|TW[- ]([0-9A-Z]{5})[- ]([0-9A-Z]{0,4}))$/;
+/** A word without the punctuation around it. */
+const WORD_PATTERN = /[\p{L}\p{N}](?:\S*[\p{L}\p{N}])?/gu;
+
+/** A whole reference, with or without its prefix and separators. */
+const WHOLE_REFERENCE_PATTERN = /^(?:TW[- ]?)?([0-9A-Z]{5})[- ]?([0-9A-Z]{5})$/;
+const REFERENCE_START_PATTERN = /^TW-[0-9A-Z-]+$/;
 
 function matchReference(search: string): SQL[] {
-  const groups = REFERENCE_PATTERN.exec(search.toUpperCase())?.slice(1).filter(Boolean);
-  return groups ? [like(transactions.reference, `TW-${groups.join('-')}%`)] : [];
+  const reference = search.toUpperCase().replace(WHOLE_REFERENCE_PATTERN, 'TW-$1-$2');
+  return REFERENCE_START_PATTERN.test(reference) ? [like(transactions.reference, `${reference}%`)] : [];
 }
 
 /** `1,250` is 125000 minor units in NGN and 1250 in UGX, so it gives one condition for each. */
@@ -34,12 +37,13 @@ function matchAmount(search: string): SQL[] {
 
 /** The trigram index cannot find a short substring, so a short word matches the start of a word. */
 function matchText(search: string): SQL[] {
-  const words = createSearchText(search).match(/[\p{L}\p{N}]+/gu) ?? [];
+  const { searchText } = transactions;
+  const words = createSearchText(search).match(WORD_PATTERN) ?? [];
   const condition = and(
     ...words.map((word) =>
       word.length < TRIGRAM_LENGTH
-        ? sql`${transactions.searchText} ~ ${`\\m${word}`}`
-        : matchSearch(transactions.searchText, word),
+        ? or(like(searchText, `${word}%`), like(searchText, `% ${word}%`))
+        : matchSearch(searchText, word),
     ),
   );
   return condition ? [condition] : [];

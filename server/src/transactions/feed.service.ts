@@ -5,7 +5,8 @@ import { CURRENCY_CODES } from '../common/currencies.js';
 import { Database } from '../database/database.js';
 import type { Page } from '../database/pagination.js';
 import { locations } from '../locations/locations.tables.js';
-import { selectFeedPage, selectFilterValues } from './feed-query.js';
+import { selectFeedPage } from './feed-query.js';
+import { selectFilterKeys } from './filter-keys.js';
 import type { TransactionFilterOptions, TransactionQuery } from './transactions.schemas.js';
 import type { TransactionRow } from './transactions.tables.js';
 
@@ -32,10 +33,10 @@ export class FeedService {
   async getFilterOptions(member: Member): Promise<TransactionFilterOptions> {
     const { db } = this.database;
     const type = canViewAllTypes(member) ? undefined : 'payment';
-    const values = await selectFilterValues(db, member.business.id, type);
-    const locationIds = values.map((value) => value.locationId).filter(Boolean);
+    const keys = await selectFilterKeys(db, member.business.id, { type });
+    const locationIds = keys.map((key) => key.locationId).filter(Boolean);
     return {
-      currencies: CURRENCY_CODES.filter((code) => values.some((value) => value.currency === code)),
+      currencies: CURRENCY_CODES.filter((code) => keys.some((key) => key.currency === code)),
       locations: await db
         .select({ id: locations.id, name: locations.name })
         .from(locations)

@@ -70,7 +70,7 @@ export const transactions = pgTable(
     failureCode: text(),
     failureReason: text(),
     searchText: text().notNull(),
-    /** One index on this key serves every combination of the four filters; see `feed-query.ts`. */
+    /** One index on this key serves every combination of the four filters; see `filter-keys.ts`. */
     filterKey: text()
       .notNull()
       .generatedAlwaysAs(
