@@ -7,7 +7,7 @@ import { receiveInvoicePayment } from './support/settlements';
 test('finds an invoice’s two part payments in the report and the export', async ({ page, account }) => {
   const invoice = await addSentInvoice(account, { allowsPartPayments: true });
   for (const amount of ['100,000', '50,000']) {
-    await payByCard(await openPayerPage(page, invoice.payUrl!), { 'Amount to pay': amount });
+    await payByCard(await openPayerPage(page, invoice.payUrl!), { 'Amount in NGN': amount });
   }
 
   await openApp(page, account, '/invoices');

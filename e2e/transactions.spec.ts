@@ -1,4 +1,5 @@
-import { expect, getButton, getText, openApp, test } from './support';
+import { listTransactions } from '../src/services/api/generated';
+import { API_URL, expect, getButton, getText, openApp, test } from './support';
 import { exportCsvLines } from './support/feed';
 import { addMoney, addSettlementAccount, receiveInvoicePayment, runNextSettlement } from './support/settlements';
 
@@ -42,6 +43,22 @@ test.describe('with payments in two currencies', () => {
       .poll(() => page.evaluate(() => fakeDevice.getEvents()))
       .toMatchObject([{ type: 'sharedFile', file: { mimeType: 'image/png' } }]);
   });
+});
+
+test('mounts only the visible part of 10,000 rows', async ({ page, account }) => {
+  await addMoney(account, 100);
+  const [row] = (await listTransactions({ headers: account.headers, path: account.path })).data.items;
+  const items = Array.from({ length: 10_000 }, (_, index) => ({ ...row, id: `${index}`, counterpartyName: `Payer ${index}` }));
+  await page.route(`${API_URL}/**/transactions`, (route) => route.fulfill({ json: { items, nextCursor: null } }));
+  await openApp(page, account, '/transactions');
+  await getText(page, 'Payer 0').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000_000);
+    await expect(getText(page, 'Payer 9999')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+
+  expect(await page.getByText(/^Payer \d+$/).count()).toBeLessThan(100);
 });
 
 test('leads from a payment to the settlement that paid it out', async ({ page, account }) => {

@@ -6,7 +6,7 @@ import { CURRENCIES, type CurrencyCode } from '../common/currencies.js';
 import type { Page } from '../database/pagination.js';
 import { formatDecimal } from '../portable/money-text.js';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 500;
 
 /** Options for one csv-stringify field. Without them, `-150.00` would be escaped as a formula. */
 type AmountCell = { value: string; escape_formulas: false };

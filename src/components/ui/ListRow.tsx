@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.md,
   },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 });

@@ -12,6 +12,8 @@ export function SegmentedControl<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  // Four equal segments are too narrow for their labels on a small phone.
+  const isDense = options.length > 3;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -22,11 +24,11 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isDense && styles.denseTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
-                variant="strong"
+                variant={isDense ? 'caption' : 'strong'}
                 color={isSelected ? 'text' : 'textSubtle'}
                 align="center"
                 maxFontSizeMultiplier={1.4}
@@ -48,7 +50,8 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.button,
     backgroundColor: colors.muted,
   },
-  target: { flex: 1, paddingVertical: spacing.xs },
+  target: { flexGrow: 1, flexShrink: 1, flexBasis: 0, paddingVertical: spacing.xs },
+  denseTarget: { flexBasis: 'auto' },
   segment: {
     flexGrow: 1,
     minHeight: 40,

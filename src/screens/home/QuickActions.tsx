@@ -62,7 +62,7 @@ const useStyles = createStyles((colors) => ({
     padding: spacing.md,
     paddingRight: spacing.xs,
   },
-  featuredTile: { borderColor: colors.accent, backgroundColor: colors.accent },
+  featuredTile: { paddingRight: spacing.md, borderColor: colors.accent, backgroundColor: colors.accent },
   featuredIcon: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

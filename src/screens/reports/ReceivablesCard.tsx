@@ -43,14 +43,14 @@ export function ReceivablesCard({ receivables, currency }: ReceivablesCardProps)
       </Stack>
       {invoiceCount > 0 && (
         <Stack gap="xxs">
-          {receivables.map((entry) => (
+          {receivables.filter((entry) => entry.count > 0).map((entry) => (
             <ShareRow
               key={entry.age}
               {...AGES[entry.age]}
               amountMinor={entry.amountMinor}
               totalMinor={totalMinor}
               currency={currency}
-              onPress={entry.count > 0 ? () => openInvoices(entry) : undefined}
+              onPress={() => openInvoices(entry)}
             />
           ))}
         </Stack>

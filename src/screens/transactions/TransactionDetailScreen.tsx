@@ -13,9 +13,15 @@ import {
   isCompleted,
   isInProgress,
 } from '../../utils/transactions';
+import { FeeCard } from './FeeCard';
 import { SettlementLink } from './SettlementLink';
 import { createTimeline } from './timeline';
 import { TransactionFacts } from './TransactionFacts';
+
+function describeCounterparty(transaction: TransactionDetail): string {
+  if (transaction.type === 'deposit') return 'to your balance';
+  return `${getDirection(transaction) === 'in' ? 'from' : 'to'} ${transaction.counterpartyName}`;
+}
 
 export default function TransactionDetailScreen({
   route,
@@ -64,7 +70,6 @@ export default function TransactionDetailScreen({
 
   function renderContent(transaction: TransactionDetail): ReactNode {
     const status = getStatusAppearance(transaction);
-    const preposition = getDirection(transaction) === 'in' ? 'from' : 'to';
     return (
       <>
         {transaction.requiresRefund && <RefundOrKeepCard payment={transaction} />}
@@ -73,11 +78,12 @@ export default function TransactionDetailScreen({
           icon={status.icon}
           tone={status.tone}
           amount={{ amountMinor: transaction.amountMinor, currency: transaction.currency }}
-          subtitle={`${preposition} ${transaction.counterpartyName}`}
+          subtitle={describeCounterparty(transaction)}
           status={status}
         >
           <TransactionFacts transaction={transaction} />
         </Receipt>
+        <FeeCard transaction={transaction} />
         <Card
           title={
             isCompleted(transaction) || isInProgress(transaction)

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { Card, DetailRow, Divider } from '../../components/ui';
+import { Card, DetailRow } from '../../components/ui';
 import { SUBJECT_ROUTES } from '../../constants/subjects';
 import { PAYMENT_METHOD_LABELS } from '../../constants/transactions';
 import {
+  useBusiness,
   useCopyText,
   useDates,
-  useMoneyFormatter,
   useOpenSubject,
   usePermissions,
 } from '../../hooks';
 import type { Permission, Subject, TransactionDetail } from '../../services/api';
-import { getDirection, isCompleted, isInProgress } from '../../utils/transactions';
+import { getDirection } from '../../utils/transactions';
 
 /** The record that `sourceId` refers to, by a payment's source or by the transaction's type. */
 const SOURCE_RECORDS: Record<string, { type: Subject['type']; permission?: Permission }> = {
@@ -44,39 +44,15 @@ function SourceRow({ transaction }: FactsProps): ReactNode {
   );
 }
 
-function AmountRows({ transaction }: FactsProps): ReactNode {
-  const { amountMinor, feeMinor, netMinor, refundedMinor, currency } = transaction;
-  const formatMoney = useMoneyFormatter();
-  const isIncoming = getDirection(transaction) === 'in';
-  const feeText = formatMoney(isIncoming ? -feeMinor : feeMinor, currency);
-  return (
-    <>
-      <Divider isDashed />
-      <DetailRow label="Amount" value={formatMoney(amountMinor, currency)} />
-      <DetailRow
-        label={feeMinor < 0 ? 'Fee returned' : 'Fee'}
-        value={feeMinor === 0 ? 'Free' : feeText}
-      />
-      <DetailRow
-        label={isIncoming ? 'You receive' : 'You pay'}
-        value={formatMoney(Math.abs(netMinor), currency)}
-      />
-      {refundedMinor > 0 && (
-        <DetailRow label="Refunded" value={formatMoney(-refundedMinor, currency)} />
-      )}
-    </>
-  );
-}
-
+/** The part of the detail that a shared receipt shows. */
 export function TransactionFacts({ transaction }: FactsProps): ReactNode {
   const { type, method, payerEmail, locationName, reference, failureCode } = transaction;
   const { formatDateAndTime } = useDates();
   const copyText = useCopyText();
-  // The fee of incoming money is known only once it has arrived.
-  const isFeeKnown =
-    isCompleted(transaction) || (isInProgress(transaction) && getDirection(transaction) === 'out');
+  const business = useBusiness();
   return (
     <Card>
+      <DetailRow label={getDirection(transaction) === 'in' ? 'To' : 'From'} value={business.name} />
       <SourceRow transaction={transaction} />
       {payerEmail && <DetailRow label="Payer" value={payerEmail} />}
       {method && <DetailRow label="Method" value={PAYMENT_METHOD_LABELS[method]} />}
@@ -89,7 +65,6 @@ export function TransactionFacts({ transaction }: FactsProps): ReactNode {
         icon="content-copy"
         onPress={() => copyText(reference, 'Reference')}
       />
-      {isFeeKnown && type !== 'settlement' && <AmountRows transaction={transaction} />}
     </Card>
   );
 }

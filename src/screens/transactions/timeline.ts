@@ -6,7 +6,7 @@ import type {
   TransactionDetail,
   TransactionType,
 } from '../../services/api';
-import { isCompleted, isInProgress } from '../../utils/transactions';
+import { getDirection, isCompleted, isInProgress } from '../../utils/transactions';
 
 export interface TimelineFormatters {
   formatDayAndTime: (instant: string) => string;
@@ -123,6 +123,13 @@ function createPayoutSteps(
   return steps;
 }
 
+/** Says where the money of an unsuccessful outgoing transaction is. */
+function createReturnSteps(transaction: TransactionDetail): TimelineStep[] {
+  if (getDirection(transaction) !== 'out' || isCompleted(transaction) || isInProgress(transaction)) return [];
+  const title = transaction.type === 'settlement' ? 'The money waits for the next settlement' : 'The money stays in your balance';
+  return [{ title, state: 'done' }];
+}
+
 export function createTimeline(
   transaction: TransactionDetail,
   formatters: TimelineFormatters,
@@ -137,6 +144,7 @@ export function createTimeline(
   return [
     startStep,
     createOutcomeStep(transaction, formatters),
+    ...createReturnSteps(transaction),
     ...createPayoutSteps(transaction, formatters),
   ];
 }
