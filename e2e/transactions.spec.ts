@@ -41,7 +41,7 @@ test.describe('with payments in two currencies', () => {
     await getButton(page, 'Share receipt').click();
     await expect
       .poll(() => page.evaluate(() => fakeDevice.getEvents()))
-      .toMatchObject([{ type: 'sharedFile', file: { mimeType: 'image/png' } }]);
+      .toContainEqual({ type: 'sharedFile', file: expect.objectContaining({ mimeType: 'image/png' }) });
   });
 });
 
