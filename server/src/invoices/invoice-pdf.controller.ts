@@ -1,11 +1,11 @@
 import { Controller, Get, type StreamableFile } from '@nestjs/common';
-import { ApiOkResponse, ApiProduces } from '@nestjs/swagger';
 import type { Member } from '../common/caller.js';
 import {
   BUSINESS_PATH,
   CurrentMember,
   IdParam,
   RequirePermission,
+  ReturnsFile,
 } from '../common/route.decorators.js';
 import { Database } from '../database/database.js';
 import { InvoicePdfService } from './invoice-pdf.service.js';
@@ -20,8 +20,7 @@ export class InvoicePdfController {
 
   @Get()
   @RequirePermission('invoice.view')
-  @ApiProduces('application/pdf')
-  @ApiOkResponse({ schema: { type: 'string', format: 'binary' } })
+  @ReturnsFile('application/pdf')
   async downloadInvoicePdf(
     @CurrentMember() { business }: Member,
     @IdParam('invoiceId') invoiceId: string,

@@ -6,13 +6,20 @@ import {
 } from '../../constants/transactions';
 import { useAppNavigation, useDates, useMoneyFormatter } from '../../hooks';
 import type { Transaction } from '../../services/api';
-import { getSign, getStatusAppearance } from '../../utils/transactions';
+import { getDirection, getSign, getStatusAppearance } from '../../utils/transactions';
 import { IconTile, ListRow } from '../ui';
 
 interface TransactionRowProps {
   transaction: Transaction;
   /** In a list that is grouped by day, every row shows its time. Otherwise only today's rows do. */
   isGroupedByDay?: boolean;
+}
+
+function getRowText(transaction: Transaction): { title: string; subtitle: string } {
+  const { type, counterpartyName, description } = transaction;
+  if (type !== 'settlement') return { title: counterpartyName, subtitle: description };
+  const isKept = getDirection(transaction) === 'internal';
+  return { title: description, subtitle: isKept ? 'Kept in your balance' : counterpartyName };
 }
 
 /** A feed row that opens its detail screen. */
@@ -28,8 +35,7 @@ export function TransactionRow({ transaction, isGroupedByDay }: TransactionRowPr
   const day = isGroupedByDay ? undefined : formatDay(occurredAt);
   return (
     <ListRow
-      title={transaction.counterpartyName}
-      subtitle={transaction.description}
+      {...getRowText(transaction)}
       subtitleLineCount={1}
       leading={<IconTile icon={icon} tone={status.tone === 'danger' ? 'danger' : tone} />}
       value={formatMoney(amountMinor * (sign || 1), currency, { isSigned: sign > 0 })}

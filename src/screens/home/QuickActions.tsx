@@ -60,9 +60,9 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.md,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.sm,
   },
-  featuredTile: { paddingRight: spacing.md, borderColor: colors.accent, backgroundColor: colors.accent },
+  featuredTile: { borderColor: colors.accent, backgroundColor: colors.accent },
   featuredIcon: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

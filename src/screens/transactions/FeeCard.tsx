@@ -15,7 +15,7 @@ export function FeeCard({ transaction }: { transaction: TransactionDetail }): Re
   return (
     <Card>
       <DetailRow label={feeMinor < 0 ? 'Fee returned' : 'Fee'} value={feeMinor === 0 ? 'Free' : feeText} />
-      <DetailRow label={isIncoming ? 'You receive' : 'You pay'} value={formatMoney(Math.abs(netMinor), currency)} />
+      <DetailRow label={isIncoming ? 'You receive' : 'From your balance'} value={formatMoney(Math.abs(netMinor), currency)} />
       {refundedMinor > 0 && <DetailRow label="Refunded" value={formatMoney(-refundedMinor, currency)} />}
     </Card>
   );

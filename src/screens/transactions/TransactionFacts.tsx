@@ -37,7 +37,7 @@ function SourceRow({ transaction }: FactsProps): ReactNode {
     sourceId && record && SUBJECT_ROUTES[record.type] && hasPermission(record.permission);
   return (
     <DetailRow
-      label="For"
+      label={type === 'payment' ? 'For' : 'Details'}
       value={description}
       onPress={canOpen ? () => openSubject({ type: record.type, id: sourceId }) : undefined}
     />
@@ -53,7 +53,7 @@ export function TransactionFacts({ transaction }: FactsProps): ReactNode {
   return (
     <Card>
       <DetailRow label={getDirection(transaction) === 'in' ? 'To' : 'From'} value={business.name} />
-      <SourceRow transaction={transaction} />
+      {type !== 'deposit' && <SourceRow transaction={transaction} />}
       {payerEmail && <DetailRow label="Payer" value={payerEmail} />}
       {method && <DetailRow label="Method" value={PAYMENT_METHOD_LABELS[method]} />}
       {locationName && <DetailRow label="Location" value={locationName} />}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { FilterSheet } from '../../components/common';
 import { DateRangeInput } from '../../components/form';
 import { Pills, Section, type ChoiceProps, type SheetProps } from '../../components/ui';
+import { useDates } from '../../hooks';
 import { useTransactionFilterOptions } from '../../hooks/useTransactions';
 import type { TransactionFilters } from '../../types/routes/transactions';
 import { findOptionValue, STATUS_OPTIONS } from './filters';
@@ -23,6 +24,7 @@ interface FilterFieldsProps {
 
 function FilterFields({ draft, onChange }: FilterFieldsProps): ReactNode {
   const { currencies = [], locations = [] } = useTransactionFilterOptions().data ?? {};
+  const { today } = useDates();
   const { from, to } = draft;
   return (
     <>
@@ -50,6 +52,7 @@ function FilterFields({ draft, onChange }: FilterFieldsProps): ReactNode {
       )}
       <DateRangeInput
         label="Dates"
+        maxDate={today}
         value={from && to ? { from, to } : null}
         onChange={(range) => onChange({ from: range?.from, to: range?.to })}
       />
