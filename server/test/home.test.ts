@@ -1,8 +1,9 @@
 import { expect, it } from 'vitest';
-import { addMember, createOwner, type TestMember } from './support/accounts.js';
+import { addMember, createOwner, PIN, type TestMember } from './support/accounts.js';
 import { addFeedRow, addFeedRowAt } from './support/feed.js';
 import { fundWallet, receivePayment } from './support/money.js';
 import { START_TIME, startTestServer } from './support/test-server.js';
+import { createFundedOwner, createSchedule } from './support/transfers.js';
 
 const server = await startTestServer();
 
@@ -68,4 +69,12 @@ it('shows a sales member only recent payments', async () => {
   await addFeedRow(server, owner, { type: 'transfer_out' });
   const { recentTransactions } = await getHome(await addMember(server, owner, 'sales'));
   expect(recentTransactions).toMatchObject([{ id: payment.id }]);
+});
+
+it('counts a request for every approver except its creator', async () => {
+  const owner = await createFundedOwner(server);
+  const finance = await addMember(server, owner, 'finance');
+  await owner.api.put('/approval-policy', { isRequiredForSchedules: true, thresholds: [], pin: PIN }).expect(200);
+  await createSchedule(owner, 100_000);
+  expect([await getHome(owner), await getHome(finance)]).toMatchObject([{ approvalRequestCount: 0 }, { approvalRequestCount: 1 }]);
 });

@@ -25,6 +25,8 @@ export const homeSchema = z
     /** The base currency, then each other currency with a payment in the last seven days. */
     collections: z.array(collectionsSchema).optional(),
     recentTransactions: z.array(transactionSchema).optional(),
+    /** Transfers and schedules that this member can approve now. */
+    approvalRequestCount: z.int().optional(),
     profileChecklist: profileChecklistSchema,
     unreadNotificationCount: z.int(),
   })

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, gt, ne } from 'drizzle-orm';
 import { ProfileChecklistService } from '../businesses/profile-checklist.service.js';
 import type { BusinessContext, Member } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
@@ -11,6 +11,7 @@ import { FeedService } from '../transactions/feed.service.js';
 import { listDates } from '../transactions/periods.js';
 import { sumColumn, sumRows } from '../transactions/totals.js';
 import { feedTotals } from '../transactions/totals.tables.js';
+import { approvals } from '../transfers/approvals/approvals.tables.js';
 import type { Collections, Home } from './home.schemas.js';
 
 const RECENT_TRANSACTION_COUNT = 5;
@@ -30,7 +31,7 @@ export class HomeService {
   async getHome(member: Member): Promise<Home> {
     const { business, permissions } = member;
     const canViewPayments = permissions.includes('payment.view');
-    const [balances, collections, recentPage, profileChecklist, unreadNotificationCount] =
+    const [balances, collections, recentPage, approvalRequestCount, profileChecklist, unreadNotificationCount] =
       await Promise.all([
         permissions.includes('balance.view')
           ? this.settlementStatus.getBalanceOverview(business)
@@ -39,16 +40,31 @@ export class HomeService {
         canViewPayments
           ? this.feed.listTransactions(member, { limit: RECENT_TRANSACTION_COUNT })
           : undefined,
-        this.checklist.getChecklist(member),
+        permissions.includes('transfer.approve') ? this.countApprovalRequests(member) : undefined,
+      this.checklist.getChecklist(member),
         this.notifications.countUnread(member),
       ]);
     return {
       balances,
       collections,
       recentTransactions: recentPage?.items,
+ approvalRequestCount,
       profileChecklist,
       unreadNotificationCount,
     };
+  }
+
+  private countApprovalRequests({ business, userId }: Member): Promise<number> {
+    return this.database.db.$count(
+      approvals,
+      and(
+        eq(approvals.businessId, business.id),
+        eq(approvals.status, 'pending'),
+        gt(approvals.expiresAt, this.clock.now()),
+        ne(approvals.createdBy, userId),
+        ne(approvals.requestedBy, userId),
+      ),
+    );
   }
 
   private async listCollections(business: BusinessContext): Promise<Collections[]> {

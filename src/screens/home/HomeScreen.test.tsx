@@ -78,6 +78,12 @@ it('shows a new payment without a refresh', async () => {
   expect(await screen.findByText('Bello Interiors')).toBeOnTheScreen();
 });
 
+it('opens the requests that wait for approval', async () => {
+  const { user } = await renderHome({ approvalRequestCount: 2 });
+  await user.press(await screen.findByRole('button', { name: /2 requests to approve/ }));
+  expect(await screen.findByText('Route Schedules {"view":"approvals"}')).toBeOnTheScreen();
+});
+
 it('makes one request to the business', async () => {
   const { api } = await renderHome({ unreadNotificationCount: 2 });
   await screen.findByRole('button', { name: 'Notifications, 2' });

@@ -6,6 +6,7 @@ import { MissingAccountBanner } from '../../components/settlements/MissingAccoun
 import { ListSkeleton, Skeleton } from '../../components/ui';
 import { useIsOnline, useRefreshQueries } from '../../hooks';
 import { useHome } from '../../hooks/useHome';
+import { ApprovalsBanner } from './ApprovalsBanner';
 import { BalanceCard } from './BalanceCard';
 import { HomeHeader } from './HomeHeader';
 import { QuickActions } from './QuickActions';
@@ -30,6 +31,7 @@ export default function HomeScreen(): ReactNode {
       <RefetchErrorBanner query={query} />
       {home && <ProfileBanner checklist={home.profileChecklist} />}
       {home?.balances && <MissingAccountBanner balances={home.balances.items} />}
+      <ApprovalsBanner requestCount={home?.approvalRequestCount ?? 0} />
       {isLoading && <Skeleton height={BALANCE_CARD_HEIGHT} />}
       {home && <BalanceCard home={home} />}
       <QuickActions />
