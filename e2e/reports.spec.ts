@@ -4,14 +4,19 @@ import { exportCsvLines } from './support/feed';
 import { addSentInvoice } from './support/invoices';
 import { receiveInvoicePayment } from './support/settlements';
 
-test('finds an invoice’s two part payments in the report and the export', async ({ page, account }) => {
+test('finds an invoice’s two part payments in the report and the export', async ({
+  page,
+  account,
+}) => {
   const invoice = await addSentInvoice(account, { allowsPartPayments: true });
   for (const amount of ['100,000', '50,000']) {
     await payByCard(await openPayerPage(page, invoice.payUrl!), { 'Amount in NGN': amount });
   }
 
   await openApp(page, account, '/invoices');
-  expect((await exportCsvLines(page)).slice(1)).toEqual([expect.stringMatching(/^INV-0001,Paid,.*,150000\.00,150000\.00,0\.00$/)]);
+  expect((await exportCsvLines(page)).slice(1)).toEqual([
+    expect.stringMatching(/^INV-0001,Paid,.*,150000\.00,150000\.00,0\.00$/),
+  ]);
 
   await openApp(page, account, '/reports');
   await expect(getText(page, /^2 payments/)).toBeVisible();

@@ -1,12 +1,21 @@
 import { listTransactions } from '../src/services/api/generated';
 import { API_URL, expect, getButton, getText, openApp, test } from './support';
 import { exportCsvLines } from './support/feed';
-import { addMoney, addSettlementAccount, receiveInvoicePayment, runNextSettlement } from './support/settlements';
+import {
+  addMoney,
+  addSettlementAccount,
+  receiveInvoicePayment,
+  runNextSettlement,
+} from './support/settlements';
 
 test.describe('with payments in two currencies', () => {
   test.beforeEach(async ({ page, account }) => {
     await receiveInvoicePayment(account, { amountMinor: 18_275_000 });
-    await receiveInvoicePayment(account, { amountMinor: 24_000, currency: 'EUR', payerName: 'Hannah Weber' });
+    await receiveInvoicePayment(account, {
+      amountMinor: 24_000,
+      currency: 'EUR',
+      payerName: 'Hannah Weber',
+    });
     await addMoney(account, 5_000_000);
     await openApp(page, account, '/transactions');
     await expect(getText(page, 'Hannah Weber')).toBeVisible();
@@ -41,15 +50,25 @@ test.describe('with payments in two currencies', () => {
     await getButton(page, 'Share receipt').click();
     await expect
       .poll(() => page.evaluate(() => fakeDevice.getEvents()))
-      .toContainEqual({ type: 'sharedFile', file: expect.objectContaining({ mimeType: 'image/png' }) });
+      .toContainEqual({
+        type: 'sharedFile',
+        file: expect.objectContaining({ mimeType: 'image/png' }),
+      });
   });
 });
 
 test('mounts only the visible part of 10,000 rows', async ({ page, account }) => {
   await addMoney(account, 100);
-  const [row] = (await listTransactions({ headers: account.headers, path: account.path })).data.items;
-  const items = Array.from({ length: 10_000 }, (_, index) => ({ ...row, id: `${index}`, counterpartyName: `Payer ${index}` }));
-  await page.route(`${API_URL}/**/transactions`, (route) => route.fulfill({ json: { items, nextCursor: null } }));
+  const [row] = (await listTransactions({ headers: account.headers, path: account.path })).data
+    .items;
+  const items = Array.from({ length: 10_000 }, (_, index) => ({
+    ...row,
+    id: `${index}`,
+    counterpartyName: `Payer ${index}`,
+  }));
+  await page.route(`${API_URL}/**/transactions`, (route) =>
+    route.fulfill({ json: { items, nextCursor: null } }),
+  );
   await openApp(page, account, '/transactions');
   await getText(page, 'Payer 0').hover();
 
@@ -70,5 +89,7 @@ test('leads from a payment to the settlement that paid it out', async ({ page, a
   await expect(getText(page, 'Settled to Niger Bank •••• 2291')).toBeVisible();
   await getButton(page, 'See the settlement').click();
 
-  expect((await exportCsvLines(page)).slice(1)).toEqual([expect.stringMatching(/,10000\.00,-150\.00,9850\.00$/)]);
+  expect((await exportCsvLines(page)).slice(1)).toEqual([
+    expect.stringMatching(/,10000\.00,-150\.00,9850\.00$/),
+  ]);
 });

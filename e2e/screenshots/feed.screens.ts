@@ -1,10 +1,36 @@
 import type { Page } from '@playwright/test';
-import { createQuote, createTransfer, lookUpRecipient, updateProfile } from '../../src/services/api/generated';
 import {
-  API_URL, captureScreen, createAccount, createMoneyHeaders, expect, failRequests, getButton, getText, goOffline, holdRequests, openApp, PIN, postDevRoute, test, type Account,
+  createQuote,
+  createTransfer,
+  lookUpRecipient,
+  updateProfile,
+} from '../../src/services/api/generated';
+import {
+  API_URL,
+  captureScreen,
+  createAccount,
+  createMoneyHeaders,
+  expect,
+  failRequests,
+  getButton,
+  getText,
+  goOffline,
+  holdRequests,
+  openApp,
+  PIN,
+  postDevRoute,
+  test,
+  type Account,
 } from '../support';
 import { fillReport } from '../support/reportSample';
-import { addMoney, addRefund, addSettlementAccount, receiveInvoicePayment, receiveLatePayment, runNextSettlement } from '../support/settlements';
+import {
+  addMoney,
+  addRefund,
+  addSettlementAccount,
+  receiveInvoicePayment,
+  receiveLatePayment,
+  runNextSettlement,
+} from '../support/settlements';
 import { addTeamMember } from '../support/team';
 
 const LONG_NAME = 'Adébáyọ̀ Ọláyínká Ṣóbọ̀wálé Interiors and Furnishings Limited';
@@ -14,8 +40,16 @@ async function sendTransfer(account: Account, accountNumber: string): Promise<vo
   const { headers, path } = account;
   const lookup = { type: 'bank', country: 'NG', bankCode: 'NG001', accountNumber } as const;
   const recipientId = (await lookUpRecipient({ headers, path, body: lookup })).data.id;
-  const quote = await createQuote({ headers, path, body: { recipientId, amountMinor: 9_500_000, currency: 'NGN' } });
-  await createTransfer({ headers: createMoneyHeaders(account), path, body: { quoteId: quote.data.id, pin: PIN } });
+  const quote = await createQuote({
+    headers,
+    path,
+    body: { recipientId, amountMinor: 9_500_000, currency: 'NGN' },
+  });
+  await createTransfer({
+    headers: createMoneyHeaders(account),
+    path,
+    body: { quoteId: quote.data.id, pin: PIN },
+  });
 }
 
 async function addActivity(account: Account): Promise<void> {
@@ -30,7 +64,13 @@ async function addActivity(account: Account): Promise<void> {
 }
 
 /** Captures the loading state, then the error state, of the screen at `path`. */
-async function captureRequestStates(page: Page, account: Account, name: string, path: string, urlPattern: RegExp): Promise<void> {
+async function captureRequestStates(
+  page: Page,
+  account: Account,
+  name: string,
+  path: string,
+  urlPattern: RegExp,
+): Promise<void> {
   const release = await holdRequests(page, urlPattern);
   await openApp(page, account, path);
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
@@ -127,7 +167,11 @@ test('transaction detail', async ({ page, account }) => {
     await captureScreen(page, name);
   }
 
-  await openApp(page, account, `/transactions/${await receiveLatePayment(account, { amountMinor: 4_500_000 })}`);
+  await openApp(
+    page,
+    account,
+    `/transactions/${await receiveLatePayment(account, { amountMinor: 4_500_000 })}`,
+  );
   await expect(getButton(page, 'Keep')).toBeVisible();
   await captureScreen(page, 'transaction-held');
 
@@ -138,7 +182,13 @@ test('transaction detail', async ({ page, account }) => {
   await getButton(page, 'See the settlement').scrollIntoViewIfNeeded();
   await captureScreen(page, 'transaction-settled');
 
-  await captureRequestStates(page, account, 'transaction', `/transactions/${paymentId}`, /\/transactions\//);
+  await captureRequestStates(
+    page,
+    account,
+    'transaction',
+    `/transactions/${paymentId}`,
+    /\/transactions\//,
+  );
 });
 
 test('reports', async ({ page, account }) => {

@@ -74,7 +74,12 @@ it('shows a sales member only recent payments', async () => {
 it('counts a request for every approver except its creator', async () => {
   const owner = await createFundedOwner(server);
   const finance = await addMember(server, owner, 'finance');
-  await owner.api.put('/approval-policy', { isRequiredForSchedules: true, thresholds: [], pin: PIN }).expect(200);
+  await owner.api
+    .put('/approval-policy', { isRequiredForSchedules: true, thresholds: [], pin: PIN })
+    .expect(200);
   await createSchedule(owner, 100_000);
-  expect([await getHome(owner), await getHome(finance)]).toMatchObject([{ approvalRequestCount: 0 }, { approvalRequestCount: 1 }]);
+  expect([await getHome(owner), await getHome(finance)]).toMatchObject([
+    { approvalRequestCount: 0 },
+    { approvalRequestCount: 1 },
+  ]);
 });

@@ -31,24 +31,30 @@ export class HomeService {
   async getHome(member: Member): Promise<Home> {
     const { business, permissions } = member;
     const canViewPayments = permissions.includes('payment.view');
-    const [balances, collections, recentPage, approvalRequestCount, profileChecklist, unreadNotificationCount] =
-      await Promise.all([
-        permissions.includes('balance.view')
-          ? this.settlementStatus.getBalanceOverview(business)
-          : undefined,
-        canViewPayments ? this.listCollections(business) : undefined,
-        canViewPayments
-          ? this.feed.listTransactions(member, { limit: RECENT_TRANSACTION_COUNT })
-          : undefined,
-        permissions.includes('transfer.approve') ? this.countApprovalRequests(member) : undefined,
+    const [
+      balances,
+      collections,
+      recentPage,
+      approvalRequestCount,
+      profileChecklist,
+      unreadNotificationCount,
+    ] = await Promise.all([
+      permissions.includes('balance.view')
+        ? this.settlementStatus.getBalanceOverview(business)
+        : undefined,
+      canViewPayments ? this.listCollections(business) : undefined,
+      canViewPayments
+        ? this.feed.listTransactions(member, { limit: RECENT_TRANSACTION_COUNT })
+        : undefined,
+      permissions.includes('transfer.approve') ? this.countApprovalRequests(member) : undefined,
       this.checklist.getChecklist(member),
-        this.notifications.countUnread(member),
-      ]);
+      this.notifications.countUnread(member),
+    ]);
     return {
       balances,
       collections,
       recentTransactions: recentPage?.items,
- approvalRequestCount,
+      approvalRequestCount,
       profileChecklist,
       unreadNotificationCount,
     };

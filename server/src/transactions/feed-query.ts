@@ -59,7 +59,11 @@ export async function selectFeedPage(
   query: TransactionQuery,
 ): Promise<Page<TransactionRow>> {
   const keys = hasKeyFilter(query) ? await selectFilterKeys(db, business.id, query) : undefined;
-  const candidates = selectCandidates(business, query, keys?.map(({ key }) => key));
+  const candidates = selectCandidates(
+    business,
+    query,
+    keys?.map(({ key }) => key),
+  );
   const pageIds = sql`array(
     select id from (${candidates}) as candidates
     order by occurred_at desc, id desc limit ${query.limit + 1})`;

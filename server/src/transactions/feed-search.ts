@@ -16,7 +16,9 @@ const REFERENCE_START_PATTERN = /^TW-[0-9A-Z-]+$/;
 
 function matchReference(search: string): SQL[] {
   const reference = search.toUpperCase().replace(WHOLE_REFERENCE_PATTERN, 'TW-$1-$2');
-  return REFERENCE_START_PATTERN.test(reference) ? [like(transactions.reference, `${reference}%`)] : [];
+  return REFERENCE_START_PATTERN.test(reference)
+    ? [like(transactions.reference, `${reference}%`)]
+    : [];
 }
 
 /** `1,250` is 125000 minor units in NGN and 1250 in UGX, so it gives one condition for each. */

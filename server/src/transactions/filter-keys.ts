@@ -26,7 +26,11 @@ export function hasKeyFilter(filters: KeyFilters): boolean {
 }
 
 /** Lists the keys that `filters` admit. It probes the index once per key (a loose index scan). */
-export async function selectFilterKeys(db: Executor, businessId: string, filters: KeyFilters): Promise<FilterKey[]> {
+export async function selectFilterKeys(
+  db: Executor,
+  businessId: string,
+  filters: KeyFilters,
+): Promise<FilterKey[]> {
   const { rows } = await db.execute<{ key: string }>(sql`
     with recursive found (key) as (
       select min(filter_key) from transactions where business_id = ${businessId}
@@ -38,5 +42,7 @@ export async function selectFilterKeys(db: Executor, businessId: string, filters
     select key from found where key is not null`);
   return rows
     .map((row) => parseKey(row.key))
-    .filter((key) => KEY_FIELDS.every((field) => [filters[field] ?? key[field]].flat().includes(key[field])));
+    .filter((key) =>
+      KEY_FIELDS.every((field) => [filters[field] ?? key[field]].flat().includes(key[field])),
+    );
 }

@@ -27,14 +27,14 @@ describe('list', () => {
 
   it('pages a filter across statuses and currencies without a gap or a repeat', async () => {
     const owner = await createOwner(server);
-    const expectedIds = [];
+    const expectedIds: string[] = [];
     for (const status of ['success', 'failed', 'success', 'refunded'] as const) {
       for (const currency of ['NGN', 'USD'] as const) {
         expectedIds.unshift((await addFeedRow(server, owner, { status, currency })).id);
         await addFeedRow(server, owner, { type: 'deposit' });
       }
     }
-    const ids = [];
+    const ids: string[] = [];
     let cursor;
     do {
       const query: object = { type: 'payment', limit: 3, cursor };

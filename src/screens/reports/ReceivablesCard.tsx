@@ -43,16 +43,18 @@ export function ReceivablesCard({ receivables, currency }: ReceivablesCardProps)
       </Stack>
       {invoiceCount > 0 && (
         <Stack gap="xxs">
-          {receivables.filter((entry) => entry.count > 0).map((entry) => (
-            <ShareRow
-              key={entry.age}
-              {...AGES[entry.age]}
-              amountMinor={entry.amountMinor}
-              totalMinor={totalMinor}
-              currency={currency}
-              onPress={() => openInvoices(entry)}
-            />
-          ))}
+          {receivables
+            .filter((entry) => entry.count > 0)
+            .map((entry) => (
+              <ShareRow
+                key={entry.age}
+                {...AGES[entry.age]}
+                amountMinor={entry.amountMinor}
+                totalMinor={totalMinor}
+                currency={currency}
+                onPress={() => openInvoices(entry)}
+              />
+            ))}
         </Stack>
       )}
     </Card>

@@ -41,7 +41,12 @@ export function ShareRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
+  row: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
   label: { flexShrink: 1 },
   amount: { flexGrow: 1, flexShrink: 0 },
 });

@@ -14,9 +14,17 @@ export function FeeCard({ transaction }: { transaction: TransactionDetail }): Re
   const feeText = formatMoney(isIncoming ? -feeMinor : Math.abs(feeMinor), currency);
   return (
     <Card>
-      <DetailRow label={feeMinor < 0 ? 'Fee returned' : 'Fee'} value={feeMinor === 0 ? 'Free' : feeText} />
-      <DetailRow label={isIncoming ? 'You receive' : 'From your balance'} value={formatMoney(Math.abs(netMinor), currency)} />
-      {refundedMinor > 0 && <DetailRow label="Refunded" value={formatMoney(-refundedMinor, currency)} />}
+      <DetailRow
+        label={feeMinor < 0 ? 'Fee returned' : 'Fee'}
+        value={feeMinor === 0 ? 'Free' : feeText}
+      />
+      <DetailRow
+        label={isIncoming ? 'You receive' : 'From your balance'}
+        value={formatMoney(Math.abs(netMinor), currency)}
+      />
+      {refundedMinor > 0 && (
+        <DetailRow label="Refunded" value={formatMoney(-refundedMinor, currency)} />
+      )}
     </Card>
   );
 }

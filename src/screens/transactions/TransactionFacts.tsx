@@ -2,13 +2,7 @@ import type { ReactNode } from 'react';
 import { Card, DetailRow } from '../../components/ui';
 import { SUBJECT_ROUTES } from '../../constants/subjects';
 import { PAYMENT_METHOD_LABELS } from '../../constants/transactions';
-import {
-  useBusiness,
-  useCopyText,
-  useDates,
-  useOpenSubject,
-  usePermissions,
-} from '../../hooks';
+import { useBusiness, useCopyText, useDates, useOpenSubject, usePermissions } from '../../hooks';
 import type { Permission, Subject, TransactionDetail } from '../../services/api';
 import { getDirection } from '../../utils/transactions';
 

@@ -10,7 +10,10 @@ import type { TransactionFilters } from '../../types/routes/transactions';
 import { countSheetFilters, findOptionValue, TYPE_OPTIONS } from './filters';
 import { TransactionFilterSheet } from './TransactionFilterSheet';
 
-export default function TransactionsScreen({ route, navigation }: ScreenProps<'Transactions'>): ReactNode {
+export default function TransactionsScreen({
+  route,
+  navigation,
+}: ScreenProps<'Transactions'>): ReactNode {
   const { title = 'Transactions', filters: initialFilters = {} } = route.params ?? {};
   const { hasPermission } = usePermissions();
   const { formatDay } = useDates();
@@ -44,7 +47,9 @@ export default function TransactionsScreen({ route, navigation }: ScreenProps<'T
         icon: 'swap-vert',
         title: 'No transactions yet',
         message: 'Send an invoice or share a link to get paid. Money in and out shows up here.',
-        action: hasPermission('invoice.manage') ? { label: 'Create an invoice', onPress: () => navigation.navigate('InvoiceEditor') } : undefined,
+        action: hasPermission('invoice.manage')
+          ? { label: 'Create an invoice', onPress: () => navigation.navigate('InvoiceEditor') }
+          : undefined,
       }}
     >
       <SearchBar

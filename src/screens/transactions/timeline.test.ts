@@ -76,7 +76,9 @@ it('gives the reason of a failure', () => {
 });
 
 it('says that a failed transfer’s money stays in the balance', () => {
-  expect(listSteps({ type: 'transfer_out', status: 'failed' }).pop()?.title).toBe('The money stays in your balance');
+  expect(listSteps({ type: 'transfer_out', status: 'failed' }).pop()?.title).toBe(
+    'The money stays in your balance',
+  );
 });
 
 it('says that a transfer waits for approval', () => {

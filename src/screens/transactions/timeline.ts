@@ -125,8 +125,12 @@ function createPayoutSteps(
 
 /** Says where the money of an unsuccessful outgoing transaction is. */
 function createReturnSteps(transaction: TransactionDetail): TimelineStep[] {
-  if (getDirection(transaction) !== 'out' || isCompleted(transaction) || isInProgress(transaction)) return [];
-  const title = transaction.type === 'settlement' ? 'The money waits for the next settlement' : 'The money stays in your balance';
+  if (getDirection(transaction) !== 'out' || isCompleted(transaction) || isInProgress(transaction))
+    return [];
+  const title =
+    transaction.type === 'settlement'
+      ? 'The money waits for the next settlement'
+      : 'The money stays in your balance';
   return [{ title, state: 'done' }];
 }
 
