@@ -1,8 +1,27 @@
 import { getTransfer } from '../src/services/api/generated';
-import { enterPin, expect, getButton, getField, getText, openApp, slideToConfirm, test } from './support';
+import {
+  enterPin,
+  expect,
+  getButton,
+  getField,
+  getText,
+  openApp,
+  slideToConfirm,
+  test,
+} from './support';
 import { addMoney } from './support/settlements';
 import { addTeamMember } from './support/team';
-import { addSchedule, addTransfer, advanceToHour, alignBrowserClock, BANK_ACCOUNTS, chooseTimeToday, enterAmount, getAvailableMinor, requireApprovalFrom } from './support/transfers';
+import {
+  addSchedule,
+  addTransfer,
+  advanceToHour,
+  alignBrowserClock,
+  BANK_ACCOUNTS,
+  chooseTimeToday,
+  enterAmount,
+  getAvailableMinor,
+  requireApprovalFrom,
+} from './support/transfers';
 
 const { kanoDyeWorks } = BANK_ACCOUNTS;
 
@@ -20,21 +39,25 @@ test('rejects a time 2 minutes ahead', { tag: '@acceptance-07' }, async ({ page,
   await expect(getButton(page, 'Check the date and time')).toBeDisabled();
 });
 
-test('fails a monthly run that lacks funds and keeps the next one', { tag: '@acceptance-08' }, async ({ page, account }) => {
-  await advanceToHour(10);
-  await addSchedule(account, kanoDyeWorks, 100_000);
+test(
+  'fails a monthly run that lacks funds and keeps the next one',
+  { tag: '@acceptance-08' },
+  async ({ page, account }) => {
+    await advanceToHour(10);
+    await addSchedule(account, kanoDyeWorks, 100_000);
 
-  await advanceToHour(9);
+    await advanceToHour(9);
 
-  await alignBrowserClock(page);
-  await openApp(page, account, '/notifications');
-  await getText(page, 'Scheduled transfer failed').click();
-  await expect(getText(page, 'Your balance is ₦1,010.00 short.')).toBeVisible();
-  await getText(page, 'See the schedule').click();
-  await expect(getText(page, 'Failed')).toBeVisible();
-  await expect(getText(page, 'Scheduled')).toBeVisible();
-  await expect(getText(page, 'Next runs')).toBeVisible();
-});
+    await alignBrowserClock(page);
+    await openApp(page, account, '/notifications');
+    await getText(page, 'Scheduled transfer failed').click();
+    await expect(getText(page, 'Your balance was ₦1,010.00 short.')).toBeVisible();
+    await getText(page, 'See the schedule').click();
+    await expect(getText(page, 'Failed')).toBeVisible();
+    await expect(getText(page, 'Scheduled')).toBeVisible();
+    await expect(getText(page, 'Next runs')).toBeVisible();
+  },
+);
 
 test('creates a weekly schedule', async ({ page, account }) => {
   await addMoney(account, 5_000_000);
@@ -70,7 +93,10 @@ test('edits, pauses, resumes and cancels a schedule', async ({ page, account }) 
   await getButton(page, 'Resume').click();
   await expect(getText(page, 'Scheduled')).toBeVisible();
   await getButton(page, 'Cancel schedule').click();
-  await getButton(page.getByRole('alertdialog').or(page.getByRole('dialog')), 'Cancel schedule').click();
+  await getButton(
+    page.getByRole('alertdialog').or(page.getByRole('dialog')),
+    'Cancel schedule',
+  ).click();
 
   await expect(getText(page, 'Cancelled')).toBeVisible();
 });
@@ -86,7 +112,10 @@ test('offers to add the money that the coming runs lack', async ({ page, account
 });
 
 test.describe('approvals', () => {
-  test('holds a transfer under a new policy until Finance approves it', async ({ page, account }) => {
+  test('holds a transfer under a new policy until Finance approves it', async ({
+    page,
+    account,
+  }) => {
     const finance = await addTeamMember(account, 'Finance');
     await addMoney(account, 5_000_000);
     await openApp(page, account, '/approval-policy');
@@ -118,7 +147,10 @@ test.describe('approvals', () => {
     await getButton(page, 'Reject request').click();
 
     await expect(getText(page, 'Rejected by Chidi Eze')).toBeVisible();
-    const { data } = await getTransfer({ headers: account.headers, path: { ...account.path, transferId } });
+    const { data } = await getTransfer({
+      headers: account.headers,
+      path: { ...account.path, transferId },
+    });
     expect(data.approval?.rejectionReason).toBe('Already paid');
   });
 });

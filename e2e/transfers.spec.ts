@@ -1,7 +1,25 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { createTransfer } from '../src/services/api/generated';
-import { chooseOption, createAccount, createMoneyHeaders, dropResponses, enterPin, expect, getButton, getField, getText, goOffline, holdRequests, openApp, PIN, postDevRoute, slideToConfirm, test, type Account } from './support';
+import {
+  chooseOption,
+  createAccount,
+  createMoneyHeaders,
+  dropResponses,
+  enterPin,
+  expect,
+  getButton,
+  getField,
+  getText,
+  goOffline,
+  holdRequests,
+  openApp,
+  PIN,
+  postDevRoute,
+  slideToConfirm,
+  test,
+  type Account,
+} from './support';
 import { addMoney, addSettlementAccount } from './support/settlements';
 import { addTeamMember } from './support/team';
 import { addTransfer, BANK_ACCOUNTS, enterAmount, getAvailableMinor } from './support/transfers';
@@ -22,54 +40,75 @@ async function confirmWithPin(page: Page) {
   await enterPin(page);
 }
 
-test('hides Transfer from a Sales member and refuses the API call', { tag: '@acceptance-02' }, async ({ page, account }) => {
-  const sales = await addTeamMember(account, 'Sales');
+test(
+  'hides Transfer from a Sales member and refuses the API call',
+  { tag: '@acceptance-02' },
+  async ({ page, account }) => {
+    const sales = await addTeamMember(account, 'Sales');
 
-  await openApp(page, sales);
+    await openApp(page, sales);
 
-  await expect(getButton(page, 'Request payment')).toBeVisible();
-  await expect(getButton(page, 'Transfer')).toBeHidden();
-  await expect(createTransfer({ headers: createMoneyHeaders(sales), path: sales.path, body: { quoteId: randomUUID(), pin: PIN } })).rejects.toMatchObject({
-    response: { status: 403, data: { code: 'permission_denied' } },
-  });
-});
+    await expect(getButton(page, 'Request payment')).toBeVisible();
+    await expect(getButton(page, 'Transfer')).toBeHidden();
+    await expect(
+      createTransfer({
+        headers: createMoneyHeaders(sales),
+        path: sales.path,
+        body: { quoteId: randomUUID(), pin: PIN },
+      }),
+    ).rejects.toMatchObject({
+      response: { status: 403, data: { code: 'permission_denied' } },
+    });
+  },
+);
 
-test('sends 1,000 to another user without a fee', { tag: '@acceptance-06' }, async ({ page, account }) => {
-  const receiver = await createAccount({ businessName: 'Tunde Studio' });
-  await addMoney(account, BALANCE_MINOR);
-  await openApp(page, account);
+test(
+  'sends 1,000 to another user without a fee',
+  { tag: '@acceptance-06' },
+  async ({ page, account }) => {
+    const receiver = await createAccount({ businessName: 'Tunde Studio' });
+    await addMoney(account, BALANCE_MINOR);
+    await openApp(page, account);
 
-  await getButton(page, 'Transfer').click();
-  await page.getByRole('radio', { name: 'Tillwell user' }).click();
-  await getText(page, 'Find by handle').click();
-  await getField(page, 'Handle').fill(`@${receiver.handle}`);
-  await getButton(page, 'Continue').click();
-  await expect(getText(page, 'Tunde Studio')).toBeVisible();
-  await enterAmount(page, '1,000');
-  await expect(getText(page, 'Fee').locator('..')).toHaveText('Fee₦0.00');
-  await confirmWithPin(page);
+    await getButton(page, 'Transfer').click();
+    await page.getByRole('radio', { name: 'Tillwell user' }).click();
+    await getText(page, 'Find by handle').click();
+    await getField(page, 'Handle').fill(`@${receiver.handle}`);
+    await getButton(page, 'Continue').click();
+    await expect(getText(page, 'Tunde Studio')).toBeVisible();
+    await enterAmount(page, '1,000');
+    await expect(getText(page, 'Fee').locator('..')).toHaveText('Fee₦0.00');
+    await confirmWithPin(page);
 
-  await expect(getText(page, 'Sent')).toBeVisible();
-  await getButton(page, 'Done').click();
-  await expect(getText(page, '₦49,000.00')).toBeVisible();
-  await openApp(page, receiver);
-  await expect(getText(page, '₦1,000.00')).toBeVisible();
-});
+    await expect(getText(page, 'Sent')).toBeVisible();
+    await getButton(page, 'Done').click();
+    await expect(getText(page, '₦49,000.00')).toBeVisible();
+    await openApp(page, receiver);
+    await expect(getText(page, '₦1,000.00')).toBeVisible();
+  },
+);
 
-test('disables the slider offline and dates the cached balance', { tag: '@acceptance-12' }, async ({ page, account }) => {
-  await addMoney(account, BALANCE_MINOR);
-  await openApp(page, account);
-  await expect(getText(page, '₦50,000.00')).toBeVisible();
-  await goOffline(page);
+test(
+  'disables the slider offline and dates the cached balance',
+  { tag: '@acceptance-12' },
+  async ({ page, account }) => {
+    await addMoney(account, BALANCE_MINOR);
+    await openApp(page, account);
+    await expect(getText(page, '₦50,000.00')).toBeVisible();
+    await goOffline(page);
 
-  await getButton(page, 'Transfer').click();
+    await getButton(page, 'Transfer').click();
 
-  await expect(getButton(page, 'Reconnect to send')).toBeDisabled();
-  await expect(getText(page, 'Available ₦50,000.00')).toBeVisible();
-  await expect(getText(page, /^Last updated .*\d\d:\d\d$/)).toBeVisible();
-});
+    await expect(getButton(page, 'Reconnect to send')).toBeDisabled();
+    await expect(getText(page, 'Available ₦50,000.00')).toBeVisible();
+    await expect(getText(page, /^Last updated .*\d\d:\d\d$/)).toBeVisible();
+  },
+);
 
-test('sends a converted transfer to a new bank account and shares its receipt', async ({ page, account }) => {
+test('sends a converted transfer to a new bank account and shares its receipt', async ({
+  page,
+  account,
+}) => {
   await addMoney(account, BALANCE_MINOR);
   await openApp(page, account, '/transfer');
   await enterAmount(page, '25000');
@@ -85,7 +124,9 @@ test('sends a converted transfer to a new bank account and shares its receipt', 
   await getButton(page, 'Share receipt').click();
 
   expect(await getAvailableMinor(account)).toBe(BALANCE_MINOR - 2_525_000);
-  await expect.poll(() => page.evaluate(() => fakeDevice.getEvents())).toContainEqual(expect.objectContaining({ type: 'sharedFile' }));
+  await expect
+    .poll(() => page.evaluate(() => fakeDevice.getEvents()))
+    .toContainEqual(expect.objectContaining({ type: 'sharedFile' }));
 });
 
 test('pays a recent recipient from the Recipients screen', async ({ page, account }) => {
@@ -163,8 +204,13 @@ test.describe('recovery', () => {
     await page.reload();
     await expect(getText(page, /no money moved/)).toBeVisible();
 
-    const headers = { ...account.headers, 'Idempotency-Key': request.headers()['idempotency-key']! };
-    await expect(createTransfer({ headers, path: account.path, body: request.postDataJSON() })).rejects.toMatchObject({ response: { status: 409 } });
+    const headers = {
+      ...account.headers,
+      'Idempotency-Key': request.headers()['idempotency-key']!,
+    };
+    await expect(
+      createTransfer({ headers, path: account.path, body: request.postDataJSON() }),
+    ).rejects.toMatchObject({ response: { status: 409 } });
     expect(await getAvailableMinor(receiver)).toBe(0);
   });
 });

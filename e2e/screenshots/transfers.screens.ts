@@ -1,8 +1,30 @@
 import type { Page } from '@playwright/test';
-import { captureScreen, chooseOption, createAccount, expect, failRequests, getButton, getField, getText, goOffline, holdRequests, openApp, slideToConfirm, test } from '../support';
+import {
+  captureScreen,
+  chooseOption,
+  createAccount,
+  expect,
+  failRequests,
+  getButton,
+  getField,
+  getText,
+  goOffline,
+  holdRequests,
+  openApp,
+  slideToConfirm,
+  test,
+} from '../support';
 import { addMoney, addSettlementAccount } from '../support/settlements';
 import { addTeamMember } from '../support/team';
-import { addSchedule, addTransfer, advanceToHour, alignBrowserClock, BANK_ACCOUNTS, enterAmount, requireApprovalFrom } from '../support/transfers';
+import {
+  addSchedule,
+  addTransfer,
+  advanceToHour,
+  alignBrowserClock,
+  BANK_ACCOUNTS,
+  enterAmount,
+  requireApprovalFrom,
+} from '../support/transfers';
 
 const LONG_NAME = 'Ọláyínká Ṣóbọ̀wálé and Daughters International Textiles Ltd';
 
@@ -60,7 +82,9 @@ test('recipients', async ({ page, account }) => {
   await captureWithText(page, 'Kano Dye Works', 'recipient-bank');
 
   await addSchedule(account, BANK_ACCOUNTS.accraCotton, 100_000, { daysAhead: 2 });
-  await addSchedule(account, await createAccount({ businessName: LONG_NAME }), 100_000, { daysAhead: 2 });
+  await addSchedule(account, await createAccount({ businessName: LONG_NAME }), 100_000, {
+    daysAhead: 2,
+  });
   await getButton(page, 'Save recipient').click();
   await captureWithText(page, 'Accra Cotton Ltd', 'recipients');
   await getButton(page, 'Options for Kano Dye Works').click();
@@ -101,19 +125,33 @@ test('schedule list states', async ({ page, account }) => {
   await failRequests(page, /schedules$/);
   await page.getByRole('radio', { name: 'Paused' }).click();
   await captureWithText(page, 'We couldn’t load this', 'schedules-error');
-  await openApp(page, await addTeamMember(account, 'Sales'), '/schedules?view=approvals');
+  await openApp(page, await addTeamMember(account, 'Sales'), '/approvals');
   await captureWithText(page, 'Your role can’t open this', 'schedules-no-permission');
 });
 
 test('schedules and approvals', async ({ page, account }) => {
   const finance = await addTeamMember(account, 'Finance', 'Chidi Eze');
   await addMoney(account, 128_456_050);
-  await addSchedule(account, BANK_ACCOUNTS.kanoDyeWorks, 20_000_000, { frequency: 'once', daysAhead: 3 });
-  await addSchedule(account, await createAccount({ businessName: LONG_NAME }), 5_000_000, { frequency: 'weekly', daysAhead: 4 });
-  await addSchedule(account, BANK_ACCOUNTS.marinaProperties, 105_000_000, { daysAhead: 20, note: 'Warehouse rent' });
+  await addSchedule(account, BANK_ACCOUNTS.kanoDyeWorks, 20_000_000, {
+    frequency: 'once',
+    daysAhead: 3,
+  });
+  await addSchedule(account, await createAccount({ businessName: LONG_NAME }), 5_000_000, {
+    frequency: 'weekly',
+    daysAhead: 4,
+  });
+  await addSchedule(account, BANK_ACCOUNTS.marinaProperties, 105_000_000, {
+    daysAhead: 20,
+    note: 'Warehouse rent',
+  });
   await requireApprovalFrom(account, 7_500_000);
   await addSchedule(finance, BANK_ACCOUNTS.swiftCouriers, 7_500_000, { daysAhead: 22 });
-  const transfer = await addTransfer(finance, BANK_ACCOUNTS.accraCotton, 25_000_000, 'January cotton order');
+  const transfer = await addTransfer(
+    finance,
+    BANK_ACCOUNTS.accraCotton,
+    25_000_000,
+    'January cotton order',
+  );
 
   await openApp(page, account, '/schedules');
   await captureWithText(page, /^You may be/, 'schedules');
@@ -125,7 +163,7 @@ test('schedules and approvals', async ({ page, account }) => {
   await getButton(page, 'Edit').click();
   await captureWithText(page, /^Slide to ask/, 'schedule-editor');
 
-  await openApp(page, account, '/schedules?view=approvals');
+  await openApp(page, account, '/approvals');
   await captureWithText(page, 'Swift Couriers', 'approvals');
   await getText(page, 'Swift Couriers').click();
   await captureWithText(page, 'Slide to approve', 'approval-schedule');
@@ -144,7 +182,9 @@ test('schedules and approvals', async ({ page, account }) => {
 
 test('schedule paused by failed runs', async ({ page, account }) => {
   await advanceToHour(10);
-  const { id } = await addSchedule(account, BANK_ACCOUNTS.accraCotton, 5_000_000, { frequency: 'daily' });
+  const { id } = await addSchedule(account, BANK_ACCOUNTS.accraCotton, 5_000_000, {
+    frequency: 'daily',
+  });
   for (let runCount = 0; runCount < 3; runCount++) await advanceToHour(9);
   await alignBrowserClock(page);
   await openApp(page, account, `/schedules/${id}`);

@@ -39,34 +39,73 @@ export async function alignBrowserClock(page: Page): Promise<void> {
 
 /** Moves the server's clock to the next `hour`:00 in Africa/Lagos, and runs the due work. */
 export async function advanceToHour(hour: number): Promise<void> {
-  const [currentHour = 0, currentMinute = 0] = toLocalDateTime(await getServerTime(), 'Africa/Lagos').time.split(':').map(Number);
+  const [currentHour = 0, currentMinute = 0] = toLocalDateTime(
+    await getServerTime(),
+    'Africa/Lagos',
+  )
+    .time.split(':')
+    .map(Number);
   const minutes = ((hour - currentHour) * 60 - currentMinute + 1440) % 1440 || 1440;
   await postDevRoute('clock/advance', { minutes });
   await postDevRoute('jobs/run');
 }
 
-async function createQuoteId({ headers, path }: Account, payee: Payee, amountMinor: number): Promise<string> {
-  const body = 'handle' in payee ? ({ type: 'business', handle: payee.handle } as const) : ({ type: 'bank', ...payee } as const);
+async function createQuoteId(
+  { headers, path }: Account,
+  payee: Payee,
+  amountMinor: number,
+): Promise<string> {
+  const body =
+    'handle' in payee
+      ? ({ type: 'business', handle: payee.handle } as const)
+      : ({ type: 'bank', ...payee } as const);
   const recipientId = (await lookUpRecipient({ headers, path, body })).data.id;
-  return (await createQuote({ headers, path, body: { recipientId, amountMinor, currency: 'NGN' } })).data.id;
+  return (await createQuote({ headers, path, body: { recipientId, amountMinor, currency: 'NGN' } }))
+    .data.id;
 }
 
-export async function addTransfer(account: Account, payee: Payee, amountMinor: number, note?: string): Promise<Transfer> {
+export async function addTransfer(
+  account: Account,
+  payee: Payee,
+  amountMinor: number,
+  note?: string,
+): Promise<Transfer> {
   const body = { quoteId: await createQuoteId(account, payee, amountMinor), note, pin: PIN };
-  return (await createTransfer({ headers: createMoneyHeaders(account), path: account.path, body })).data;
+  return (await createTransfer({ headers: createMoneyHeaders(account), path: account.path, body }))
+    .data;
 }
 
 /** Monthly at 09:00 from tomorrow, unless `options` say otherwise. */
-export async function addSchedule(account: Account, payee: Payee, amountMinor: number, { daysAhead = 1, ...overrides }: ScheduleOptions = {}): Promise<Schedule> {
+export async function addSchedule(
+  account: Account,
+  payee: Payee,
+  amountMinor: number,
+  { daysAhead = 1, ...overrides }: ScheduleOptions = {},
+): Promise<Schedule> {
   const startDate = addDays(toLocalDateTime(await getServerTime(), 'Africa/Lagos').date, daysAhead);
   const quoteId = await createQuoteId(account, payee, amountMinor);
-  const body = { quoteId, pin: PIN, frequency: 'monthly' as const, startDate, localTime: '09:00', ...overrides };
-  return (await createSchedule({ headers: createMoneyHeaders(account), path: account.path, body })).data;
+  const body = {
+    quoteId,
+    pin: PIN,
+    frequency: 'monthly' as const,
+    startDate,
+    localTime: '09:00',
+    ...overrides,
+  };
+  return (await createSchedule({ headers: createMoneyHeaders(account), path: account.path, body }))
+    .data;
 }
 
-export async function requireApprovalFrom({ headers, path }: Account, amountMinor: number): Promise<void> {
+export async function requireApprovalFrom(
+  { headers, path }: Account,
+  amountMinor: number,
+): Promise<void> {
   const thresholds = [{ currency: 'NGN' as const, amountMinor }];
-  await updateApprovalPolicy({ headers, path, body: { isRequiredForSchedules: false, thresholds, pin: PIN } });
+  await updateApprovalPolicy({
+    headers,
+    path,
+    body: { isRequiredForSchedules: false, thresholds, pin: PIN },
+  });
 }
 
 export async function getAvailableMinor({ headers, path }: Account): Promise<number> {
@@ -80,7 +119,9 @@ export async function enterAmount(page: Page, text: string, label = 'You send'):
 
 /** Sets the Date field to today and the Time field to `time`. */
 export async function chooseTimeToday(page: Page, time: string): Promise<void> {
-  const [year, month, day] = toLocalDateTime(await getServerTime(), 'Africa/Lagos').date.split('-').map(Number);
+  const [year, month, day] = toLocalDateTime(await getServerTime(), 'Africa/Lagos')
+    .date.split('-')
+    .map(Number);
   await page.getByRole('button', { name: 'Date, ' }).click();
   await page.getByTestId(`react-native-paper-dates-day-${year}-${month! - 1}-${day}`).click();
   await page.getByRole('button', { name: 'Time, ' }).click();

@@ -116,6 +116,14 @@ export const MENU_SECTIONS: { title: string; entries: Entry[] }[] = [
       },
 
       {
+        label: 'Approvals',
+        icon: 'how-to-reg',
+        tone: 'purple',
+        route: 'Approvals',
+        permission: 'transfer.approve',
+      },
+
+      {
         label: 'Recipients',
         icon: 'contacts',
         tone: 'brand',

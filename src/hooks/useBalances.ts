@@ -13,11 +13,15 @@ import { useBusinessList, useBusinessQuery, type ListQuery } from './useScopedQu
 
 export const BALANCES_KEY = ['balances'];
 
+const SHORTFALL_POLL_INTERVAL_MS = 5_000;
+
 export type StatementFilters = Omit<GetStatementData['query'], 'cursor' | 'limit' | 'order'>;
 
 /** Every currency's balances, with the base currency first. It needs `balance.view`. */
-export function useBalances(): UseQueryResult<BalanceOverview> {
-  return useBusinessQuery(BALANCES_KEY, (businessId) => getBalances({ path: { businessId } }));
+export function useBalances(refetchInterval?: number): UseQueryResult<BalanceOverview> {
+  return useBusinessQuery(BALANCES_KEY, (businessId) => getBalances({ path: { businessId } }), {
+    refetchInterval,
+  });
 }
 
 /** `availableMinor` is undefined until the balances have loaded. */
@@ -35,9 +39,11 @@ export function useMissingAmount(
   charge: { totalMinor: number; currency: CurrencyCode } | undefined,
 ): number {
   const { availableMinor } = useAvailableBalance(charge?.currency);
-  return charge && availableMinor !== undefined
-    ? Math.max(0, charge.totalMinor - availableMinor)
-    : 0;
+  const missingMinor =
+    charge && availableMinor !== undefined ? Math.max(0, charge.totalMinor - availableMinor) : 0;
+  // A shortfall disables the form, so arriving money must appear without a manual refresh.
+  useBalances(missingMinor > 0 ? SHORTFALL_POLL_INTERVAL_MS : undefined);
+  return missingMinor;
 }
 
 export function useHeldPayments(): UseQueryResult<ListHeldPaymentsResponse> {

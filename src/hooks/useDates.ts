@@ -17,6 +17,8 @@ interface Dates {
   formatDay: (instant: Instant) => string;
   /** `Today 09:14` */
   formatDayAndTime: (instant: Instant) => string;
+  /** `Last updated today at 09:14`, for cached data. */
+  formatLastUpdate: (instant: Instant) => string;
   /** `25 Jan 2027, 09:14`, for receipts, which are read on a later day. */
   formatDateAndTime: (instant: Instant) => string;
 }
@@ -31,6 +33,10 @@ function createDates(timeZone: string): Dates {
     formatTime,
     formatDay,
     formatDayAndTime: (instant) => `${formatDay(instant)} ${formatTime(instant)}`,
+    formatLastUpdate: (instant) => {
+      const day = formatDay(instant).replace(/^(Today|Yesterday)$/, (name) => name.toLowerCase());
+      return `Last updated ${day} at ${formatTime(instant)}`;
+    },
     formatDateAndTime: (instant) =>
       `${formatDate(toLocalDateTime(instant, timeZone).date)}, ${formatTime(instant)}`,
   };

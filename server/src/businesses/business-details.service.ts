@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { AuditService } from '../audit/audit.service.js';
 import type { Member } from '../common/caller.js';
 import { Problem } from '../common/problem.js';
-import { Database } from '../database/database.js';
+import { Database, type DbTransaction } from '../database/database.js';
 import {
   claimHandle,
   getBusinessRow,
@@ -15,6 +15,8 @@ import { getVerificationState, LEGAL_FIELDS, listMissingFields } from './verific
 import { VerificationService } from './verification.service.js';
 
 type DetailField = keyof BusinessDetailsInput;
+
+type TimeZoneListener = (tx: DbTransaction, businessId: string, timeZone: string) => Promise<void>;
 
 const FIELD_LABELS: Record<DetailField, string> = {
   name: 'business name',
@@ -44,11 +46,18 @@ export function toBusinessDetails(business: BusinessRow): BusinessDetails {
 
 @Injectable()
 export class BusinessDetailsService {
+  private readonly timeZoneListeners: TimeZoneListener[] = [];
+
   constructor(
     private readonly database: Database,
     private readonly audit: AuditService,
     private readonly verification: VerificationService,
   ) {}
+
+  /** `listener` recomputes stored instants, in the transaction that changes the time zone. */
+  registerTimeZoneListener(listener: TimeZoneListener): void {
+    this.timeZoneListeners.push(listener);
+  }
 
   async getDetails(member: Member): Promise<BusinessDetails> {
     return toBusinessDetails(await getBusinessRow(this.database.db, member.business.id));
@@ -71,6 +80,11 @@ export class BusinessDetailsService {
         action: 'business.updated',
         summary: `Changed the ${listFormat.format(changedFields.map((field) => FIELD_LABELS[field]))}`,
       });
+      if (changedFields.includes('timeZone')) {
+        for (const listener of this.timeZoneListeners) {
+          await listener(tx, business.id, input.timeZone);
+        }
+      }
       if (LEGAL_FIELDS.some((field) => changedFields.includes(field))) {
         await this.verification.resetVerification(tx, member, business);
       }

@@ -16,6 +16,7 @@ import { VerificationService } from './verification.service.js';
     VerificationService,
   ],
   exports: [
+    BusinessDetailsService,
     BusinessDirectoryService,
     BusinessesService,
     ProfileChecklistService,

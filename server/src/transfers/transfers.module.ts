@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { BanksModule } from '../banks/banks.module.js';
+import { BusinessesModule } from '../businesses/businesses.module.js';
 import { RailOperationsModule } from '../rail-operations/rail-operations.module.js';
 import { TransactionsModule } from '../transactions/transactions.module.js';
 import { UsersModule } from '../users/users.module.js';
@@ -22,7 +23,7 @@ import { TransfersController } from './transfers.controller.js';
 import { TransfersService } from './transfers.service.js';
 
 @Module({
-  imports: [BanksModule, RailOperationsModule, TransactionsModule, UsersModule],
+  imports: [BanksModule, BusinessesModule, RailOperationsModule, TransactionsModule, UsersModule],
   controllers: [
     ApprovalsController,
     QuotesController,

@@ -73,10 +73,8 @@ function TitleBar({
 
 function OfflineBanner({ offlineMessage, updatedAt }: ScreenFrameProps): ReactNode {
   const styles = useStyles();
-  const { formatDayAndTime } = useDates();
-  const lastUpdated = updatedAt
-    ? `Last updated ${formatDayAndTime(updatedAt).replace(/^(Today|Yesterday)/, (day) => `${day.toLowerCase()} at`)}`
-    : undefined;
+  const { formatLastUpdate } = useDates();
+  const lastUpdated = updatedAt ? formatLastUpdate(updatedAt) : undefined;
   const message =
     [offlineMessage, lastUpdated].filter(Boolean).join('\n') || 'Check your connection';
   return (

@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   // Extends the touch target to 44 points without changing the spacing of the rows.
   pressable: { paddingVertical: spacing.md, marginVertical: -spacing.md },
   label: { maxWidth: '55%' },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

@@ -27,6 +27,7 @@ export const transfersRoutes: RouteTable<TransfersRoutes> = {
     permission: 'transfer.create',
   },
   Schedules: { load: () => import('../../screens/schedules/SchedulesScreen'), path: 'schedules' },
+  Approvals: { load: () => import('../../screens/schedules/SchedulesScreen'), path: 'approvals' },
   ScheduleDetail: {
     load: () => import('../../screens/schedules/ScheduleDetailScreen'),
     path: 'schedules/:scheduleId',

@@ -17,8 +17,6 @@ import { FREQUENCY_LABELS } from '../../utils/recurrence';
 import { getSectionTitle, summarizeTiming } from './scheduleText';
 import { ShortfallBanners } from './ShortfallBanners';
 
-const TITLE = 'Scheduled transfers';
-
 const EMPTY_STATES = {
   upcoming: {
     icon: 'event',
@@ -53,7 +51,7 @@ function ScheduleList({
   const query = useSchedules(view);
   return (
     <ListScreen
-      title={TITLE}
+      title="Scheduled transfers"
       query={query}
       items={query.data?.items}
       addAction={addAction}
@@ -91,7 +89,7 @@ function ApprovalQueue({ addAction, children }: ListProps): ReactNode {
   const query = usePendingApprovals();
   return (
     <ListScreen
-      title={TITLE}
+      title="Approvals"
       query={query}
       items={query.data?.items}
       addAction={addAction}
@@ -123,7 +121,7 @@ function ApprovalQueue({ addAction, children }: ListProps): ReactNode {
 export default function SchedulesScreen({
   navigation,
   route,
-}: ScreenProps<'Schedules'>): ReactNode {
+}: ScreenProps<'Schedules' | 'Approvals'>): ReactNode {
   const canSend = usePermissions().hasPermission('transfer.create');
   const approvals = usePendingApprovals();
   const approvalCount = approvals.data?.items.length ?? 0;
@@ -135,8 +133,9 @@ export default function SchedulesScreen({
     { value: 'paused', label: 'Paused' },
     { value: 'ended', label: 'Ended' },
   ];
+  const firstView = route.name === 'Approvals' ? 'approvals' : 'upcoming';
   // A deep link can carry any `view`.
-  const view = viewOptions.find(({ value }) => value === route.params?.view)?.value ?? 'upcoming';
+  const view = viewOptions.find(({ value }) => value === route.params?.view)?.value ?? firstView;
 
   const listProps: ListProps = {
     addAction: canSend

@@ -9,7 +9,7 @@ import {
   SegmentedControl,
   Skeleton,
 } from '../../components/ui';
-import { useAppNavigation } from '../../hooks';
+import { useAppNavigation, useReference } from '../../hooks';
 import { useRecipients, useStartTransfer } from '../../hooks/useRecipients';
 import { getErrorMessage, type Recipient } from '../../services/api';
 import type { RecipientType } from '../../types/routes/transfers';
@@ -26,8 +26,17 @@ const NEW_RECIPIENT_ROWS = {
 function RecentRecipients({ type }: { type: RecipientType }): ReactNode {
   const navigation = useAppNavigation();
   const startTransfer = useStartTransfer();
+  const { isRailAvailable } = useReference();
   const query = useRecipients({ type, limit: RECENT_RECIPIENT_COUNT });
   const recipients = query.isPlaceholderData ? [] : (query.data?.items ?? []);
+  if (type === 'bank' && !isRailAvailable)
+    return (
+      <Banner
+        icon="info"
+        title="Bank transfers aren’t available yet"
+        message="No payment provider is connected. You can still pay another Tillwell user."
+      />
+    );
   return (
     <ListCard>
       <ListRow

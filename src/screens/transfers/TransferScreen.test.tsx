@@ -1,17 +1,33 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, createApiStub, createProblem, enterPin, renderScreen } from '../../../dev/jest';
+import {
+  advanceTime,
+  createApiStub,
+  createBusiness,
+  createMe,
+  createProblem,
+  enterPin,
+  renderScreen,
+} from '../../../dev/jest';
 import TransferScreen from './TransferScreen';
 
+const BALANCES_ROUTE = 'GET /v1/businesses/*/balances';
 const QUOTES_ROUTE = 'POST /v1/businesses/*/quotes';
 const TRANSFERS_ROUTE = 'POST /v1/businesses/*/transfers';
-const DESTINATION = { type: 'bank', name: 'Accra Cotton Ltd', description: 'Volta Bank', accountNumber: '1234567730' };
+const DESTINATION = {
+  type: 'bank',
+  name: 'Accra Cotton Ltd',
+  description: 'Volta Bank',
+  accountNumber: '1234567730',
+};
 
 /** Renders a ₦1,000.00 transfer. The stub numbers its quotes and reads `price` for each. */
 async function renderTransfer({ availableMinor = 5_000_000, requiresApproval = false } = {}) {
   const api = createApiStub();
   const price = { receivedMinor: 66 };
-  api.on('GET /v1/businesses/*/recipients/*', { body: { id: 'recipient-1', destination: DESTINATION } });
-  api.on('GET /v1/businesses/*/balances', { body: { items: [{ currency: 'NGN', availableMinor }] } });
+  api.on('GET /v1/businesses/*/recipients/*', {
+    body: { id: 'recipient-1', destination: DESTINATION },
+  });
+  api.on(BALANCES_ROUTE, { body: { items: [{ currency: 'NGN', availableMinor }] } });
   api.on(TRANSFERS_ROUTE, { body: { id: 'transfer-1' } });
   api.on(QUOTES_ROUTE, () => ({
     body: {
@@ -28,7 +44,11 @@ async function renderTransfer({ availableMinor = 5_000_000, requiresApproval = f
       requiresApproval: { transfer: requiresApproval, schedule: requiresApproval },
     },
   }));
-  const { user } = await renderScreen(TransferScreen, { api, params: { recipientId: 'recipient-1', amountMinor: 100_000 } });
+  const { user } = await renderScreen(TransferScreen, {
+    api,
+    me: createMe([createBusiness({ permissions: ['deposit.create'] })]),
+    params: { recipientId: 'recipient-1', amountMinor: 100_000 },
+  });
   await screen.findByText('$0.66');
   return { api, user, price };
 }
@@ -69,7 +89,9 @@ it('sends the quote on screen and opens the result', async () => {
   slideToConfirm();
   await enterPin(user, '2580');
 
-  expect(await screen.findByText('Route TransferDetail {"transferId":"transfer-1"}')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Route TransferDetail {"transferId":"transfer-1"}'),
+  ).toBeOnTheScreen();
   expect(api.getRequests(TRANSFERS_ROUTE)).toMatchObject([{ body: { quoteId: 'quote-1' } }]);
 });
 
@@ -112,7 +134,18 @@ it('offers to add the missing amount, fee included', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Add money' }));
 
-  expect(screen.getByText('Route AddMoney {"currency":"NGN","amountMinor":1000}')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Route AddMoney {"currency":"NGN","amountMinor":1000}'),
+  ).toBeOnTheScreen();
+});
+
+it('enables the slider when the missing money arrives', async () => {
+  const { api } = await renderTransfer({ availableMinor: 100_000 });
+  api.on(BALANCES_ROUTE, { body: { items: [{ currency: 'NGN', availableMinor: 101_000 }] } });
+
+  await advanceTime(5_000);
+
+  expect(await screen.findByText('Slide to send ₦1,010.00')).toBeOnTheScreen();
 });
 
 it('allows a request for approval above the balance', async () => {

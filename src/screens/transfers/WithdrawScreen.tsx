@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { InsufficientFundsBanner } from '../../components/balances/InsufficientFundsBanner';
 import { ActionSheet, EmptyState, FormScreen, QueryScreen } from '../../components/common';
+import { RailUnavailableBanner } from '../../components/common/RailUnavailableBanner';
 import { LargeAmountField } from '../../components/form';
 import { ApprovalNotice } from '../../components/transfers/ApprovalNotice';
 import { AvailableBalance } from '../../components/transfers/AvailableBalance';
@@ -75,6 +76,7 @@ function WithdrawForm({ accounts, initialAccount }: WithdrawFormProps): ReactNod
         />
       }
     >
+      <RailUnavailableBanner />
       <CounterpartyCard
         title="To your account"
         name={account.accountName}

@@ -21,6 +21,8 @@ export type TransfersRoutes = {
   /** With `transferType`, the new recipient goes to the Transfer screen that is open. */
   AddRecipient: { transferType?: RecipientType } | undefined;
   Schedules: { view?: SchedulesView } | undefined;
+  /** `Schedules` with the approval queue as its first view. */
+  Approvals: { view?: SchedulesView } | undefined;
   ScheduleDetail: { scheduleId: string };
   ScheduleEditor: { scheduleId: string };
   ApprovalPolicy: undefined;

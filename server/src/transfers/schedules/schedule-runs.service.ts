@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, lte } from 'drizzle-orm';
 import type { BusinessContext } from '../../common/caller.js';
 import { Clock } from '../../common/clock.js';
+import { formatAmount } from '../../common/currencies.js';
 import { Problem } from '../../common/problem.js';
 import { getRunTime, resolveDueOccurrences } from '../../common/recurrence.js';
 import { Database, type DbTransaction } from '../../database/database.js';
@@ -32,6 +33,16 @@ type FinishRun = (
 /** True for a conclusive refusal. Any other error leaves the run due, so the next pass repeats it. */
 function isRefusal(error: unknown): error is Problem {
   return error instanceof Problem && error.code !== 'rail_error';
+}
+
+/** The run history is read later, so a short balance is stated in the past tense. */
+function describeRefusal(
+  { code, message, extensions }: Problem,
+  { currency }: ScheduleRow,
+): string {
+  return code === 'insufficient_funds'
+    ? `Your balance was ${formatAmount(Number(extensions.meta?.missingMinor), currency)} short.`
+    : message;
 }
 
 /** The terms of a run that converts nothing, because it is skipped or refused. */
@@ -93,7 +104,7 @@ export class ScheduleRunsService {
         throw error;
       }
       await this.commitRun(schedule, buildUnpricedTerms(schedule), (tx, _business, record) =>
-        this.execution.failTransfer(tx, record, error.message),
+        this.execution.failTransfer(tx, record, describeRefusal(error, schedule)),
       );
     }
   }

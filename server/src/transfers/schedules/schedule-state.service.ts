@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { subHours } from 'date-fns/subHours';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { AuditService } from '../../audit/audit.service.js';
+import { BusinessDetailsService } from '../../businesses/business-details.service.js';
 import { Clock } from '../../common/clock.js';
 import { Problem } from '../../common/problem.js';
-import type { Occurrence } from '../../common/recurrence.js';
+import { getRunTime, type Occurrence } from '../../common/recurrence.js';
 import type { DbTransaction } from '../../database/database.js';
 import { NotifierService, type Audience } from '../../notifications/notifier.service.js';
 import { describeTerms } from '../terms.js';
@@ -31,7 +32,12 @@ export class ScheduleStateService {
     private readonly clock: Clock,
     private readonly audit: AuditService,
     private readonly notifier: NotifierService,
-  ) {}
+    businessDetails: BusinessDetailsService,
+  ) {
+    businessDetails.registerTimeZoneListener((tx, businessId, timeZone) =>
+      this.moveNextRuns(tx, businessId, timeZone),
+    );
+  }
 
   async lockRow(tx: DbTransaction, businessId: string, scheduleId: string): Promise<ScheduleRow> {
     const [schedule] = await tx
@@ -111,5 +117,26 @@ export class ScheduleStateService {
       body: `We paused ${describeTerms(schedule)}, because ${cause}. Open it to start it again.`,
       subject,
     });
+  }
+
+  /** Keeps each next run's date and local time in the new `timeZone`. */
+  private async moveNextRuns(
+    tx: DbTransaction,
+    businessId: string,
+    timeZone: string,
+  ): Promise<void> {
+    const upcomingSchedules = await tx
+      .select()
+      .from(schedules)
+      .where(and(eq(schedules.businessId, businessId), isNotNull(schedules.nextRunAt)))
+      .for('no key update');
+    for (const schedule of upcomingSchedules) {
+      const date = schedule.nextRunDate ?? schedule.startDate;
+      const nextRun = { date, runAt: getRunTime(schedule, timeZone, date) };
+      await tx
+        .update(schedules)
+        .set(buildNextRunColumns(nextRun))
+        .where(eq(schedules.id, schedule.id));
+    }
   }
 }
