@@ -13,6 +13,7 @@ import { QuotesService } from './quotes/quotes.service.js';
 import { RecipientsController } from './recipients/recipients.controller.js';
 import { RecipientsService } from './recipients/recipients.service.js';
 import { ForecastService } from './schedules/forecast.service.js';
+import { ScheduleEditingService } from './schedules/schedule-editing.service.js';
 import { ScheduleQueriesService } from './schedules/schedule-queries.service.js';
 import { ScheduleRunsService } from './schedules/schedule-runs.service.js';
 import { ScheduleStateService } from './schedules/schedule-state.service.js';
@@ -38,6 +39,7 @@ import { TransfersService } from './transfers.service.js';
     ForecastService,
     QuotesService,
     RecipientsService,
+    ScheduleEditingService,
     ScheduleQueriesService,
     ScheduleRunsService,
     SchedulesService,

@@ -73,13 +73,13 @@ export class TransfersService {
     await this.database.runInTransaction(async (tx) => {
       const record = await this.lockRow(tx, member.business.id, transferId);
       const { status, approvalId } = record.transfer;
-      if (status !== 'pending_approval' || !approvalId) {
+      if (status !== 'pending_approval') {
         throw Problem.conflict(
           'transfer_not_pending',
           'Only a transfer that is waiting for approval can be cancelled.',
         );
       }
-      await this.approvalRequests.closeRequest(tx, approvalId, { status: 'withdrawn' });
+      await this.approvalRequests.withdrawRequest(tx, approvalId);
       await this.execution.updateRecord(tx, record, { status: 'cancelled' });
       await this.audit.recordEvent(tx, member, {
         category: 'money',

@@ -114,6 +114,13 @@ export class ApprovalRequestsService {
     return update.rowCount === 1;
   }
 
+  /** Closes the subject's request, if it has a pending one. */
+  async withdrawRequest(tx: DbTransaction, approvalId: string | null): Promise<void> {
+    if (approvalId) {
+      await this.closeRequest(tx, approvalId, { status: 'withdrawn' });
+    }
+  }
+
   async listPendingApprovals(
     member: Member,
     { cursor, limit }: PageQuery,

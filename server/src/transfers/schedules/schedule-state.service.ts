@@ -1,19 +1,36 @@
 import { Injectable } from '@nestjs/common';
 import { subHours } from 'date-fns/subHours';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import { AuditService } from '../../audit/audit.service.js';
 import { BusinessDetailsService } from '../../businesses/business-details.service.js';
+import type { Member } from '../../common/caller.js';
 import { Clock } from '../../common/clock.js';
 import { Problem } from '../../common/problem.js';
 import { getRunTime, type Occurrence } from '../../common/recurrence.js';
+import type { Subject } from '../../common/subject.js';
 import type { DbTransaction } from '../../database/database.js';
 import { NotifierService, type Audience } from '../../notifications/notifier.service.js';
-import { describeTerms } from '../terms.js';
-import { schedules, type ScheduleRow, type ScheduleStatus } from './schedules.tables.js';
+import { describeTerms, type Terms } from '../terms.js';
+import {
+  OPEN_SCHEDULE_STATUSES,
+  schedules,
+  type ScheduleRow,
+  type ScheduleStatus,
+} from './schedules.tables.js';
 
 const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
 
 export const SHORTFALL_NOTICE_HOURS = 24;
+
+const AUDIT_VERBS = {
+  created: 'Created',
+  edited: 'Edited',
+  paused: 'Paused',
+  resumed: 'Resumed',
+  cancelled: 'Cancelled',
+};
+
+export type ScheduleAction = keyof typeof AUDIT_VERBS;
 
 type NextRunColumns = Pick<ScheduleRow, 'nextRunDate' | 'nextRunAt' | 'nextForecastAt'>;
 
@@ -23,6 +40,23 @@ export function buildNextRunColumns(nextRun: Occurrence | null): NextRunColumns 
     nextRunAt: nextRun?.runAt ?? null,
     nextForecastAt: nextRun && subHours(nextRun.runAt, SHORTFALL_NOTICE_HOURS),
   };
+}
+
+export function matchOpenSchedules(businessId: string): SQL | undefined {
+  return and(
+    eq(schedules.businessId, businessId),
+    inArray(schedules.status, OPEN_SCHEDULE_STATUSES),
+  );
+}
+
+export function requireStatus(
+  schedule: ScheduleRow,
+  allowedStatuses: readonly ScheduleStatus[],
+  detail: string,
+): void {
+  if (!allowedStatuses.includes(schedule.status)) {
+    throw Problem.conflict('invalid_schedule_status', detail);
+  }
 }
 
 /** Status changes that members' requests and runs share. */
@@ -68,6 +102,22 @@ export class ScheduleStateService {
         statusChangedAt: this.clock.now(),
       })
       .where(eq(schedules.id, scheduleId));
+  }
+
+  async recordAction(
+    tx: DbTransaction,
+    member: Member,
+    schedule: Terms & { id: string },
+    action: ScheduleAction,
+  ): Promise<Subject> {
+    const subject: Subject = { type: 'schedule', id: schedule.id };
+    await this.audit.recordEvent(tx, member, {
+      category: 'money',
+      action: `schedule.${action}`,
+      summary: `${AUDIT_VERBS[action]} the schedule of ${describeTerms(schedule)}`,
+      subject,
+    });
+    return subject;
   }
 
   async recordRunOutcome(

@@ -10,6 +10,7 @@ import {
 import { pageQuerySchema, type Page, type PageQuery } from '../../database/pagination.js';
 import { Idempotent, type IdempotentRequest } from '../../idempotency/idempotent-request.js';
 import { ForecastService } from './forecast.service.js';
+import { ScheduleEditingService } from './schedule-editing.service.js';
 import { ScheduleQueriesService } from './schedule-queries.service.js';
 import {
   forecastSchema,
@@ -35,6 +36,7 @@ import { SchedulesService } from './schedules.service.js';
 export class SchedulesController {
   constructor(
     private readonly schedules: SchedulesService,
+    private readonly editing: ScheduleEditingService,
     private readonly queries: ScheduleQueriesService,
     private readonly forecast: ForecastService,
   ) {}
@@ -74,7 +76,7 @@ export class SchedulesController {
     @Body({ schema: scheduleInputSchema }) body: ScheduleInput,
     @Idempotent() request: IdempotentRequest,
   ): Promise<Schedule> {
-    return this.schedules.createSchedule(member, body, request);
+    return this.editing.createSchedule(member, body, request);
   }
 
   @Get(':scheduleId')
@@ -107,7 +109,7 @@ export class SchedulesController {
     @Body({ schema: scheduleInputSchema }) body: ScheduleInput,
     @Idempotent() request: IdempotentRequest,
   ): Promise<Schedule> {
-    return this.schedules.updateSchedule(member, scheduleId, body, request);
+    return this.editing.updateSchedule(member, scheduleId, body, request);
   }
 
   @Post(':scheduleId/pause')
