@@ -204,7 +204,8 @@ describe('PIN sheet', () => {
       device: { hasBiometrics: true },
     });
     await services.secureStorage.setPin('user-1', '2580');
-    await user.press(screen.getByRole('button', { name: 'Send' }));
+    await user.press(await screen.findByRole('button', { name: 'Not now' }));
+    await user.press(await screen.findByRole('button', { name: 'Send' }));
     await user.press(await screen.findByRole('button', { name: 'Use biometrics' }));
     await screen.findByText('Sent payout-1');
 
