@@ -12,10 +12,9 @@ const UNTRANSPILED_PACKAGES = [
   'color[^/]*',
 ];
 
-module.exports = {
+const SHARED_CONFIG = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
-  testMatch: ['**/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/jest/setup.ts'],
@@ -25,6 +24,23 @@ module.exports = {
     '^.+\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+};
+
+/** `platform` selects React Native's .android.js or .ios.js modules, and so `Platform.OS`. */
+function createProject(platform, testPattern) {
+  return {
+    ...SHARED_CONFIG,
+    displayName: platform,
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    testMatch: [testPattern],
+  };
+}
+
+module.exports = {
+  projects: [
+    createProject('ios', '**/*.test.{ts,tsx}'),
+    createProject('android', '**/*.platform.test.{ts,tsx}'),
+  ],
   // The first render of a test file transforms every module that it reaches.
   testTimeout: 120_000,
 };

@@ -89,7 +89,11 @@ test.describe('terminals', () => {
   );
 
   test('names the approved countries to a business elsewhere', async ({ page }) => {
-    await openApp(page, await createAccount({ country: 'FR', currency: 'EUR' }), '/request-terminals');
+    await openApp(
+      page,
+      await createAccount({ country: 'FR', currency: 'EUR' }),
+      '/request-terminals',
+    );
 
     await expect(getText(page, /Nigeria, Ghana, Kenya and South Africa/)).toBeVisible();
   });

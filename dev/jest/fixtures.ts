@@ -11,6 +11,7 @@ export const REFERENCE = {
     { code: 'UG', name: 'Uganda', currency: 'UGX' },
   ],
   approvedCountries: { payouts: ['NG', 'UG'], terminals: ['NG'], airtime: ['NG', 'UG'] },
+  publicUrl: 'https://pay.tillwell.test',
 } as GetReferenceResponse;
 
 export function createBusiness(overrides: Partial<MemberBusiness> = {}): MemberBusiness {

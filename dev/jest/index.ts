@@ -1,3 +1,11 @@
 export { createApiStub, createProblem, NO_RESPONSE, type ApiStub } from './apiStub';
 export { createBusiness, createMe } from './fixtures';
-export { advanceTime, enterPin, renderApp, renderScreen, SESSION_TOKEN, setOnline } from './render';
+export {
+  advanceTime,
+  enterPin,
+  renderApp,
+  renderScreen,
+  SESSION_TOKEN,
+  setAppState,
+  setOnline,
+} from './render';

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
-import { Text, View } from 'react-native';
+import { AppState, Text, View, type AppStateStatus } from 'react-native';
 import { App, AppProviders } from '../../App';
 import { routes } from '../../src/navigation/routes';
 import { SessionNavigation } from '../../src/navigation/SessionNavigation';
@@ -21,6 +21,8 @@ interface RenderOptions {
   /** The signed-in account. Null starts signed out. */
   me?: GetMeResponse | null;
   device?: Partial<FakeSettings>;
+  /** Replaces fakes, for a test that covers a native adapter too. */
+  services?: Partial<FakeServices['services']>;
 }
 
 interface RenderResult extends FakeServices {
@@ -32,8 +34,10 @@ async function prepareDevice({
   api = createApiStub(),
   me = createMe(),
   device,
+  services,
 }: RenderOptions): Promise<RenderResult> {
   const fakes = createFakeServices(device);
+  Object.assign(fakes.services, services);
   api.onUnhandled('GET /v1/reference', { body: REFERENCE });
   api.onUnhandled('GET /v1/me', { body: me ?? createMe() });
   if (me) {
@@ -96,6 +100,13 @@ export async function renderScreen<Props>(
 /** The app stays offline until a request succeeds, so leave `GET /health` without a stub. */
 export async function setOnline(isOnline: boolean): Promise<void> {
   await act(async () => setServerReachable(isOnline));
+}
+
+export async function setAppState(status: AppStateStatus): Promise<void> {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await act(async () =>
+    calls.forEach(([event, listener]) => event === 'change' && listener(status)),
+  );
 }
 
 /** Tests run on fake timers. */

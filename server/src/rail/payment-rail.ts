@@ -68,7 +68,7 @@ export interface ChargesRail {
 export interface InPersonRail {
   /** Starts a contactless read. The result arrives by webhook or `charges.getStatus`. */
   startCardRead(request: { reference: string } & Money): Promise<void>;
-  /** Returns the final result, which is `succeeded` if the card was charged first. */
+  /** Returns the final result: a failure with code 17, or that of a card that was read first. */
   cancelCardRead(reference: string): Promise<ChargeResult>;
 }
 

@@ -1,7 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
-import { AppState, Text, type AppStateStatus } from 'react-native';
-import { advanceTime, createApiStub, createProblem, renderScreen } from '../../../dev/jest';
+import { screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import {
+  advanceTime,
+  createApiStub,
+  createProblem,
+  renderScreen,
+  setAppState,
+} from '../../../dev/jest';
 import { useConfirm } from '../../hooks';
 import { Button } from '../ui';
 
@@ -40,20 +46,11 @@ async function renderUnlocked() {
   return result;
 }
 
-async function setAppState(status: AppStateStatus) {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  await act(async () =>
-    calls.forEach(([event, listener]) => event === 'change' && listener(status)),
-  );
-}
-
 async function leaveAppFor(durationMs: number) {
   await setAppState('background');
   await advanceTime(durationMs);
   await setAppState('active');
 }
-
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 describe('the offer', () => {
   it('does not appear on a phone without biometrics', async () => {

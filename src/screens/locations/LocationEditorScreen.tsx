@@ -94,6 +94,7 @@ function LocationForm({ location }: { location?: Location }): ReactNode {
           icon="delete-outline"
           label="Delete location"
           disabled={!isOnline}
+          isLoading={deletion.isPending}
           onPress={confirmDeletion}
         />
       )}

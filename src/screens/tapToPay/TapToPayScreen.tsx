@@ -40,9 +40,8 @@ function NfcOffState(): ReactNode {
 }
 
 export default function TapToPayScreen({ route }: ScreenProps<'TapToPay'>): ReactNode {
-  const { os } = useDeviceServices().platform;
   const query = useNfcState();
-  const nfcState = os === 'ios' ? 'unsupported' : query.data;
+  const nfcState = query.data;
   if (nfcState === 'on')
     return <TapAmountForm initialAmountMinor={route.params?.amountMinor ?? 0} />;
   return (
