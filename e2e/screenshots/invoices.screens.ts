@@ -78,7 +78,7 @@ for (const [name, emptyTitle] of [
   test(`${name} list states`, async ({ page, account }) => {
     const releaseRequests = await holdRequests(page, new RegExp(`${name}$`));
     await openApp(page, account, `/${name}`);
-    await expect(page.getByRole('progressbar')).toBeVisible();
+    await expect(page.getByRole('searchbox')).toBeVisible();
     await captureScreen(page, `${name}-loading`);
     await releaseRequests();
     await expect(getText(page, emptyTitle)).toBeVisible();
