@@ -24,6 +24,7 @@ const LAYERS = [
     'transfers',
   ],
   [
+    'balances',
     'checkout',
     'deletion',
     'exports',
