@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { UsersModule } from '../users/users.module.js';
 import { BusinessDetailsService } from './business-details.service.js';
 import { BusinessDirectoryService } from './business-directory.service.js';
 import { BusinessesController } from './businesses.controller.js';
@@ -7,6 +8,7 @@ import { ProfileChecklistService } from './profile-checklist.service.js';
 import { VerificationService } from './verification.service.js';
 
 @Module({
+  imports: [UsersModule],
   controllers: [BusinessesController],
   providers: [
     BusinessDetailsService,

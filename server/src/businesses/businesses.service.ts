@@ -2,11 +2,13 @@ import { Injectable } from '@nestjs/common';
 import { memberships } from '../access/access.tables.js';
 import { BUILT_IN_ROLES } from '../access/built-in-roles.js';
 import { Clock } from '../common/clock.js';
+import { Problem } from '../common/problem.js';
 import { createId, createReadableCode } from '../common/random.js';
 import { Database, getOnlyRow, type DbTransaction } from '../database/database.js';
 import { LedgerService } from '../ledger/ledger.service.js';
 import { createSearchText } from '../portable/search-text.js';
 import { RateLimitsService, type RateLimit } from '../rate-limits/rate-limits.service.js';
+import { UsersService } from '../users/users.service.js';
 import { claimHandle } from './business-queries.js';
 import type { BusinessReference, NewBusiness } from './businesses.schemas.js';
 import { businesses, type BusinessRow } from './businesses.tables.js';
@@ -31,6 +33,7 @@ export class BusinessesService {
     private readonly database: Database,
     private readonly ledger: LedgerService,
     private readonly rateLimits: RateLimitsService,
+    private readonly users: UsersService,
   ) {}
 
   async createBusiness(
@@ -53,6 +56,18 @@ export class BusinessesService {
   /** Creates a further business for a user who is already signed in. */
   async addBusiness(ownerId: string, input: NewBusiness): Promise<BusinessReference> {
     await this.rateLimits.consumeLimit(NEW_BUSINESS_LIMIT, ownerId);
+    // Stops a retry after a lost response from creating the business twice.
+    const me = await this.users.getMe(ownerId);
+    if (
+      me.businesses.some(
+        ({ name, country }) => name === input.businessName && country === input.country,
+      )
+    ) {
+      throw Problem.invalidField(
+        'businessName',
+        'You already have a business with this name. Switch to it from Home.',
+      );
+    }
     const business = await this.database.runInTransaction((tx) =>
       this.createBusiness(tx, ownerId, input),
     );

@@ -22,6 +22,19 @@ describe('adding a business', () => {
       { id: body.businessId, handle: 'accra-kiosk', baseCurrency: 'GHS', roleName: 'Owner' },
     ]);
   });
+
+  it('refuses a repeated request', async () => {
+    const { rootApi } = await createOwner(server);
+    const input = {
+      businessName: 'Kano Dye Works',
+      country: 'NG',
+      currency: 'NGN',
+      timeZone: 'Africa/Lagos',
+    };
+    await rootApi.post('/v1/businesses', input).expect(200);
+
+    await rootApi.post('/v1/businesses', input).expect(422);
+  });
 });
 
 describe('the handle', () => {
