@@ -46,7 +46,7 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
         actions={[
           {
             label: 'Resend invitation',
-            description: `To ${email}`,
+            description: email,
             icon: 'send',
             tone: 'info',
             onPress: () => resend.mutate(undefined, () => showToast('Invitation sent again')),
