@@ -13,6 +13,7 @@ const LAYERS = [
   ['refunds'],
   [
     'auth',
+    'balances',
     'deposits',
     'invoices',
     'payment-links',

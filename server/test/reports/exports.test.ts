@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createCsvFile, readAllPages } from '../../src/exports/csv.js';
-import { addMember, createOwner } from '../support/accounts.js';
+import { addMember, createOwner, type TestMember } from '../support/accounts.js';
 import { downloadCsv, sumCsvColumn } from '../support/csv.js';
 import { addFeedRow } from '../support/feed.js';
 import {
@@ -17,6 +17,14 @@ import { addSettlementAccount, postRefund, runNextSettlement } from '../support/
 import { startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();
+
+async function insertFailedPayments({ business }: TestMember, rowCount: number) {
+  await server.db.execute(sql`
+    insert into transactions (id, business_id, type, status, amount_minor, currency, reference, counterparty_name,
+      description, search_text, created_at, occurred_at, business_date, status_changed_at)
+    select gen_random_uuid(), ${business.id}, 'payment', 'failed', 100, 'NGN', number, '', '', '', now(), now(), now(), now()
+    from generate_series(1, ${rowCount}::integer) as number`);
+}
 
 describe('transactions', () => {
   it('escapes a formula in a name, but not a negative amount', async () => {
@@ -74,13 +82,22 @@ describe('transactions', () => {
 
   it('writes each row once across batches', async () => {
     const owner = await createOwner(server);
-    await server.db.execute(sql`
-      insert into transactions (id, business_id, type, status, amount_minor, currency, reference, counterparty_name,
-        description, search_text, created_at, occurred_at, business_date, status_changed_at)
-      select gen_random_uuid(), ${owner.business.id}, 'payment', 'failed', 100, 'NGN', number, '', '', '', now(), now(), now(), now()
-      from generate_series(1, 2500) as number`);
+    await insertFailedPayments(owner, 2500);
     const rows = await downloadCsv(owner, 'transactions', { status: 'failed' });
     expect([rows.length, new Set(rows.map((row) => row.Reference)).size]).toEqual([2500, 2500]);
+  });
+
+  it('keeps serving after a client abandons a download', async () => {
+    const owner = await createOwner(server);
+    await insertFailedPayments(owner, 5000);
+    const response = await fetch(
+      `${server.url}/v1/businesses/${owner.business.id}/exports/transactions`,
+      {
+        headers: { authorization: `Bearer ${owner.token}` },
+      },
+    );
+    await response.body!.cancel();
+    expect(await downloadCsv(owner, 'transactions')).toHaveLength(5000);
   });
 });
 
