@@ -706,6 +706,7 @@ CREATE UNIQUE INDEX "invitations_business_id_email_index" ON "invitations" USING
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "invitations_role_id_index" ON "invitations" USING btree ("role_id");--> statement-breakpoint
 CREATE INDEX "terminal_requests_status_requested_at_index" ON "terminal_requests" USING btree ("status","requested_at");--> statement-breakpoint
+CREATE INDEX "terminal_requests_business_id_index" ON "terminal_requests" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "terminals_business_id_index" ON "terminals" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "terminals_request_id_index" ON "terminals" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "terminals_location_id_index" ON "terminals" USING btree ("location_id");--> statement-breakpoint

@@ -14,6 +14,7 @@ import { MailService } from '../mail/mail.service.js';
 import { lockTeam } from '../team/team-authorization.js';
 import { listActiveMembers } from '../team/team-queries.js';
 import { invitations } from '../team/team.tables.js';
+import { terminalRequests } from '../terminals/terminals.tables.js';
 import { selectFeedPage } from '../transactions/feed-query.js';
 import { SchedulesService } from '../transfers/schedules/schedules.service.js';
 import { UsersService } from '../users/users.service.js';
@@ -58,7 +59,7 @@ export class BusinessDeletionService {
       });
       await this.schedules.cancelAllSchedules(tx, business.id);
       await this.removeTeam(tx, business);
-      // A sole trader's legal details are personal data.
+      // A sole trader's legal details and addresses are personal data.
       await updateBusinessRow(tx, business.id, {
         deletedAt: this.clock.now(),
         legalName: null,
@@ -67,6 +68,7 @@ export class BusinessDeletionService {
         city: null,
         kycRejectionReason: null,
       });
+      await tx.update(terminalRequests).set({ deliveryAddress: '' }).where(eq(terminalRequests.businessId, business.id));
     });
   }
 

@@ -72,7 +72,10 @@ export class CardReadsService {
     }
   }
 
-  /** Ends the reads that no app is polling, for example because it was killed. */
+  /**
+   * Ends the reads that no app is polling, for example because it was killed. A row stays
+   * until a run finds its payment concluded, so an inconclusive answer is asked for again.
+   */
   private async endExpiredReads(): Promise<void> {
     const { db } = this.database;
     const expiredPayments = await db
@@ -83,8 +86,9 @@ export class CardReadsService {
     await this.jobs.processEach(expiredPayments, async (payment) => {
       if (payment.status === 'pending') {
         await this.refreshRead(payment);
-      }
-      await db.delete(openCardReads).where(eq(openCardReads.paymentId, payment.id));
+      } else {
+await db.delete(openCardReads).where(eq(openCardReads.paymentId, payment.id));
+}
     });
   }
 }

@@ -31,7 +31,7 @@ export const terminalRequests = pgTable(
     rejectedAt: column.instant(),
     shippedAt: column.instant(),
   },
-  (table) => [index().on(table.status, table.requestedAt)],
+  (table) => [index().on(table.status, table.requestedAt), index().on(table.businessId)],
 );
 
 export const terminals = pgTable(

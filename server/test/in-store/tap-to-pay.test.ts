@@ -160,6 +160,19 @@ describe('the timeout', () => {
     expect(await pollPayment(owner, paymentId)).toMatchObject({ state: 'waiting', secondsLeft: 0 });
   });
 
+  it('asks again after an inconclusive answer', async () => {
+    const { paymentId } = await startRead();
+    const cancelCardRead = vi.spyOn(charges, 'cancelCardRead');
+    cancelCardRead.mockResolvedValue({ status: 'pending' });
+    server.clock.advanceTime({ seconds: 60 });
+    await server.runDueWork();
+    cancelCardRead.mockRestore();
+
+    await server.runDueWork();
+
+    expect((await charges.getStatus(paymentId)).status).toBe('failed');
+  });
+
   it('ends a read that no app is polling', async () => {
     const { paymentId } = await startRead();
     server.clock.advanceTime({ seconds: 60 });

@@ -37,11 +37,18 @@ export function CopyField({
   );
 }
 
+interface QrCodeCardProps extends CopyFieldProps {
+  /** The code's contents, where they differ from the copied `value`. */
+  encodedValue?: string;
+  children?: ReactNode;
+}
+
 /** `children` appear above the code. The code is dark on white in both themes, for scanners. */
 export function QrCodeCard({
   children,
+  encodedValue,
   ...copyProps
-}: CopyFieldProps & { children?: ReactNode }): ReactNode {
+}: QrCodeCardProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -49,7 +56,7 @@ export function QrCodeCard({
       {children}
       <View accessible role="img" aria-label="QR code" style={styles.quietZone}>
         <QRCode
-          value={copyProps.value}
+          value={encodedValue ?? copyProps.value}
           size={QR_CODE_SIZE}
           color={colors.qrForeground}
           backgroundColor={colors.qrBackground}

@@ -24,7 +24,7 @@ export default function MyCodeScreen(): ReactNode {
       }
     >
       <View ref={image.ref} collapsable={false} style={styles.image}>
-        <QrCodeCard label="Code" value={createBusinessCode(handle)} displayText={`@${handle}`}>
+        <QrCodeCard label="Handle" value={`@${handle}`} encodedValue={createBusinessCode(handle)}>
           <DetailHeader leading={<Avatar name={name} tone="inverse" />} title={name} />
         </QrCodeCard>
       </View>

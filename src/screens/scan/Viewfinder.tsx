@@ -64,7 +64,7 @@ export function Viewfinder(): ReactNode {
         )}
       </View>
       <Text color="textSubtle" align="center" style={styles.instruction}>
-        Point at a business’s code, a payment code or a new terminal
+        Point at a business, payment or terminal code
       </Text>
       <ScanNoticeSheet notice={notice} onClose={resume} />
     </>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Receipt, Screen } from '../../components/common';
-import { Button, ButtonRow, Card, DetailRow } from '../../components/ui';
+import { Banner, Button, ButtonRow, Card, DetailRow } from '../../components/ui';
 import { useAppNavigation, useBusiness, useDates, useShareReceipt } from '../../hooks';
 import type { TapPayment } from '../../services/api';
 
@@ -50,8 +50,11 @@ export function TapResult({ payment, state }: TapResultProps): ReactNode {
         ref={receipt.ref}
         {...RESULTS[state]}
         amount={{ amountMinor, currency }}
-        subtitle={isApproved ? `Paid to ${businessName}` : `${failureReason} No money was taken.`}
+        subtitle={isApproved ? `Paid to ${businessName}` : 'No money was taken'}
       >
+        {failureReason && (
+          <Banner icon="info" tone={RESULTS[state].tone} title={failureReason} message={state === 'declined' ? 'Ask for another card, or another way to pay.' : undefined} />
+        )}
         <Card>
           {state === 'declined' && failureCode && (
             <DetailRow label="Reason code" value={failureCode} valueColor="danger" />

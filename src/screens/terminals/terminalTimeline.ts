@@ -8,9 +8,9 @@ export function createTerminalTimeline(
 ): TimelineStep[] {
   const milestones = [
     { title: 'Requested', instant: terminal.requestedAt },
-    { title: 'Approved', instant: terminal.approvedAt, hint: 'We’re reviewing your request.' },
-    { title: 'Shipped', instant: terminal.shippedAt, hint: 'We’re preparing your terminal.' },
-    { title: 'Activated', instant: terminal.activatedAt, hint: 'Scan its code when it arrives.' },
+    { title: 'Approved', instant: terminal.approvedAt, currentTitle: 'In review' },
+    { title: 'Shipped', instant: terminal.shippedAt, currentTitle: 'Being prepared' },
+    { title: 'Activated', instant: terminal.activatedAt, currentTitle: 'Activate it when it arrives' },
   ];
   const doneSteps = milestones.flatMap(({ title, instant }): TimelineStep[] =>
     instant ? [{ title, state: 'done', time: formatTime(instant) }] : [],
@@ -22,8 +22,8 @@ export function createTerminalTimeline(
   }
   const remainingSteps = milestones
     .slice(doneSteps.length)
-    .map(({ title, hint }, index): TimelineStep =>
-      index === 0 ? { title, state: 'current', description: hint } : { title, state: 'upcoming' },
+    .map(({ title, currentTitle = title }, index): TimelineStep =>
+      index === 0 ? { title: currentTitle, state: 'current' } : { title, state: 'upcoming' },
     );
   return [...doneSteps, ...remainingSteps];
 }

@@ -1,10 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
 import { useFieldArray, useForm, useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { InsufficientFundsBanner } from '../../components/balances/InsufficientFundsBanner';
 import { FormScreen } from '../../components/common';
 import { RailUnavailableBanner } from '../../components/common/RailUnavailableBanner';
 import { CountryField } from '../../components/form';
-import { Button, DetailRow, IconButton, SlideToConfirm, Text } from '../../components/ui';
+import { Button, Card, DetailRow, IconButton, SlideToConfirm, Text } from '../../components/ui';
 import {
   useAppNavigation,
   useBusiness,
@@ -21,6 +22,7 @@ import {
   type TopUpCatalogue,
   type TopUpCountry,
 } from '../../services/api';
+import { spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { RecipientCard } from './RecipientCard';
 import { createItemRequest, EMPTY_RECIPIENT, type TopUpValues } from './topUpValues';
@@ -61,7 +63,7 @@ export function TopUpForm({ catalogue, initialValues, retriedBatchId }: TopUpFor
   const { currency } = country;
   const items = recipientValues.map((values) => createItemRequest(values, country));
   const totalMinor = items.reduce((sum, item) => sum + item.amountMinor, 0);
-  const { availableMinor } = useAvailableBalance(currency);
+  const { availableMinor, updatedAt } = useAvailableBalance(currency);
   const missingMinor = useMissingAmount({ totalMinor, currency });
   const isFull = recipients.fields.length >= catalogue.maxItemCount;
 
@@ -95,6 +97,7 @@ export function TopUpForm({ catalogue, initialValues, retriedBatchId }: TopUpFor
       title={TOP_UP_TITLE}
       form={form}
       background="canvas"
+      updatedAt={updatedAt}
       offlineMessage="Airtime and data need a connection"
       actions={
         <IconButton icon="history" label="History" onPress={() => navigation.navigate('TopUps')} />
@@ -117,7 +120,7 @@ export function TopUpForm({ catalogue, initialValues, retriedBatchId }: TopUpFor
       }
     >
       <RailUnavailableBanner />
-      <CountryField
+      <Card style={styles.countryCard}><CountryField
         control={control}
         name="country"
         label="Country"
@@ -128,7 +131,7 @@ export function TopUpForm({ catalogue, initialValues, retriedBatchId }: TopUpFor
             : `Available ${formatMoney(availableMinor, currency)} · No fee`
         }
         onSelect={resetProducts}
-      />
+      /></Card>
       {recipients.fields.map(({ id }, index) => (
         <RecipientCard
           key={id}
@@ -161,3 +164,5 @@ export function TopUpForm({ catalogue, initialValues, retriedBatchId }: TopUpFor
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ countryCard: { padding: spacing.md } });
