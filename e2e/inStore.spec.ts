@@ -140,7 +140,9 @@ test.describe('terminals', () => {
 
     await openApp(page, account);
 
-    await expect(getText(page, /^(Collected|Available)/).first()).toHaveText('Collected in store today');
+    await expect(getText(page, /^(Collected|Available)/).first()).toHaveText(
+      'Collected in store today',
+    );
   });
 });
 

@@ -68,7 +68,10 @@ export class BusinessDeletionService {
         city: null,
         kycRejectionReason: null,
       });
-      await tx.update(terminalRequests).set({ deliveryAddress: '' }).where(eq(terminalRequests.businessId, business.id));
+      await tx
+        .update(terminalRequests)
+        .set({ deliveryAddress: '' })
+        .where(eq(terminalRequests.businessId, business.id));
     });
   }
 

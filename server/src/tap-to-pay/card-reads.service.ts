@@ -87,8 +87,8 @@ export class CardReadsService {
       if (payment.status === 'pending') {
         await this.refreshRead(payment);
       } else {
-await db.delete(openCardReads).where(eq(openCardReads.paymentId, payment.id));
-}
+        await db.delete(openCardReads).where(eq(openCardReads.paymentId, payment.id));
+      }
     });
   }
 }

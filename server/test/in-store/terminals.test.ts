@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { TerminalFulfilmentService } from '../../src/terminals/terminal-fulfilment.service.js';
-import { createOwner, type TestMember } from '../support/accounts.js';
+import { createOwner, PASSWORD, type TestMember } from '../support/accounts.js';
 import {
   createShippedTerminal,
   createShop,
@@ -40,6 +40,14 @@ describe('requesting terminals', () => {
 
     const terminal = { status: 'requested', locationName: 'Lekki shop', requestedAt: START_TIME };
     expect(await listTerminals(owner)).toMatchObject([terminal, terminal]);
+  });
+
+  it('erases the delivery address when the business is deleted', async () => {
+    const { owner, requestId } = await createTerminalRequest(server);
+
+    await owner.api.post('/deletion', { password: PASSWORD });
+
+    expect((await fulfilment.getRequest(requestId)).deliveryAddress).toBe('');
   });
 
   it('ignores a repeat with the same id', async () => {

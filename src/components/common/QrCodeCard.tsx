@@ -44,11 +44,7 @@ interface QrCodeCardProps extends CopyFieldProps {
 }
 
 /** `children` appear above the code. The code is dark on white in both themes, for scanners. */
-export function QrCodeCard({
-  children,
-  encodedValue,
-  ...copyProps
-}: QrCodeCardProps): ReactNode {
+export function QrCodeCard({ children, encodedValue, ...copyProps }: QrCodeCardProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   return (

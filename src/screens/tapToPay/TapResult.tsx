@@ -53,7 +53,14 @@ export function TapResult({ payment, state }: TapResultProps): ReactNode {
         subtitle={isApproved ? `Paid to ${businessName}` : 'No money was taken'}
       >
         {failureReason && (
-          <Banner icon="info" tone={RESULTS[state].tone} title={failureReason} message={state === 'declined' ? 'Ask for another card, or another way to pay.' : undefined} />
+          <Banner
+            icon="info"
+            tone={RESULTS[state].tone}
+            title={failureReason}
+            message={
+              state === 'declined' ? 'Ask for another card, or another way to pay.' : undefined
+            }
+          />
         )}
         <Card>
           {state === 'declined' && failureCode && (

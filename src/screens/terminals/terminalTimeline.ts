@@ -10,7 +10,11 @@ export function createTerminalTimeline(
     { title: 'Requested', instant: terminal.requestedAt },
     { title: 'Approved', instant: terminal.approvedAt, currentTitle: 'In review' },
     { title: 'Shipped', instant: terminal.shippedAt, currentTitle: 'Being prepared' },
-    { title: 'Activated', instant: terminal.activatedAt, currentTitle: 'Activate it when it arrives' },
+    {
+      title: 'Activated',
+      instant: terminal.activatedAt,
+      currentTitle: 'Activate it when it arrives',
+    },
   ];
   const doneSteps = milestones.flatMap(({ title, instant }): TimelineStep[] =>
     instant ? [{ title, state: 'done', time: formatTime(instant) }] : [],

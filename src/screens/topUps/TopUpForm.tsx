@@ -120,18 +120,20 @@ export function TopUpForm({ catalogue, initialValues, retriedBatchId }: TopUpFor
       }
     >
       <RailUnavailableBanner />
-      <Card style={styles.countryCard}><CountryField
-        control={control}
-        name="country"
-        label="Country"
-        codes={countryCodes}
-        hint={
-          availableMinor === undefined
-            ? undefined
-            : `Available ${formatMoney(availableMinor, currency)} · No fee`
-        }
-        onSelect={resetProducts}
-      /></Card>
+      <Card style={styles.countryCard}>
+        <CountryField
+          control={control}
+          name="country"
+          label="Country"
+          codes={countryCodes}
+          hint={
+            availableMinor === undefined
+              ? undefined
+              : `Available ${formatMoney(availableMinor, currency)} · No fee`
+          }
+          onSelect={resetProducts}
+        />
+      </Card>
       {recipients.fields.map(({ id }, index) => (
         <RecipientCard
           key={id}
