@@ -13,7 +13,6 @@ const LAYERS = [
   ['refunds'],
   [
     'auth',
-    'balances',
     'deposits',
     'invoices',
     'payment-links',
