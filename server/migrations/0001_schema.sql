@@ -73,6 +73,17 @@ CREATE TABLE "handle_claims" (
 	"business_id" uuid NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "customer_imports" (
+	"business_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"content_hash" text NOT NULL,
+	"added_count" integer NOT NULL,
+	"duplicate_count" integer NOT NULL,
+	"rejected_count" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "customer_imports_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "customers" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -311,6 +322,38 @@ CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "repeat_invoice_runs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"series_id" uuid NOT NULL,
+	"occurrence_date" date NOT NULL,
+	"invoice_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "repeat_invoices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"pause_reason" text,
+	"customer_id" uuid NOT NULL,
+	"currency" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"tax" jsonb NOT NULL,
+	"note" text,
+	"allows_part_payments" boolean NOT NULL,
+	"payment_term_days" integer NOT NULL,
+	"frequency" text NOT NULL,
+	"start_date" date NOT NULL,
+	"local_time" text NOT NULL,
+	"end_date" date,
+	"next_run_date" date,
+	"next_run_at" timestamp (3) with time zone,
+	"last_run_date" date,
+	"sender_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "settlement_accounts" (
@@ -606,6 +649,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customer_imports" ADD CONSTRAINT "customer_imports_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -626,6 +670,11 @@ ALTER TABLE "quick_charges" ADD CONSTRAINT "quick_charges_business_id_businesses
 ALTER TABLE "quick_charges" ADD CONSTRAINT "quick_charges_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_id_transactions_id_fk" FOREIGN KEY ("id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rail_operations" ADD CONSTRAINT "rail_operations_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repeat_invoice_runs" ADD CONSTRAINT "repeat_invoice_runs_series_id_repeat_invoices_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."repeat_invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repeat_invoice_runs" ADD CONSTRAINT "repeat_invoice_runs_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repeat_invoices" ADD CONSTRAINT "repeat_invoices_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repeat_invoices" ADD CONSTRAINT "repeat_invoices_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repeat_invoices" ADD CONSTRAINT "repeat_invoices_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlement_accounts" ADD CONSTRAINT "settlement_accounts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_id_transactions_id_fk" FOREIGN KEY ("id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_settlement_account_id_settlement_accounts_id_fk" FOREIGN KEY ("settlement_account_id") REFERENCES "public"."settlement_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -662,6 +711,9 @@ CREATE INDEX "audit_events_business_id_actor_id_created_at_id_index" ON "audit_e
 CREATE INDEX "audit_events_business_id_category_created_at_id_index" ON "audit_events" USING btree ("business_id","category","created_at","id");--> statement-breakpoint
 CREATE INDEX "businesses_kyc_status_id_index" ON "businesses" USING btree ("kyc_status","id");--> statement-breakpoint
 CREATE INDEX "customers_name_index" ON "customers" USING btree ("business_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "customers_email_index" ON "customers" USING btree ("business_id","email");--> statement-breakpoint
+CREATE INDEX "customers_phone_index" ON "customers" USING btree ("business_id","phone");--> statement-breakpoint
+CREATE INDEX "customers_lower_name_index" ON "customers" USING btree ("business_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "customers_search_index" ON "customers" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "deletion_requests_created_at_index" ON "deletion_requests" USING btree ("created_at") WHERE "deletion_requests"."status" = 'received';--> statement-breakpoint
 CREATE INDEX "invoice_deliveries_invoice_id_created_at_index" ON "invoice_deliveries" USING btree ("invoice_id","created_at");--> statement-breakpoint
@@ -696,6 +748,10 @@ CREATE INDEX "unsettled_items_business_id_currency_created_at_index" ON "unsettl
 CREATE INDEX "unsettled_items_held_index" ON "unsettled_items" USING btree ("business_id","currency") WHERE "unsettled_items"."is_held";--> statement-breakpoint
 CREATE INDEX "rail_operations_transaction_id_index" ON "rail_operations" USING btree ("transaction_id");--> statement-breakpoint
 CREATE INDEX "rail_operations_next_poll_at_index" ON "rail_operations" USING btree ("next_poll_at") WHERE "rail_operations"."next_poll_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "repeat_invoice_runs_occurrence_index" ON "repeat_invoice_runs" USING btree ("series_id","occurrence_date");--> statement-breakpoint
+CREATE INDEX "repeat_invoices_status_index" ON "repeat_invoices" USING btree ("business_id","status","updated_at","id");--> statement-breakpoint
+CREATE INDEX "repeat_invoices_upcoming_index" ON "repeat_invoices" USING btree ("business_id","next_run_at","id") WHERE "repeat_invoices"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "repeat_invoices_due_index" ON "repeat_invoices" USING btree ("next_run_at","id") WHERE "repeat_invoices"."status" = 'active';--> statement-breakpoint
 CREATE UNIQUE INDEX "settlement_accounts_number_index" ON "settlement_accounts" USING btree ("business_id","country","bank_code","account_number") WHERE "settlement_accounts"."deleted_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "settlement_accounts_default_index" ON "settlement_accounts" USING btree ("business_id","currency") WHERE "settlement_accounts"."is_default";--> statement-breakpoint
 CREATE UNIQUE INDEX "settlement_items_live_index" ON "settlement_items" USING btree ("transaction_id","is_reversal") WHERE "settlement_items"."is_live";--> statement-breakpoint

@@ -6,6 +6,7 @@ import { BalancesModule } from './balances/balances.module.js';
 import { BanksModule } from './banks/banks.module.js';
 import { BusinessesModule } from './businesses/businesses.module.js';
 import { CheckoutModule } from './checkout/checkout.module.js';
+import { CustomerImportsModule } from './customer-imports/customer-imports.module.js';
 import { CustomersModule } from './customers/customers.module.js';
 import { DeletionModule } from './deletion/deletion.module.js';
 import { DepositsModule } from './deposits/deposits.module.js';
@@ -22,6 +23,7 @@ import { PlatformModule, type Dependencies } from './platform.module.js';
 import { RailOperationsModule } from './rail-operations/rail-operations.module.js';
 import { ReferenceModule } from './reference/reference.module.js';
 import { RefundsModule } from './refunds/refunds.module.js';
+import { RepeatInvoicesModule } from './repeat-invoices/repeat-invoices.module.js';
 import { ReportsModule } from './reports/reports.module.js';
 import { SettlementsModule } from './settlements/settlements.module.js';
 import { TapToPayModule } from './tap-to-pay/tap-to-pay.module.js';
@@ -43,6 +45,7 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
     BanksModule,
     BusinessesModule,
     CheckoutModule,
+    CustomerImportsModule,
     CustomersModule,
     DeletionModule,
     DepositsModule,
@@ -58,6 +61,7 @@ import { WebhooksModule } from './webhooks/webhooks.module.js';
     RailOperationsModule,
     ReferenceModule,
     RefundsModule,
+    RepeatInvoicesModule,
     ReportsModule,
     SettlementsModule,
     TapToPayModule,

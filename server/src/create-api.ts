@@ -2,6 +2,8 @@ import { StandardSchemaSerializerInterceptor } from '@nestjs/common';
 import { NestFactory, Reflector } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { requireCaller } from './access/require-caller.js';
+import { SessionsService } from './access/sessions.service.js';
 import { AppModule } from './app.module.js';
 import { PageProblemFilter } from './checkout/page-problem.filter.js';
 import { Problem } from './common/problem.js';
@@ -42,6 +44,15 @@ export async function createApi(dependencies: Dependencies): Promise<NestFastify
       logger: ['error', 'warn'],
     },
   );
+  adapter.getInstance().addHook('onRoute', (route) => {
+    if (route.config?.maxBodyBytes) {
+      route.bodyLimit = route.config.maxBodyBytes;
+      // Guards run after the body is parsed, so the session is also checked before it is read.
+      route.onRequest = async (request) => {
+        await requireCaller(app.get(SessionsService), request);
+      };
+    }
+  });
   app.useSecurityHeaders();
   app.enableCors({
     origin: config.CORS_ORIGINS,

@@ -7,6 +7,7 @@ import { Problem } from '../common/problem.js';
 import { ACCESS_RULE, getRequest, type AccessRule } from '../common/route.decorators.js';
 import { Database } from '../database/database.js';
 import { findMember } from './find-member.js';
+import { requireCaller } from './require-caller.js';
 import { SessionsService } from './sessions.service.js';
 
 /** Runs before every route, and refuses one that declares no access rule. */
@@ -27,7 +28,7 @@ export class AccessGuard implements CanActivate {
       return true;
     }
     const request = getRequest(context);
-    request.caller = await this.requireCaller(request);
+    request.caller = await requireCaller(this.sessions, request);
     if (rule.level === 'session') {
       return true;
     }
@@ -40,15 +41,6 @@ export class AccessGuard implements CanActivate {
     }
     request.member = member;
     return true;
-  }
-
-  private async requireCaller(request: FastifyRequest): Promise<Caller> {
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const caller = token && (await this.sessions.findCaller(token));
-    if (!caller) {
-      throw new Problem(401, 'session_expired', 'Your session has ended. Please sign in again.');
-    }
-    return caller;
   }
 
   private async requireMember(request: FastifyRequest, caller: Caller): Promise<Member> {

@@ -7,6 +7,7 @@ import {
   SetMetadata,
   type ExecutionContext,
 } from '@nestjs/common';
+import { RouteConfig } from '@nestjs/platform-fastify';
 import { ApiBearerAuth, ApiParam, ApiResponse } from '@nestjs/swagger';
 import type { FastifyRequest } from 'fastify';
 import { validate as isUuid } from 'uuid';
@@ -50,6 +51,17 @@ export function RequireMembership(): MethodDecorator {
 /** Admits a member who holds at least one of `anyOf`. */
 export function RequirePermission(...anyOf: [Permission, ...Permission[]]): MethodDecorator {
   return declareBusinessAccess({ level: 'permission', anyOf });
+}
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    maxBodyBytes?: number;
+  }
+}
+
+/** Raises one route's body limit. The body is read only if the request has a valid session. */
+export function AcceptLargeBody(maxBodyBytes: number): MethodDecorator {
+  return RouteConfig({ maxBodyBytes });
 }
 
 const ApiProblemResponse = (): MethodDecorator =>

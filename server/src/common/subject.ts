@@ -3,6 +3,7 @@ import { z } from 'zod';
 export const SUBJECT_TYPES = [
   'transaction',
   'invoice',
+  'repeat_invoice',
   'payment_link',
   'settlement',
   'settlement_account',

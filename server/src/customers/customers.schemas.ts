@@ -9,8 +9,10 @@ import {
 } from '../common/schemas.js';
 import { createPageSchema, pageQuerySchema } from '../database/pagination.js';
 
+export const MAX_NAME_LENGTH = 100;
+
 export const customerInputSchema = z.object({
-  name: createLineSchema(100, 'Enter the customer’s name.'),
+  name: createLineSchema(MAX_NAME_LENGTH, 'Enter the customer’s name.'),
   email: allowBlank(emailSchema),
   phone: allowBlank(z.string().max(40)),
   country: countrySchema,

@@ -18,7 +18,9 @@ export type CustomerListener = (tx: DbTransaction, customer: CustomerRow) => Pro
 
 const BY_NAME = new Keyset(customers.searchText, customers.id, 'ascending');
 
-function buildColumns(input: CustomerInput): CustomerInput & { searchText: string } {
+export type CustomerColumns = CustomerInput & { searchText: string };
+
+export function buildCustomerColumns(input: CustomerInput): CustomerColumns {
   const { name, email, country } = input;
   const phone = input.phone && normalizePhoneNumber(input.phone, country);
   // The national form lets `0803` find +234803…
@@ -82,7 +84,7 @@ export class CustomersService {
       .values({
         id,
         businessId: member.business.id,
-        ...buildColumns(input),
+        ...buildCustomerColumns(input),
         createdAt: this.clock.now(),
       })
       .onConflictDoNothing();
@@ -92,7 +94,7 @@ export class CustomersService {
   /** Creates the customer or replaces its details, so a client can repeat it with newer details. */
   saveCustomer(member: Member, customerId: string, input: CustomerInput): Promise<Customer> {
     const businessId = member.business.id;
-    const columns = buildColumns(input);
+    const columns = buildCustomerColumns(input);
     return this.database.runInTransaction(async (tx) => {
       const [customer] = await tx
         .insert(customers)

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { businesses } from '../businesses/businesses.tables.js';
 import { column } from '../database/columns.js';
@@ -20,6 +21,10 @@ export const customers = pgTable(
   },
   (table) => [
     index('customers_name_index').on(table.businessId, table.searchText, table.id),
+    // An import finds duplicates through the next three indexes.
+    index('customers_email_index').on(table.businessId, table.email),
+    index('customers_phone_index').on(table.businessId, table.phone),
+    index('customers_lower_name_index').on(table.businessId, sql`lower(${table.name})`),
     index('customers_search_index').using(
       'gin',
       table.businessId,

@@ -16,6 +16,7 @@ import { listActiveMembers } from '../team/team-queries.js';
 import { invitations } from '../team/team.tables.js';
 import { terminalRequests } from '../terminals/terminals.tables.js';
 import { selectFeedPage } from '../transactions/feed-query.js';
+import { RepeatInvoicesService } from '../repeat-invoices/repeat-invoices.service.js';
 import { SchedulesService } from '../transfers/schedules/schedules.service.js';
 import { UsersService } from '../users/users.service.js';
 import { createBusinessDeletedMail } from './deletion-mail.js';
@@ -31,6 +32,7 @@ export class BusinessDeletionService {
     private readonly audit: AuditService,
     private readonly ledger: LedgerService,
     private readonly mail: MailService,
+    private readonly repeatInvoices: RepeatInvoicesService,
     private readonly schedules: SchedulesService,
     private readonly users: UsersService,
   ) {}
@@ -58,6 +60,7 @@ export class BusinessDeletionService {
         summary: 'Deleted the business',
       });
       await this.schedules.cancelAllSchedules(tx, business.id);
+      await this.repeatInvoices.endAllSeries(tx, business.id);
       await this.removeTeam(tx, business);
       // A sole trader's legal details and addresses are personal data.
       await updateBusinessRow(tx, business.id, {

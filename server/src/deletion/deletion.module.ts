@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AccessModule } from '../access/access.module.js';
 import { AuthModule } from '../auth/auth.module.js';
+import { RepeatInvoicesModule } from '../repeat-invoices/repeat-invoices.module.js';
 import { TeamModule } from '../team/team.module.js';
 import { TransfersModule } from '../transfers/transfers.module.js';
 import { UsersModule } from '../users/users.module.js';
@@ -10,7 +11,7 @@ import { UserDeletionController } from './user-deletion.controller.js';
 import { UserDeletionService } from './user-deletion.service.js';
 
 @Module({
-  imports: [AccessModule, AuthModule, TeamModule, TransfersModule, UsersModule],
+  imports: [AccessModule, AuthModule, RepeatInvoicesModule, TeamModule, TransfersModule, UsersModule],
   controllers: [BusinessDeletionController, UserDeletionController],
   providers: [BusinessDeletionService, UserDeletionService],
 })

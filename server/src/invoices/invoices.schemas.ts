@@ -133,9 +133,11 @@ export const invoicePageSchema = createPageSchema(invoiceSummarySchema).extend({
 });
 export type InvoicePage = z.input<typeof invoicePageSchema>;
 
-const itemSchema = z
+export const itemSchema = z
   .object({ description: z.string(), quantity: z.int(), unitPriceMinor: z.int() })
   .meta({ id: 'InvoiceItem' });
+
+export const invoiceTaxSchema = taxSchema.meta({ id: 'InvoiceTax' });
 
 const deliverySchema = z.object({
   id: z.uuid(),
@@ -170,7 +172,7 @@ export const invoiceSchema = invoiceSummarySchema
     /** Where the next email or text message goes unless the user changes it. */
     recipient: z.object({ email: z.string().nullable(), phone: z.string().nullable() }),
     items: z.array(itemSchema),
-    tax: taxSchema.meta({ id: 'InvoiceTax' }),
+    tax: invoiceTaxSchema,
     subtotalMinor: z.int(),
     taxMinor: z.int(),
     refundedMinor: z.int(),

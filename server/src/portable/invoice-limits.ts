@@ -5,4 +5,5 @@ export const INVOICE_LIMITS = {
   quantity: 999_999,
   taxBasisPoints: 10_000,
   noteLength: 1000,
+  paymentTermDays: 365,
 };

@@ -21,7 +21,7 @@ import {
   requireStatus,
   ScheduleStateService,
 } from './schedule-state.service.js';
-import { planRuns } from './schedule-timing.js';
+import { planRuns } from '../../common/recurrence-timing.js';
 import type { Schedule, ScheduleInput } from './schedules.schemas.js';
 import { OPEN_SCHEDULE_STATUSES, schedules, type ScheduleRow } from './schedules.tables.js';
 

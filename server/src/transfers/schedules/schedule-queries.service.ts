@@ -10,7 +10,7 @@ import { getReceivedCurrency } from '../destination.js';
 import { selectMemberName } from '../member-name.js';
 import { presentTerms } from '../terms.js';
 import { transfers } from '../transfers.tables.js';
-import { listNextRuns, planRuns } from './schedule-timing.js';
+import { listNextRuns, planRuns } from '../../common/recurrence-timing.js';
 import type {
   Preview,
   PreviewRequest,

@@ -14,7 +14,7 @@ import {
   ScheduleStateService,
   type ScheduleAction,
 } from './schedule-state.service.js';
-import { listNextRuns } from './schedule-timing.js';
+import { listNextRuns } from '../../common/recurrence-timing.js';
 import type { Schedule } from './schedules.schemas.js';
 import { OPEN_SCHEDULE_STATUSES, schedules, type ScheduleRow } from './schedules.tables.js';
 

@@ -4,15 +4,14 @@ import {
   formatLocalDate,
   getLocalDate,
   getLocalInstant,
-} from '../../common/local-date.js';
-import { Problem } from '../../common/problem.js';
-import { listNextOccurrences, type Occurrence, type Recurrence } from '../../common/recurrence.js';
-import type { ScheduleRow } from './schedules.tables.js';
+} from './local-date.js';
+import { Problem } from './problem.js';
+import { listNextOccurrences, type Occurrence, type Recurrence } from './recurrence.js';
 
 const MIN_LEAD_MINUTES = 5;
 const PREVIEW_RUN_COUNT = 3;
 
-type Series = Recurrence & Pick<ScheduleRow, 'lastRunDate'>;
+type Series = Recurrence & { lastRunDate: string | null };
 
 /** Returns the next few runs. A date that has already run never runs again. */
 export function listNextRuns(series: Series, timeZone: string, now: Date): Occurrence[] {
@@ -24,7 +23,7 @@ export function listNextRuns(series: Series, timeZone: string, now: Date): Occur
 }
 
 /**
- * Validates the timing of a new schedule, or of an edit to `current`, and returns its next runs.
+ * Validates the timing of a new series, or of an edit to `current`, and returns its next runs.
  * An edited series may keep its start date, which is its anchor, after that date has passed.
  */
 export function planRuns(
