@@ -28,7 +28,7 @@ type Payee = Account | typeof BANK_ACCOUNTS.closed;
 
 type ScheduleOptions = Partial<CreateScheduleData['body']> & { daysAhead?: number };
 
-async function getServerTime(): Promise<string> {
+export async function getServerTime(): Promise<string> {
   return (await postDevRoute<{ now: string }>('clock/advance', { minutes: 0 })).now;
 }
 

@@ -101,7 +101,13 @@ export const MENU_SECTIONS: { title: string; entries: Entry[] }[] = [
         permission: 'payment.view',
       },
 
-      // { label: 'Repeat invoices', icon: 'autorenew', tone: 'purple', route: 'RepeatInvoices', permission: 'invoice.view' },
+      {
+        label: 'Repeat invoices',
+        icon: 'autorenew',
+        tone: 'purple',
+        route: 'RepeatInvoices',
+        permission: 'invoice.view',
+      },
     ],
   },
   {

@@ -8,6 +8,7 @@ export const SUBJECT_ROUTES: Partial<Record<Subject['type'], (id: string) => Rou
   verification: () => ({ name: 'Verification', params: undefined }),
   invoice: (id) => ({ name: 'InvoiceDetail', params: { invoiceId: id } }),
   payment_link: (id) => ({ name: 'PaymentLinkDetail', params: { linkId: id } }),
+  repeat_invoice: (id) => ({ name: 'RepeatInvoiceDetail', params: { seriesId: id } }),
   schedule: (id) => ({ name: 'ScheduleDetail', params: { scheduleId: id } }),
   settlement: (id) => ({ name: 'SettlementDetail', params: { settlementId: id } }),
   settlement_account: () => ({ name: 'SettlementAccounts', params: undefined }),

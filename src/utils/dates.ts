@@ -68,6 +68,14 @@ export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
 
+/** A day that the resulting month lacks becomes its last day. */
+export function addMonths(date: string, monthCount: number): string {
+  const result = new Date(date);
+  result.setUTCMonth(result.getUTCMonth() + monthCount + 1, 0);
+  result.setUTCDate(Math.min(result.getUTCDate(), new Date(date).getUTCDate()));
+  return result.toISOString().slice(0, 10);
+}
+
 /** Negative when `toDate` precedes `fromDate`. */
 export function countDaysBetween(fromDate: string, toDate: string): number {
   return (Date.parse(toDate) - Date.parse(fromDate)) / MILLISECONDS_PER_DAY;

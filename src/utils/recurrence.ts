@@ -1,4 +1,5 @@
-import type { Frequency } from '../services/api';
+import type { Frequency, ScheduleSummary } from '../services/api';
+import { formatDayAndMonth, formatRelativeDate } from './dates';
 
 const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 const ORDINAL_SUFFIXES: Record<number, string> = {
@@ -37,4 +38,15 @@ export function describeRecurrence({
     case 'monthly':
       return `Monthly on the ${anchor.getUTCDate()}${ORDINAL_SUFFIXES[anchor.getUTCDate()] ?? 'th'}`;
   }
+}
+
+type Timing = Pick<ScheduleSummary, 'frequency' | 'startDate' | 'localTime' | 'nextRunDate'>;
+
+/** A row's subtitle: `Once · Thu 14 Jan, 09:00` or `Monthly · next 31 Jan`. */
+export function summarizeTiming(schedule: Timing, today: string): string {
+  const { frequency, startDate, localTime, nextRunDate } = schedule;
+  if (frequency === 'once') return `Once · ${formatRelativeDate(startDate, today)}, ${localTime}`;
+  return nextRunDate
+    ? `${FREQUENCY_LABELS[frequency]} · next ${formatDayAndMonth(nextRunDate)}`
+    : describeRecurrence(schedule);
 }

@@ -8,7 +8,7 @@ export function getInitials(name: string): string {
 
 /** `formatCount(1, 'invoice')` gives `1 invoice`; `formatCount(4, 'try', 'tries')` gives `4 tries`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
 }
 
 /** `amara@okafor.example` gives `am•••@okafor.example`. */

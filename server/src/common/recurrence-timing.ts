@@ -1,10 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import {
-  addLocalDays,
-  formatLocalDate,
-  getLocalDate,
-  getLocalInstant,
-} from './local-date.js';
+import { addLocalDays, formatLocalDate, getLocalDate, getLocalInstant } from './local-date.js';
 import { Problem } from './problem.js';
 import { listNextOccurrences, type Occurrence, type Recurrence } from './recurrence.js';
 

@@ -9,7 +9,12 @@ import { createId } from '../common/random.js';
 import { Database } from '../database/database.js';
 import { defineStatement } from '../database/statement.js';
 import { RateLimitsService, type RateLimit } from '../rate-limits/rate-limits.service.js';
-import type { ImportConfirmation, ImportFile, ImportPreview, ImportResult } from './customer-imports.schemas.js';
+import type {
+  ImportConfirmation,
+  ImportFile,
+  ImportPreview,
+  ImportResult,
+} from './customer-imports.schemas.js';
 import { customerImports } from './customer-imports.tables.js';
 import { parseFile, planImport, type ImportPlan, type ParsedFile } from './import-plan.js';
 
@@ -27,7 +32,11 @@ const insertCustomers = defineStatement(
 );
 
 function countOutcomes({ addedRows, duplicateRows, rejectedRows }: ImportPlan): ImportResult {
-  return { addedCount: addedRows.length, duplicateCount: duplicateRows.length, rejectedCount: rejectedRows.length };
+  return {
+    addedCount: addedRows.length,
+    duplicateCount: duplicateRows.length,
+    rejectedCount: rejectedRows.length,
+  };
 }
 
 @Injectable()
@@ -52,19 +61,27 @@ export class CustomerImportsService {
   }
 
   /** Adds all of the file's new customers or none. Duplicates are determined again. */
-  async confirmImport(member: Member, { id, contentBase64 }: ImportConfirmation): Promise<ImportResult> {
+  async confirmImport(
+    member: Member,
+    { id, contentBase64 }: ImportConfirmation,
+  ): Promise<ImportResult> {
     const businessId = member.business.id;
     const contentHash = createHash('sha256').update(contentBase64).digest('hex');
     const file = await this.parseUpload(member, contentBase64);
     return this.database.runInTransaction(async (tx) => {
       // Serializes a business's imports, so that each one sees the customers of the one before.
-      await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`customer_import:${businessId}`}, 0))`);
+      await tx.execute(
+        sql`select pg_advisory_xact_lock(hashtextextended(${`customer_import:${businessId}`}, 0))`,
+      );
       const [earlierImport] = await tx
         .select()
         .from(customerImports)
         .where(and(eq(customerImports.businessId, businessId), eq(customerImports.id, id)));
       if (earlierImport && earlierImport.contentHash !== contentHash) {
-        throw Problem.invalidField('id', 'This import already ran with another file. Choose the file again.');
+        throw Problem.invalidField(
+          'id',
+          'This import already ran with another file. Choose the file again.',
+        );
       }
       if (earlierImport) {
         return earlierImport;
@@ -74,7 +91,9 @@ export class CustomerImportsService {
       const createdAt = this.clock.now();
       const rows = plan.addedRows.map((row) => ({ ...row, id: createId() }));
       await insertCustomers(tx, [businessId, createdAt, JSON.stringify(rows)]);
-      await tx.insert(customerImports).values({ ...result, businessId, id, contentHash, createdAt });
+      await tx
+        .insert(customerImports)
+        .values({ ...result, businessId, id, contentHash, createdAt });
       await this.audit.recordEvent(tx, member, {
         category: 'sales',
         action: 'customers.imported',

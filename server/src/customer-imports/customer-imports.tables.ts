@@ -6,7 +6,9 @@ import { column } from '../database/columns.js';
 export const customerImports = pgTable(
   'customer_imports',
   {
-    businessId: uuid().notNull().references(() => businesses.id),
+    businessId: uuid()
+      .notNull()
+      .references(() => businesses.id),
     id: uuid().notNull(),
     /** SHA-256. The file itself is not stored. */
     contentHash: text().notNull(),

@@ -50,7 +50,11 @@ export class DuplicateIndex {
 }
 
 /** Indexes the business's customers that share an email, a phone or a name with `contacts`. */
-export async function loadDuplicateIndex(executor: Executor, businessId: string, contacts: Contact[]): Promise<DuplicateIndex> {
+export async function loadDuplicateIndex(
+  executor: Executor,
+  businessId: string,
+  contacts: Contact[],
+): Promise<DuplicateIndex> {
   const { name, email, phone } = customers;
   const emails = contacts.flatMap((contact) => contact.email ?? []);
   const phones = contacts.flatMap((contact) => contact.phone ?? []);

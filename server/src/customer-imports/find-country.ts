@@ -15,7 +15,9 @@ const COUNTRY_LABELS = COUNTRIES.map(({ code, name }) => {
     code,
     name,
     isoCountries.alpha2ToAlpha3(code),
-    ...NAME_LANGUAGES.flatMap((language) => isoCountries.getName(code, language, { select: 'all' })),
+    ...NAME_LANGUAGES.flatMap((language) =>
+      isoCountries.getName(code, language, { select: 'all' }),
+    ),
     ...(INFORMAL_NAMES[code] ?? []),
   ];
   return { code, labels: new Set(names.flatMap((text) => (text ? normalizeLabel(text) : []))) };

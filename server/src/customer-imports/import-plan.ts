@@ -31,7 +31,9 @@ function listIgnoredHeadings({ headings, columnIndexes, rows }: Sheet): string[]
   const usedIndexes = new Set(Object.values(columnIndexes).flat());
   const filledIndexes = new Set<number>();
   for (const { cells } of rows) {
-    cells.slice(0, headings.length).forEach((cell, index) => cell.trim() && filledIndexes.add(index));
+    cells
+      .slice(0, headings.length)
+      .forEach((cell, index) => cell.trim() && filledIndexes.add(index));
   }
   return headings.flatMap((heading, index) =>
     filledIndexes.has(index) && !usedIndexes.has(index)

@@ -1,7 +1,11 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { getCountryName } from '../common/countries.js';
 import { parsePhoneNumber } from '../common/phone-number.js';
-import { customerInputSchema, MAX_NAME_LENGTH, type CustomerInput } from '../customers/customers.schemas.js';
+import {
+  customerInputSchema,
+  MAX_NAME_LENGTH,
+  type CustomerInput,
+} from '../customers/customers.schemas.js';
 import { findCountryCode } from './find-country.js';
 import type { ImportField } from './headings.js';
 import type { Sheet } from './read-sheet.js';
@@ -12,11 +16,14 @@ const MAX_QUOTED_LENGTH = 60;
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]|(?!\s)\p{Cc}/gu;
 /** `'+234…` is how an export escapes a formula, and `="0803…"` is how one keeps a leading zero. */
 const TEXT_ESCAPE = /^'(?=[=+\-@＝＋－＠]|0\d)|^="(.*)"$/;
+/** The parser keeps the quotes of a field that has spaces after its closing quote. */
+const PADDED_QUOTES = /^"([^"]*)" +$/;
 const BLANK_PLACEHOLDER = /^(n\/a|n\.a\.?|none|null|nil|unknown|[-–—.]+)$/i;
 const FORMULA_ERROR = /^#(N\/A|NAME\?|[A-Z/0]+!)$/;
 const LOST_LETTER = /\ufffd|\?\p{L}/u;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+?\d+$/i;
-const SUMMARY_LINE = /^(#|(grand |sub)?totals?\b|(generated|exported|printed)\b|\d+ (customers|rows|records)\b)/i;
+const SUMMARY_LINE =
+  /^(#|(grand |sub)?totals?\b|(generated|exported|printed)\b|\d+ (customers|rows|records)\b)/i;
 /** Google Contacts joins several values of one field with this separator. */
 const VALUE_SEPARATOR = ':::';
 
@@ -31,7 +38,13 @@ function quoteCell(text: string): string {
 }
 
 function cleanCell(cell = ''): string {
-  return cell.slice(0, MAX_CELL_LENGTH).replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim().replace(TEXT_ESCAPE, '$1');
+  return cell
+    .slice(0, MAX_CELL_LENGTH)
+    .replace(PADDED_QUOTES, '$1')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(TEXT_ESCAPE, '$1');
 }
 
 function listValues(sheet: Sheet, cells: string[], field: ImportField): string[] {
@@ -60,12 +73,24 @@ function getName(sheet: Sheet, cells: string[]): string {
   return name || joinParts(firstName, middleName, lastName) || company;
 }
 
-function assertAligned({ headings, delimiter, columnIndexes }: Sheet, cells: string[], name: string): void {
+function assertAligned(
+  { headings, delimiter, columnIndexes }: Sheet,
+  cells: string[],
+  name: string,
+): void {
   if (cells.slice(headings.length).some((cell) => cell.trim())) {
-    throw new RowError(`It has more cells than there are headings. Put quotation marks around text that contains “${delimiter}”.`);
+    throw new RowError(
+      `It has more cells than there are headings. Put quotation marks around text that contains “${delimiter}”.`,
+    );
   }
-  if (columnIndexes.name.some((index) => cells[index]?.includes(delimiter) && /[\r\n]/.test(cells[index]))) {
-    throw new RowError('A stray quotation mark (") has joined it with the rows below. Remove the mark.');
+  if (
+    columnIndexes.name.some(
+      (index) => cells[index]?.includes(delimiter) && /[\r\n]/.test(cells[index]),
+    )
+  ) {
+    throw new RowError(
+      'A stray quotation mark (") has joined it with the rows below. Remove the mark.',
+    );
   }
   if (cells.every((cell, index) => cleanCell(cell) === cleanCell(headings[index]))) {
     throw new RowError('It repeats the headings.');
@@ -75,7 +100,9 @@ function assertAligned({ headings, delimiter, columnIndexes }: Sheet, cells: str
     throw new RowError('Its details are all in one cell. Put each under its own heading.');
   }
   if (hasOnlyName && SUMMARY_LINE.test(name)) {
-    throw new RowError('It looks like a total or a note. If it’s a customer, add an email, phone or country.');
+    throw new RowError(
+      'It looks like a total or a note. If it’s a customer, add an email, phone or country.',
+    );
   }
 }
 
@@ -84,7 +111,9 @@ function parseName(name: string): string {
     throw new RowError('The name is missing.');
   }
   if (LOST_LETTER.test(name)) {
-    throw new RowError('Letters in the name were lost when the file was saved. Save the original as “CSV UTF-8”.');
+    throw new RowError(
+      'Letters in the name were lost when the file was saved. Save the original as “CSV UTF-8”.',
+    );
   }
   const result = customerInputSchema.shape.name.safeParse(name);
   if (!result.success) {
@@ -95,7 +124,9 @@ function parseName(name: string): string {
 
 /** Also accepts `Ada Obi <ada@example.com>` and `mailto:ada@example.com`. */
 function parseEmail(text: string): string | null {
-  const result = customerInputSchema.shape.email.safeParse(text.replace(/^[^<]*<([^<>]*)>$|^mailto:/i, '$1'));
+  const result = customerInputSchema.shape.email.safeParse(
+    text.replace(/^[^<]*<([^<>]*)>$|^mailto:/i, '$1'),
+  );
   if (!result.success) {
     throw new RowError(`${quoteCell(text)} isn’t one valid email address.`);
   }
@@ -105,7 +136,9 @@ function parseEmail(text: string): string | null {
 function parseCountry(text: string): string {
   const countryCode = findCountryCode(text);
   if (!countryCode) {
-    throw new RowError(`We can’t tell which country ${quoteCell(text)} is. Use its full name or a code such as GH.`);
+    throw new RowError(
+      `We can’t tell which country ${quoteCell(text)} is. Use its full name or a code such as GH.`,
+    );
   }
   return countryCode;
 }
@@ -113,11 +146,18 @@ function parseCountry(text: string): string {
 /** A national number is valid without its leading zero, which spreadsheets remove. */
 function parsePhone(text: string, countryCode: string): string {
   if (SCIENTIFIC_NOTATION.test(text)) {
-    throw new RowError(`The spreadsheet shortened the phone number to ${quoteCell(text)}. Format the column as Text and enter it again.`);
+    throw new RowError(
+      `The spreadsheet shortened the phone number to ${quoteCell(text)}. Format the column as Text and enter it again.`,
+    );
   }
-  const phone = parsePhoneNumber(text.replace(/^(\d+)[.,]0+$/, '$1').replace(/^00(?=[1-9])/, '+'), countryCode);
+  const phone = parsePhoneNumber(
+    text.replace(/^(\d+)[.,]0+$/, '$1').replace(/^00(?=[1-9])/, '+'),
+    countryCode,
+  );
   if (!phone) {
-    throw new RowError(`${quoteCell(text)} isn’t a valid phone number for ${getCountryName(countryCode)}. Start a foreign number with + and its country code.`);
+    throw new RowError(
+      `${quoteCell(text)} isn’t a valid phone number for ${getCountryName(countryCode)}. Start a foreign number with + and its country code.`,
+    );
   }
   return phone;
 }
@@ -133,7 +173,10 @@ export function readCustomer(sheet: Sheet, cells: string[], defaultCountry: stri
     const statedCountry = countryText ? parseCountry(countryText) : undefined;
     const phoneText = getOptionalValue(sheet, cells, 'phone');
     const phone = phoneText ? parsePhone(phoneText, statedCountry ?? defaultCountry) : null;
-    const country = statedCountry ?? findCountryCode(parsePhoneNumberFromString(phone ?? '')?.country ?? '') ?? defaultCountry;
+    const country =
+      statedCountry ??
+      findCountryCode(parsePhoneNumberFromString(phone ?? '')?.country ?? '') ??
+      defaultCountry;
     return { customer: { name, email, phone, country } };
   } catch (error) {
     if (!(error instanceof RowError)) {

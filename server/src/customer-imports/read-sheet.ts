@@ -63,7 +63,12 @@ function findHeader(text: string): Header {
       delimiter,
       to: HEADER_SEARCH_ROW_COUNT,
       skip_records_with_error: true,
-    }).map((headings, recordIndex) => ({ delimiter, recordIndex, headings, columnIndexes: matchHeadings(headings) })),
+    }).map((headings, recordIndex) => ({
+      delimiter,
+      recordIndex,
+      headings,
+      columnIndexes: matchHeadings(headings),
+    })),
   );
   const [header] = candidates.sort((first, second) => countFields(second) - countFields(first));
   if (!header || !hasNameColumn(header.columnIndexes)) {

@@ -11,7 +11,14 @@ import { UserDeletionController } from './user-deletion.controller.js';
 import { UserDeletionService } from './user-deletion.service.js';
 
 @Module({
-  imports: [AccessModule, AuthModule, RepeatInvoicesModule, TeamModule, TransfersModule, UsersModule],
+  imports: [
+    AccessModule,
+    AuthModule,
+    RepeatInvoicesModule,
+    TeamModule,
+    TransfersModule,
+    UsersModule,
+  ],
   controllers: [BusinessDeletionController, UserDeletionController],
   providers: [BusinessDeletionService, UserDeletionService],
 })

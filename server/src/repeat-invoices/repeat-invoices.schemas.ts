@@ -3,9 +3,17 @@ import { occurrenceSchema, recurrenceSchema } from '../common/recurrence.schemas
 import { currencySchema } from '../common/schemas.js';
 import { createPageSchema, pageQuerySchema } from '../database/pagination.js';
 import { INVOICE_STATUSES } from '../invoices/invoice-state.js';
-import { invoiceContentSchema, invoiceTaxSchema, itemSchema } from '../invoices/invoices.schemas.js';
+import {
+  invoiceContentSchema,
+  invoiceTaxSchema,
+  itemSchema,
+} from '../invoices/invoices.schemas.js';
 import { INVOICE_LIMITS } from '../portable/invoice-limits.js';
-import { SERIES_FREQUENCIES, SERIES_PAUSE_REASONS, SERIES_STATUSES } from './repeat-invoices.tables.js';
+import {
+  SERIES_FREQUENCIES,
+  SERIES_PAUSE_REASONS,
+  SERIES_STATUSES,
+} from './repeat-invoices.tables.js';
 
 const frequencySchema = z.enum(SERIES_FREQUENCIES, 'Choose weekly or monthly.');
 const statusSchema = z.enum(SERIES_STATUSES);

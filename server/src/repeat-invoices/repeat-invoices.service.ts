@@ -10,7 +10,11 @@ import { customers } from '../customers/customers.tables.js';
 import { Database, type DbTransaction } from '../database/database.js';
 import type { SeriesInput } from './repeat-invoices.schemas.js';
 import { repeatInvoices, type SeriesRow } from './repeat-invoices.tables.js';
-import { buildPausedColumns, buildStatusColumns, SeriesStateService } from './series-state.service.js';
+import {
+  buildPausedColumns,
+  buildStatusColumns,
+  SeriesStateService,
+} from './series-state.service.js';
 
 const RECURRENCE_FIELDS = ['frequency', 'startDate', 'localTime', 'endDate'] as const;
 
@@ -20,11 +24,18 @@ function isSameRecurrence(first: Recurrence, second: Recurrence): boolean {
 
 function assertNotEnded({ status }: SeriesRow): void {
   if (status === 'ended') {
-    throw Problem.conflict('repeat_invoice_ended', 'This repeat invoice has ended. Start a new one instead.');
+    throw Problem.conflict(
+      'repeat_invoice_ended',
+      'This repeat invoice has ended. Start a new one instead.',
+    );
   }
 }
 
-async function assertCustomerHasEmail(tx: DbTransaction, member: Member, customerId: string): Promise<void> {
+async function assertCustomerHasEmail(
+  tx: DbTransaction,
+  member: Member,
+  customerId: string,
+): Promise<void> {
   const [customer] = await tx
     .select()
     .from(customers)
@@ -59,7 +70,9 @@ export class RepeatInvoicesService {
     return this.database.runInTransaction(async (tx) => {
       const series = await this.state.lockSeries(tx, member.business.id, seriesId);
       await assertCustomerHasEmail(tx, member, input.customerId);
-      await (series ? this.editSeries(tx, member, series, input) : this.insertSeries(tx, member, seriesId, input));
+      await (series
+        ? this.editSeries(tx, member, series, input)
+        : this.insertSeries(tx, member, seriesId, input));
     });
   }
 
@@ -83,9 +96,15 @@ export class RepeatInvoicesService {
       await assertCustomerHasEmail(tx, member, series.customerId);
       const [nextRun] = listNextRuns(series, member.business.timeZone, this.clock.now());
       if (!nextRun) {
-        throw Problem.conflict('no_occurrence_left', 'No invoice is left before its end date. Edit the end date first.');
+        throw Problem.conflict(
+          'no_occurrence_left',
+          'No invoice is left before its end date. Edit the end date first.',
+        );
       }
-      await this.state.updateSeries(tx, seriesId, { ...buildStatusColumns(nextRun), senderId: member.userId });
+      await this.state.updateSeries(tx, seriesId, {
+        ...buildStatusColumns(nextRun),
+        senderId: member.userId,
+      });
       await this.state.recordAction(tx, member, series, 'resumed');
     });
   }
@@ -171,7 +190,11 @@ export class RepeatInvoicesService {
   }
 
   /** Keeps each next run's date and local time in the new `timeZone`. */
-  private async moveNextRuns(tx: DbTransaction, businessId: string, timeZone: string): Promise<void> {
+  private async moveNextRuns(
+    tx: DbTransaction,
+    businessId: string,
+    timeZone: string,
+  ): Promise<void> {
     const activeSeries = await tx
       .select()
       .from(repeatInvoices)

@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { businesses } from '../businesses/businesses.tables.js';
 import { customers } from '../customers/customers.tables.js';
 import { column } from '../database/columns.js';
@@ -16,10 +26,14 @@ export const repeatInvoices = pgTable(
   'repeat_invoices',
   {
     id: column.id(),
-    businessId: uuid().notNull().references(() => businesses.id),
+    businessId: uuid()
+      .notNull()
+      .references(() => businesses.id),
     status: text({ enum: SERIES_STATUSES }).notNull(),
     pauseReason: text({ enum: SERIES_PAUSE_REASONS }),
-    customerId: uuid().notNull().references(() => customers.id),
+    customerId: uuid()
+      .notNull()
+      .references(() => customers.id),
     currency: column.currency().notNull(),
     items: jsonb().$type<InvoiceItem[]>().notNull(),
     tax: jsonb().$type<InvoiceTax>().notNull(),
@@ -36,15 +50,24 @@ export const repeatInvoices = pgTable(
     nextRunAt: column.instant(),
     lastRunDate: date(),
     /** The user who last created, edited or resumed it. Each run needs their `invoice.manage`. */
-    senderId: uuid().notNull().references(() => users.id),
+    senderId: uuid()
+      .notNull()
+      .references(() => users.id),
     createdAt: column.instant().notNull(),
     updatedAt: column.instant().notNull(),
   },
   (table) => {
     const isActive = sql`${table.status} = 'active'`;
     return [
-      index('repeat_invoices_status_index').on(table.businessId, table.status, table.updatedAt, table.id),
-      index('repeat_invoices_upcoming_index').on(table.businessId, table.nextRunAt, table.id).where(isActive),
+      index('repeat_invoices_status_index').on(
+        table.businessId,
+        table.status,
+        table.updatedAt,
+        table.id,
+      ),
+      index('repeat_invoices_upcoming_index')
+        .on(table.businessId, table.nextRunAt, table.id)
+        .where(isActive),
       index('repeat_invoices_due_index').on(table.nextRunAt, table.id).where(isActive),
     ];
   },
@@ -57,10 +80,14 @@ export const repeatInvoiceRuns = pgTable(
   {
     id: column.id(),
     businessId: uuid().notNull(),
-    seriesId: uuid().notNull().references(() => repeatInvoices.id),
+    seriesId: uuid()
+      .notNull()
+      .references(() => repeatInvoices.id),
     occurrenceDate: date().notNull(),
     /** Null if the occurrence was skipped after downtime. */
     invoiceId: uuid().references(() => invoices.id),
   },
-  (table) => [uniqueIndex('repeat_invoice_runs_occurrence_index').on(table.seriesId, table.occurrenceDate)],
+  (table) => [
+    uniqueIndex('repeat_invoice_runs_occurrence_index').on(table.seriesId, table.occurrenceDate),
+  ],
 );

@@ -15,7 +15,11 @@ import { repeatInvoiceRuns, repeatInvoices, type SeriesRow } from './repeat-invo
 
 const NEXT_RUN_FIRST = new Keyset(repeatInvoices.nextRunAt, repeatInvoices.id, 'ascending');
 const LAST_UPDATED_FIRST = new Keyset(repeatInvoices.updatedAt, repeatInvoices.id, 'descending');
-const NEWEST_RUN_FIRST = new Keyset(repeatInvoiceRuns.occurrenceDate, repeatInvoiceRuns.id, 'descending');
+const NEWEST_RUN_FIRST = new Keyset(
+  repeatInvoiceRuns.occurrenceDate,
+  repeatInvoiceRuns.id,
+  'descending',
+);
 
 @Injectable()
 export class SeriesQueriesService {
@@ -37,7 +41,10 @@ export class SeriesQueriesService {
       throw Problem.notFound('repeat invoice');
     }
     const isActive = series.status === 'active';
-    return { ...series, nextRuns: isActive ? listNextRuns(series, member.business.timeZone, this.clock.now()) : [] };
+    return {
+      ...series,
+      nextRuns: isActive ? listNextRuns(series, member.business.timeZone, this.clock.now()) : [],
+    };
   }
 
   async listRuns(member: Member, seriesId: string, { cursor, limit }: PageQuery): Promise<RunPage> {
@@ -57,7 +64,10 @@ export class SeriesQueriesService {
     const now = this.clock.now();
     const runs = rows.map(({ invoice, ...run }) => ({
       ...run,
-      invoice: invoice && { ...invoice, status: getInvoiceStatus(invoice, now, member.business.timeZone) },
+      invoice: invoice && {
+        ...invoice,
+        status: getInvoiceStatus(invoice, now, member.business.timeZone),
+      },
     }));
     return NEWEST_RUN_FIRST.createPage(runs, limit, (run) => run.occurrenceDate);
   }
@@ -69,7 +79,11 @@ export class SeriesQueriesService {
     limit: number,
   ): Promise<(SeriesRow & Omit<Series, 'nextRuns'>)[]> {
     const rows = await this.database.db
-      .select({ ...getTableColumns(repeatInvoices), customerName: customers.name, customerEmail: customers.email })
+      .select({
+        ...getTableColumns(repeatInvoices),
+        customerName: customers.name,
+        customerEmail: customers.email,
+      })
       .from(repeatInvoices)
       .innerJoin(customers, eq(customers.id, repeatInvoices.customerId))
       .where(and(eq(repeatInvoices.businessId, member.business.id), condition))

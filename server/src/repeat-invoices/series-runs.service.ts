@@ -13,7 +13,12 @@ import { InvoicesService } from '../invoices/invoices.service.js';
 import { JobsService } from '../jobs/jobs.service.js';
 import { NotifierService } from '../notifications/notifier.service.js';
 import { repeatInvoiceRuns, repeatInvoices, type SeriesRow } from './repeat-invoices.tables.js';
-import { buildPausedColumns, buildStatusColumns, describeSeries, SeriesStateService } from './series-state.service.js';
+import {
+  buildPausedColumns,
+  buildStatusColumns,
+  describeSeries,
+  SeriesStateService,
+} from './series-state.service.js';
 
 const BATCH_SIZE = 100;
 
@@ -69,12 +74,19 @@ export class SeriesRunsService {
     if (!sender?.permissions.includes('invoice.manage')) {
       return this.pauseAutomatically(tx, series, 'permission_lost');
     }
-    const customer = getOnlyRow(await tx.select().from(customers).where(eq(customers.id, series.customerId)));
+    const customer = getOnlyRow(
+      await tx.select().from(customers).where(eq(customers.id, series.customerId)),
+    );
     if (!customer.email) {
       return this.pauseAutomatically(tx, series, 'email_missing');
     }
     const { timeZone } = sender.business;
-    const { skippedDates, runDate, next } = resolveDueOccurrences(series, timeZone, series.nextRunDate, now);
+    const { skippedDates, runDate, next } = resolveDueOccurrences(
+      series,
+      timeZone,
+      series.nextRunDate,
+      now,
+    );
     const invoiceId = await this.sendInvoice(tx, sender, series, getLocalDate(now, timeZone));
     await tx
       .insert(repeatInvoiceRuns)
@@ -82,16 +94,27 @@ export class SeriesRunsService {
         ...skippedDates.map((occurrenceDate) => ({ businessId, seriesId, occurrenceDate })),
         { businessId, seriesId, occurrenceDate: runDate, invoiceId },
       ]);
-    await this.state.updateSeries(tx, seriesId, { ...buildStatusColumns(next), lastRunDate: runDate });
+    await this.state.updateSeries(tx, seriesId, {
+      ...buildStatusColumns(next),
+      lastRunDate: runDate,
+    });
   }
 
   /** The payment term counts from `issueDate`, so a late run does not shorten it. */
-  private async sendInvoice(tx: DbTransaction, sender: Member, series: SeriesRow, issueDate: string): Promise<string> {
+  private async sendInvoice(
+    tx: DbTransaction,
+    sender: Member,
+    series: SeriesRow,
+    issueDate: string,
+  ): Promise<string> {
     const { customerId, currency, items, tax, note, allowsPartPayments } = series;
     const content = { customerId, currency, items, tax, note, allowsPartPayments };
     const dueDate = addLocalDays(issueDate, series.paymentTermDays);
     const invoiceId = await this.drafts.insertDraft(tx, sender, { ...content, dueDate });
-    await this.invoices.deliverInvoice(tx, sender, invoiceId, { kind: 'invoice', channel: 'email' });
+    await this.invoices.deliverInvoice(tx, sender, invoiceId, {
+      kind: 'invoice',
+      channel: 'email',
+    });
     return invoiceId;
   }
 
@@ -103,7 +126,13 @@ export class SeriesRunsService {
     const { id, businessId, nextRunDate, startDate } = series;
     const cause = PAUSE_CAUSES[pauseReason];
     await this.state.updateSeries(tx, id, buildPausedColumns(pauseReason));
-    await this.state.recordAction(tx, { userId: null, business: { id: businessId } }, series, 'paused', cause);
+    await this.state.recordAction(
+      tx,
+      { userId: null, business: { id: businessId } },
+      series,
+      'paused',
+      cause,
+    );
     await this.notifier.notifyMembers(tx, {
       businessId,
       audience: { permission: 'owner.manage' },

@@ -8,7 +8,13 @@ import type { DbTransaction } from '../database/database.js';
 import { calculateInvoiceTotals } from '../portable/money-math.js';
 import { repeatInvoices, type SeriesRow } from './repeat-invoices.tables.js';
 
-const AUDIT_VERBS = { created: 'Created', edited: 'Edited', paused: 'Paused', resumed: 'Resumed', ended: 'Ended' };
+const AUDIT_VERBS = {
+  created: 'Created',
+  edited: 'Edited',
+  paused: 'Paused',
+  resumed: 'Resumed',
+  ended: 'Ended',
+};
 
 type DescribedSeries = Pick<SeriesRow, 'id' | 'frequency' | 'items' | 'tax' | 'currency'>;
 
@@ -42,7 +48,11 @@ export class SeriesStateService {
     private readonly audit: AuditService,
   ) {}
 
-  async lockSeries(tx: DbTransaction, businessId: string, seriesId: string): Promise<SeriesRow | undefined> {
+  async lockSeries(
+    tx: DbTransaction,
+    businessId: string,
+    seriesId: string,
+  ): Promise<SeriesRow | undefined> {
     const [series] = await tx
       .select()
       .from(repeatInvoices)
@@ -51,7 +61,11 @@ export class SeriesStateService {
     return series;
   }
 
-  async updateSeries(tx: DbTransaction, seriesId: string, changes: Partial<SeriesRow>): Promise<void> {
+  async updateSeries(
+    tx: DbTransaction,
+    seriesId: string,
+    changes: Partial<SeriesRow>,
+  ): Promise<void> {
     await tx
       .update(repeatInvoices)
       .set({ ...changes, updatedAt: this.clock.now() })

@@ -4,14 +4,14 @@ import type { InvoiceDraft } from '../../services/drafts';
 import { formatTaxRate, parseTaxRate } from '../../utils/invoices';
 import { formatDecimal, parseAmount } from '../../utils/money';
 
-export interface InvoiceFormValues {
+/** What an invoice bills, without its dates. */
+export interface InvoiceContentValues {
   customerId: string;
   customerName: string;
   /** The email address or phone number under the customer's name. */
   customerContact: string;
   items: InvoiceItem[];
   currency: CurrencyCode;
-  dueDate: string;
   taxType: InvoiceTax['type'];
   taxAmountMinor: number;
   /** The typed percentage. */
@@ -20,34 +20,43 @@ export interface InvoiceFormValues {
   allowsPartPayments: boolean;
 }
 
+export interface InvoiceFormValues extends InvoiceContentValues {
+  dueDate: string;
+}
+
 export interface InvoiceFormProps {
   form: UseFormReturn<InvoiceFormValues>;
 }
 
 type InvoiceBody = InvoiceDraft['body'];
+type ContentBody = Omit<InvoiceBody, 'dueDate'>;
+type ContentSource = ContentBody & { customerName: string; customerContact?: string | null };
+
+export const DEFAULT_PAYMENT_TERM_DAYS = 14;
 
 export const TAX_FIELD_ALIASES = {
   'tax.amountMinor': 'taxAmountMinor',
   'tax.basisPoints': 'taxRate',
 } as const;
 
-export function toFormValues(
-  source: InvoiceBody & { customerName: string; customerContact?: string | null },
-): InvoiceFormValues {
-  const { customerId, customerName, items, currency, dueDate, tax = { type: 'none' } } = source;
+export function toContentValues(source: ContentSource): InvoiceContentValues {
+  const { customerId, customerName, items, currency, tax = { type: 'none' } } = source;
   return {
     customerId,
     customerName,
     customerContact: source.customerContact ?? '',
     items,
     currency,
-    dueDate,
     taxType: tax.type,
     taxAmountMinor: tax.type === 'amount' ? tax.amountMinor : 0,
     taxRate: tax.type === 'rate' ? formatTaxRate(tax.basisPoints) : '',
     note: source.note ?? '',
     allowsPartPayments: source.allowsPartPayments ?? false,
   };
+}
+
+export function toFormValues(source: ContentSource & { dueDate: string }): InvoiceFormValues {
+  return { ...toContentValues(source), dueDate: source.dueDate };
 }
 
 /** An incomplete rate counts as zero, so that the totals can follow the typing. */
@@ -66,17 +75,20 @@ export function toInvoiceTax({
   }
 }
 
-export function toInvoiceBody(values: InvoiceFormValues): InvoiceBody {
-  const { customerId, items, currency, dueDate, note, allowsPartPayments } = values;
+export function toContentBody(values: InvoiceContentValues): ContentBody {
+  const { customerId, items, currency, note, allowsPartPayments } = values;
   return {
     customerId,
     items,
     currency,
-    dueDate,
     note,
     allowsPartPayments,
     tax: toInvoiceTax(values),
   };
+}
+
+export function toInvoiceBody(values: InvoiceFormValues): InvoiceBody {
+  return { ...toContentBody(values), dueDate: values.dueDate };
 }
 
 /**

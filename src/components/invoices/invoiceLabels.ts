@@ -9,7 +9,10 @@ const STATUS_BADGES: Record<InvoiceSummary['status'], Status> = {
   cancelled: { label: 'Cancelled', tone: 'neutral' },
 };
 
-export function getInvoiceBadge({ status, amountPaidMinor }: InvoiceSummary): Status {
+export function getInvoiceBadge({
+  status,
+  amountPaidMinor,
+}: Pick<InvoiceSummary, 'status' | 'amountPaidMinor'>): Status {
   return status === 'sent' && amountPaidMinor > 0
     ? { label: 'Part paid', tone: 'purple' }
     : STATUS_BADGES[status];

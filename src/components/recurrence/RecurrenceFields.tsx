@@ -14,10 +14,7 @@ export interface RecurrenceValues {
   endDate: string;
 }
 
-const FREQUENCY_OPTIONS = (['daily', 'weekly', 'monthly'] as const).map((value) => ({
-  value,
-  label: FREQUENCY_LABELS[value],
-}));
+const ALL_FREQUENCIES = ['daily', 'weekly', 'monthly'] as const;
 
 const SHORTEST_MONTH_DAY_COUNT = 28;
 
@@ -25,12 +22,13 @@ interface RecurrenceFieldsProps<Values extends RecurrenceValues> {
   control: Control<Values>;
   /** False shows only the date and time of a single run. */
   isRepeating: boolean;
+  frequencies?: readonly Values['frequency'][];
 }
 
 export function RecurrenceFields<Values extends RecurrenceValues>(
   props: RecurrenceFieldsProps<Values>,
 ): ReactNode {
-  const { isRepeating } = props;
+  const { isRepeating, frequencies = ALL_FREQUENCIES } = props;
   // react-hook-form's types are invariant, so a wider form is not assignable to this one.
   const control = props.control as unknown as Control<RecurrenceValues>;
   const { today } = useDates();
@@ -44,7 +42,7 @@ export function RecurrenceFields<Values extends RecurrenceValues>(
           control={control}
           name="frequency"
           label="How often"
-          options={FREQUENCY_OPTIONS}
+          options={frequencies.map((value) => ({ value, label: FREQUENCY_LABELS[value] }))}
           hint={isMonthEnd ? 'In a shorter month it runs on the last day.' : undefined}
         />
       )}

@@ -7,6 +7,11 @@ export const customersRoutes: RouteTable<CustomersRoutes> = {
     permission: 'customer.view',
     path: 'customers',
   },
+  CustomerImport: {
+    load: () => import('../../screens/customers/CustomerImportScreen'),
+    permission: 'customer.manage',
+    path: 'customers/import',
+  },
   CustomerDetail: {
     load: () => import('../../screens/customers/CustomerDetailScreen'),
     permission: 'customer.view',

@@ -26,4 +26,19 @@ export const invoicesRoutes: RouteTable<InvoicesRoutes> = {
     permission: 'invoice.manage',
     path: 'invoices/new',
   },
+  RepeatInvoices: {
+    load: () => import('../../screens/repeatInvoices/RepeatInvoicesScreen'),
+    permission: 'invoice.view',
+    path: 'repeat-invoices',
+  },
+  RepeatInvoiceDetail: {
+    load: () => import('../../screens/repeatInvoices/RepeatInvoiceDetailScreen'),
+    permission: 'invoice.view',
+    path: 'repeat-invoices/:seriesId',
+  },
+  RepeatInvoiceEditor: {
+    load: () => import('../../screens/repeatInvoices/RepeatInvoiceEditorScreen'),
+    permission: 'invoice.manage',
+    path: 'repeat-invoices/new',
+  },
 };

@@ -1,6 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { QueryGate } from '../../components/common';
-import { toFormValues, type InvoiceFormValues } from '../../components/invoices/invoiceForm';
+import {
+  DEFAULT_PAYMENT_TERM_DAYS,
+  toFormValues,
+  type InvoiceFormValues,
+} from '../../components/invoices/invoiceForm';
 import { useBusiness, useDates } from '../../hooks';
 import { useCustomer } from '../../hooks/useCustomers';
 import { useQueuedDrafts } from '../../hooks/useDraftQueue';
@@ -12,7 +16,6 @@ import { InvoiceEditor } from './InvoiceEditor';
 
 const NEW_TITLE = 'New invoice';
 const EDIT_TITLE = 'Edit draft';
-const DEFAULT_PAYMENT_TERM_DAYS = 14;
 
 function useDefaultDueDate(): string {
   return addDays(useDates().today, DEFAULT_PAYMENT_TERM_DAYS);

@@ -87,6 +87,13 @@ export function useInvoiceActions(
       tone: 'info',
       onPress: () => navigation.push('InvoiceEditor', { duplicateOfId: invoiceId }),
     },
+    canChange && {
+      label: 'Repeat',
+      description: 'Send one like it every week or month',
+      icon: 'autorenew',
+      tone: 'purple',
+      onPress: () => navigation.push('RepeatInvoiceEditor', { sourceInvoiceId: invoiceId }),
+    },
     canChangeUnpaid && {
       label: 'Cancel invoice',
       icon: 'block',

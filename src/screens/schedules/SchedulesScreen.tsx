@@ -13,8 +13,8 @@ import { usePendingApprovals } from '../../hooks/useApprovals';
 import { useSchedules } from '../../hooks/useSchedules';
 import type { ScreenProps } from '../../types/routes';
 import type { SchedulesView } from '../../types/routes/transfers';
-import { FREQUENCY_LABELS } from '../../utils/recurrence';
-import { getSectionTitle, summarizeTiming } from './scheduleText';
+import { FREQUENCY_LABELS, summarizeTiming } from '../../utils/recurrence';
+import { getSectionTitle } from './scheduleText';
 import { ShortfallBanners } from './ShortfallBanners';
 
 const EMPTY_STATES = {

@@ -1,4 +1,5 @@
-import { getSectionTitle, summarizeTiming } from './scheduleText';
+import { summarizeTiming } from '../../utils/recurrence';
+import { getSectionTitle } from './scheduleText';
 
 const TODAY = '2027-01-11';
 
