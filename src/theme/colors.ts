@@ -32,7 +32,8 @@ export const lightColors = {
   shadow: '#11181314',
   qrForeground: '#111813',
   qrBackground: '#ffffff',
-  transparent: '#00000000',
+  // Android reads the colour value 0 (#00000000) as unset, and draws such text in black.
+  transparent: '#ffffff00',
 };
 
 export type Colors = typeof lightColors;
@@ -72,7 +73,7 @@ export const darkColors: Colors = {
   shadow: '#00000040',
   qrForeground: '#111813',
   qrBackground: '#ffffff',
-  transparent: '#00000000',
+  transparent: '#ffffff00',
 };
 
 /** Pairs of a foreground and its tinted background. Each pair has a contrast of at least 4.5. */
