@@ -65,7 +65,8 @@ export function RootStack({ sessionAccess }: RootStackProps): ReactNode {
   return (
     <Stack.Navigator
       initialRouteName={INITIAL_ROUTE_NAMES[sessionAccess]}
-      screenOptions={{ headerShown: false }}
+      // From iOS 26, a rightward drag anywhere goes back by default, also one on a slider.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
     >
       {screens
         .filter(({ access }) =>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import SwipeButton from 'rn-swipe-button';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -20,6 +20,40 @@ interface SlideToConfirmProps {
   isLoading?: boolean;
 }
 
+// Each render of SwipeButton creates a PanResponder, which resets the distance of a drag in
+// progress. Its screen renders every second while a quote counts down.
+const Slider = memo(function Slider({
+  label,
+  onConfirm,
+}: Pick<SlideToConfirmProps, 'label' | 'onConfirm'>): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  // SwipeButton leaves its thumb at the end after a full-width swipe; a new key returns it.
+  const [swipeCount, setSwipeCount] = useState(0);
+  return (
+    <SwipeButton
+      key={swipeCount}
+      title={label}
+      titleMaxLines={2}
+      titleMaxFontScale={1.3}
+      titleStyles={styles.title}
+      height={THUMB_SIZE}
+      containerStyles={styles.rail}
+      railBackgroundColor={colors.brandTint}
+      railBorderColor={colors.brandTint}
+      railFillBackgroundColor={colors.brandMuted}
+      railFillBorderColor={colors.brandMuted}
+      thumbIconBackgroundColor={colors.brand}
+      thumbIconBorderColor={colors.brand}
+      thumbIconComponent={() => <Icon name="arrow-forward" color="onBrand" />}
+      onSwipeSuccess={() => {
+        setSwipeCount(swipeCount + 1);
+        onConfirm();
+      }}
+    />
+  );
+});
+
 /** With a screen reader on, SwipeButton confirms on the standard activate action (a double tap). */
 export function SlideToConfirm({
   label,
@@ -29,10 +63,12 @@ export function SlideToConfirm({
   isLoading = false,
 }: SlideToConfirmProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   const isOnline = useIsOnline();
-  // SwipeButton leaves its thumb at the end after a full-width swipe; a new key returns it.
-  const [swipeCount, setSwipeCount] = useState(0);
+  const onConfirmRef = useRef(onConfirm);
+  useLayoutEffect(() => {
+    onConfirmRef.current = onConfirm;
+  });
+  const confirmLatest = useCallback(() => onConfirmRef.current(), []);
 
   if (!isOnline || disabledReason || isLoading) {
     const reason = isOnline ? (disabledReason ?? label) : offlineLabel;
@@ -58,28 +94,7 @@ export function SlideToConfirm({
       </View>
     );
   }
-  return (
-    <SwipeButton
-      key={swipeCount}
-      title={label}
-      titleMaxLines={2}
-      titleMaxFontScale={1.3}
-      titleStyles={styles.title}
-      height={THUMB_SIZE}
-      containerStyles={styles.rail}
-      railBackgroundColor={colors.brandTint}
-      railBorderColor={colors.brandTint}
-      railFillBackgroundColor={colors.brandMuted}
-      railFillBorderColor={colors.brandMuted}
-      thumbIconBackgroundColor={colors.brand}
-      thumbIconBorderColor={colors.brand}
-      thumbIconComponent={() => <Icon name="arrow-forward" color="onBrand" />}
-      onSwipeSuccess={() => {
-        setSwipeCount(swipeCount + 1);
-        onConfirm();
-      }}
-    />
-  );
+  return <Slider label={label} onConfirm={confirmLatest} />;
 }
 
 const useStyles = createStyles((colors) => ({
