@@ -1,10 +1,11 @@
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, Suspense, type ComponentType, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { NoPermissionState, Screen } from '../components/common';
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
 import { isBottomBarRoute } from '../constants/entries';
 import { useAppNavigation, usePermissions } from '../hooks';
+import { createLazyScreen } from './createLazyScreen';
 import type { RouteAccess, RouteDefinition } from './RouteTable';
 import { routes } from './routes';
 
@@ -20,7 +21,7 @@ const Stack = createNativeStackNavigator();
 const definitions = Object.entries(routes) as [string, RouteDefinition<object>][];
 
 function createRouteComponent({ load, permission }: RouteDefinition<object>): ComponentType {
-  const LazyScreen = lazy(load);
+  const LazyScreen = createLazyScreen(load);
   return function RouteComponent(props): ReactNode {
     const { hasPermission } = usePermissions();
     const navigation = useAppNavigation();
@@ -33,9 +34,7 @@ function createRouteComponent({ load, permission }: RouteDefinition<object>): Co
     }
     return (
       <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-        <Suspense>
-          <LazyScreen {...props} />
-        </Suspense>
+        <LazyScreen {...props} />
       </ErrorBoundary>
     );
   };
