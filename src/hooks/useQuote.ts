@@ -1,17 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { QueryKey } from '@tanstack/react-query';
+import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import {
   ApiError,
   createApprovalQuote,
   createQuote,
+  getErrorMessage,
   hasErrorCode,
   type ApiCall,
   type CreateQuoteData,
   type Quote,
 } from '../services/api';
+import { useBusiness } from './useAccount';
 import { useCountdown } from './useCountdown';
-import { useBusinessQuery } from './useScopedQuery';
+import { useBusinessKey, useBusinessQuery } from './useScopedQuery';
 import { useDebouncedValue } from './useSearch';
 
 /** A quote with less time left could expire on its way to the server. */
@@ -46,6 +48,9 @@ function useLiveQuote(
   isEnabled: boolean,
 ): LiveQuote {
   const isFocused = useIsFocused();
+  const businessId = useBusiness().id;
+  const queryClient = useQueryClient();
+  const queryKey = useBusinessKey(key);
   const query = useBusinessQuery(key, request, {
     enabled: isEnabled,
     staleTime: 'static',
@@ -72,8 +77,13 @@ function useLiveQuote(
 
   async function getValidQuoteId(): Promise<string> {
     if (quote && deadline && Date.now() < deadline - EXPIRY_MARGIN_MS) return quote.id;
-    const { data: newQuote } = await refetch({ throwOnError: true });
-    if (quote && newQuote && hasSameTerms(quote, newQuote)) return newQuote.id;
+    // `refetch` would wait for a lost connection, and the money would then leave unattended.
+    const { data: newQuote } = await request(businessId).catch((quoteError) => {
+      const detail = `Nothing was sent. ${getErrorMessage(quoteError)}`;
+      throw new ApiError(409, { code: 'quote_unavailable', detail });
+    });
+    queryClient.setQueryData(queryKey, newQuote);
+    if (quote && hasSameTerms(quote, newQuote)) return newQuote.id;
     throw new ApiError(409, { code: 'quote_changed', detail: QUOTE_CHANGED_MESSAGE });
   }
 

@@ -6,7 +6,9 @@ import {
   createMe,
   createProblem,
   enterPin,
+  NO_RESPONSE,
   renderScreen,
+  setOnline,
 } from '../../../dev/jest';
 import TransferScreen from './TransferScreen';
 
@@ -29,7 +31,7 @@ async function renderTransfer({ availableMinor = 5_000_000, requiresApproval = f
   });
   api.on(BALANCES_ROUTE, { body: { items: [{ currency: 'NGN', availableMinor }] } });
   api.on(TRANSFERS_ROUTE, { body: { id: 'transfer-1' } });
-  api.on(QUOTES_ROUTE, () => ({
+  const createQuoteResponse = () => ({
     body: {
       ...price,
       id: `quote-${api.getRequests(QUOTES_ROUTE).length}`,
@@ -43,14 +45,15 @@ async function renderTransfer({ availableMinor = 5_000_000, requiresApproval = f
       lifetimeSeconds: 60,
       requiresApproval: { transfer: requiresApproval, schedule: requiresApproval },
     },
-  }));
+  });
+  api.on(QUOTES_ROUTE, createQuoteResponse);
   const { user } = await renderScreen(TransferScreen, {
     api,
     me: createMe([createBusiness({ permissions: ['deposit.create'] })]),
     params: { recipientId: 'recipient-1', amountMinor: 100_000 },
   });
   await screen.findByText('$0.66');
-  return { api, user, price };
+  return { api, user, price, createQuoteResponse };
 }
 
 function slideToConfirm() {
@@ -116,6 +119,21 @@ it('sends nothing if the terms change during PIN entry', async () => {
 
   expect(await screen.findByText(/^The price changed/)).toBeOnTheScreen();
   expect(api.getRequests(TRANSFERS_ROUTE)).toEqual([]);
+});
+
+it('sends nothing after a reconnection if the quote could not be renewed', async () => {
+  const { api, user, createQuoteResponse } = await renderTransfer();
+  slideToConfirm();
+  await advanceTime(58_000);
+  api.on(QUOTES_ROUTE, NO_RESPONSE);
+  await enterPin(user, '2580');
+  api.on(QUOTES_ROUTE, createQuoteResponse);
+
+  await setOnline(true);
+  await advanceTime(5_000);
+
+  expect(api.getRequests(TRANSFERS_ROUTE)).toEqual([]);
+  expect(screen.getByText(/^Nothing was sent/)).toBeOnTheScreen();
 });
 
 it('stops refreshing after a failed quote request', async () => {
