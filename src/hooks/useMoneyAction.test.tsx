@@ -178,6 +178,26 @@ describe('PIN sheet', () => {
     expect(screen.getByRole('button', { name: '1' })).toBeDisabled();
   });
 
+  test('shows an earlier lock before any attempt', async () => {
+    const api = createApiStub();
+    api.on('GET /v1/me/pin/lock', { body: { remainingSeconds: 590 } });
+    const { user } = await renderScreen(PayoutScreen, { api });
+
+    await user.press(screen.getByRole('button', { name: 'Send' }));
+
+    expect(await screen.findByText(/Try again in 9:\d\d/)).toBeOnTheScreen();
+  });
+
+  test('disables the keys, with the reason, when the connection is lost', async () => {
+    const { user } = await renderScreen(PayoutScreen);
+    await user.press(screen.getByRole('button', { name: 'Send' }));
+
+    await setOnline(false);
+
+    expect(await screen.findByText('You’re offline. Reconnect to continue.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '1' })).toBeDisabled();
+  });
+
   test('sets the PIN with the password on first use', async () => {
     const api = createApi({ body: { id: 'payout-1' } });
     api.on('PUT /v1/me/pin', { status: 204 });

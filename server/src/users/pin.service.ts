@@ -7,15 +7,19 @@ import { Secrets } from '../common/secrets.js';
 import { Database, getOnlyRow, type DbTransaction } from '../database/database.js';
 import { MailService } from '../mail/mail.service.js';
 import { createSecurityNotice } from './security-notices.js';
-import type { PinChange, SetPin } from './users.schemas.js';
+import type { PinChange, PinLock, SetPin } from './users.schemas.js';
 import { UsersService } from './users.service.js';
 import { users, type UserRow } from './users.tables.js';
 
 const MAX_FAILURE_COUNT = 5;
 const LOCK_MINUTES = 30;
 
+function countSecondsUntil(deadline: Date, now: Date): number {
+  return Math.max(0, Math.ceil((deadline.getTime() - now.getTime()) / 1000));
+}
+
 function createLockedProblem(lockedUntil: Date, now: Date): Problem {
-  const remainingSeconds = Math.ceil((lockedUntil.getTime() - now.getTime()) / 1000);
+  const remainingSeconds = countSecondsUntil(lockedUntil, now);
   const minuteCount = Math.ceil(remainingSeconds / 60);
   const delay = minuteCount > 1 ? `${minuteCount} minutes` : 'a minute';
   return new Problem(423, 'pin_locked', `Too many wrong PINs. Try again in ${delay}.`, {
@@ -68,6 +72,14 @@ export class PinService {
       await tx.update(users).set({ pinHash, pinFailureCount: 0 }).where(eq(users.id, user.id));
       await this.mail.enqueueMail(tx, createSecurityNotice(user.email, 'pin_changed'));
     });
+  }
+
+  async getLock(userId: string): Promise<PinLock> {
+    const { pinLockedUntil } = await this.usersService.getUser(userId);
+    const remainingSeconds = pinLockedUntil
+      ? countSecondsUntil(pinLockedUntil, this.clock.now())
+      : 0;
+    return { remainingSeconds };
   }
 
   /** Commits the attempt in its own transaction, so call it before the action's transaction. */

@@ -12,12 +12,14 @@ import {
   passwordConfirmationSchema,
   pinChangeSchema,
   pinConfirmationSchema,
+  pinLockSchema,
   profileSchema,
   setPinSchema,
   type Me,
   type PasswordConfirmation,
   type PinChange,
   type PinConfirmation,
+  type PinLock,
   type Profile,
   type SetPin,
 } from './users.schemas.js';
@@ -65,6 +67,13 @@ export class UsersController {
     @Body({ schema: setPinSchema }) body: SetPin,
   ): Promise<void> {
     return this.pins.setFirstPin(caller.userId, body);
+  }
+
+  @Get('pin/lock')
+  @RequireSession()
+  @Returns(pinLockSchema)
+  getPinLock(@CurrentCaller() caller: Caller): Promise<PinLock> {
+    return this.pins.getLock(caller.userId);
   }
 
   @Post('pin/change')

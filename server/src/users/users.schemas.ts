@@ -63,6 +63,10 @@ export type PasswordConfirmation = z.output<typeof passwordConfirmationSchema>;
 export const pinConfirmationSchema = z.object({ pin: pinSchema });
 export type PinConfirmation = z.output<typeof pinConfirmationSchema>;
 
+/** `remainingSeconds` is 0 while the PIN is not locked. */
+export const pinLockSchema = z.object({ remainingSeconds: z.int() }).meta({ id: 'PinLock' });
+export type PinLock = z.input<typeof pinLockSchema>;
+
 export const pinChangeSchema = z.object({ currentPin: pinSchema, pin: pinSchema });
 export type PinChange = z.output<typeof pinChangeSchema>;
 

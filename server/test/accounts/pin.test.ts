@@ -80,6 +80,22 @@ describe('wrong PINs', () => {
     expect(body.meta.remainingSeconds).toBe(60);
   });
 
+  it('report the time left of the lock without another attempt', async () => {
+    const user = await createUser(server);
+    await submitWrongPins(user, 5);
+    server.clock.advanceTime({ minutes: 29 });
+
+    await user.rootApi.get('/v1/me/pin/lock').expect(200, { remainingSeconds: 60 });
+  });
+
+  it('report no time left once the lock has expired', async () => {
+    const user = await createUser(server);
+    await submitWrongPins(user, 5);
+    server.clock.advanceTime({ minutes: 31 });
+
+    await user.rootApi.get('/v1/me/pin/lock').expect(200, { remainingSeconds: 0 });
+  });
+
   it('stop locking after 30 minutes', async () => {
     const user = await createUser(server);
     await submitWrongPins(user, 5);

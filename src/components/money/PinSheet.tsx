@@ -3,11 +3,12 @@ import { useForm } from 'react-hook-form';
 import {
   useAccount,
   useApiMutation,
-  useCountdown,
   useDeviceServices,
   useFormSubmit,
+  useIsOnline,
   useOpenRoute,
 } from '../../hooks';
+import { usePinLock } from '../../hooks/usePinLock';
 import { useStoredPin } from '../../hooks/useStoredPin';
 import { hasErrorCode, setPin } from '../../services/api';
 import { formatCountdown } from '../../utils/dates';
@@ -48,8 +49,8 @@ export function PinSheet({ isOpen, prompt }: { isOpen: boolean; prompt: PinPromp
   const [hasPin, setHasPin] = useState(user.hasPin);
   const [isPending, setIsPending] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
-  const [lockedUntil, setLockedUntil] = useState<number>();
-  const lockedSecondCount = useCountdown(lockedUntil);
+  const { remainingSeconds, startLock } = usePinLock(isOpen);
+  const isOnline = useIsOnline();
   const storedPin = useStoredPin();
   const openRoute = useOpenRoute();
 
@@ -65,8 +66,7 @@ export function PinSheet({ isOpen, prompt }: { isOpen: boolean; prompt: PinPromp
         setErrorMessage(error.message);
         // The PIN was changed on another device. The stored copy would use up the remaining tries.
         if (isStoredPin) await storedPin.clearPin();
-      } else if (hasErrorCode(error, 'pin_locked'))
-        setLockedUntil(Date.now() + Number(error.meta.remainingSeconds) * 1000);
+      } else if (hasErrorCode(error, 'pin_locked')) startLock(Number(error.meta.remainingSeconds));
       else if (hasErrorCode(error, 'pin_not_set')) setHasPin(false);
       else prompt.onError(error);
     }
@@ -84,7 +84,13 @@ export function PinSheet({ isOpen, prompt }: { isOpen: boolean; prompt: PinPromp
     openRoute('ResetPin');
   }
 
-  const isLocked = lockedSecondCount > 0;
+  function getDisabledReason(): string | undefined {
+    if (remainingSeconds > 0)
+      return `Too many wrong tries. Try again in ${formatCountdown(remainingSeconds)}.`;
+    return isOnline ? undefined : 'You’re offline. Reconnect to continue.';
+  }
+
+  const disabledReason = getDisabledReason();
   return (
     <Sheet
       title={hasPin ? 'Enter your PIN' : 'Choose a PIN'}
@@ -100,13 +106,9 @@ export function PinSheet({ isOpen, prompt }: { isOpen: boolean; prompt: PinPromp
         <PinPad
           onComplete={submitPin}
           onBiometricPress={storedPin.isStored ? submitStoredPin : undefined}
-          error={
-            isLocked
-              ? `Too many wrong tries. Try again in ${formatCountdown(lockedSecondCount)}.`
-              : errorMessage
-          }
+          error={disabledReason ?? errorMessage}
           isPending={isPending}
-          disabled={isLocked}
+          disabled={disabledReason !== undefined}
         />
       ) : (
         <FirstPinForm onSaved={submitPin} />

@@ -1,9 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SlideToConfirm } from './SlideToConfirm';
 
-function renderSlider(onConfirm: () => void) {
+async function renderSlider(onConfirm: () => void) {
   render(<SlideToConfirm label="Slide to send" onConfirm={onConfirm} />);
-  fireEvent(screen.getByTestId('SwipeButton'), 'layout', {
+  fireEvent(await screen.findByTestId('SwipeButton'), 'layout', {
     nativeEvent: { layout: { width: 300 } },
   });
 }
@@ -26,9 +26,9 @@ function sendTouch(eventName: string, fromX: number, toX: number) {
   });
 }
 
-test('a drag continues across a render, and calls the newest handler', () => {
+test('a drag continues across a render, and calls the newest handler', async () => {
   const newestHandler = jest.fn();
-  renderSlider(jest.fn());
+  await renderSlider(jest.fn());
 
   sendTouch('responderGrant', 0, 0);
   sendTouch('responderMove', 0, 120);
@@ -39,9 +39,9 @@ test('a drag continues across a render, and calls the newest handler', () => {
   expect(newestHandler).toHaveBeenCalledTimes(1);
 });
 
-test('half a drag confirms nothing', () => {
+test('half a drag confirms nothing', async () => {
   const onConfirm = jest.fn();
-  renderSlider(onConfirm);
+  await renderSlider(onConfirm);
 
   sendTouch('responderGrant', 0, 0);
   sendTouch('responderMove', 0, 120);
