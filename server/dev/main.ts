@@ -6,6 +6,17 @@ import { loadDevConfig } from './dev-config.js';
 import { startDevServer } from './dev-server.js';
 import { isDatabaseEmpty, seedDatabase } from './seed/seed.js';
 
+/** Uses a server of its own, so that no client meets the seed's clock, which runs in the past. */
+async function seedOnce(): Promise<void> {
+  const clock = new AdjustableClock('running');
+  const seedServer = await startDevServer({ clock, environment: { PORT: '0' } });
+  if (await isDatabaseEmpty(seedServer)) {
+    console.log('Creating the sample business. The API starts when it is ready.');
+    await seedDatabase(seedServer);
+  }
+  await seedServer.stop();
+}
+
 const { DATABASE_URL } = loadDevConfig();
 try {
   if (process.argv.includes('--reset')) {
@@ -21,12 +32,11 @@ try {
 }
 await migrateDatabase(DATABASE_URL);
 
-const server = await startDevServer({ clock: new AdjustableClock('running') });
-if (!process.argv.includes('--no-seed') && (await isDatabaseEmpty(server))) {
-  console.log('Creating the sample business…');
-  await seedDatabase(server);
-  server.clock.setTime(new Date());
+if (!process.argv.includes('--no-seed')) {
+  await seedOnce();
 }
+
+const server = await startDevServer({ clock: new AdjustableClock('running') });
 await server.app.get(JobsService).startWorker();
 server.app.enableShutdownHooks();
 console.log(`API: ${server.config.PUBLIC_URL}  Dev console: ${server.config.PUBLIC_URL}/dev`);

@@ -46,10 +46,12 @@ export async function createInvoice(shop: Shop, index: number): Promise<string> 
   return invoice.id;
 }
 
-/** Returns the pay URL. */
+/** Returns the pay URL. Most invoices are shared as a link, because each email renders a PDF. */
 export async function sendInvoice(shop: Shop, index: number): Promise<string> {
   const invoiceId = await createInvoice(shop, index);
-  return (await shop.sales.post<{ payUrl: string }>(`/invoices/${invoiceId}/send`)).payUrl;
+  const delivery = { channel: index % 10 === 0 ? 'email' : 'link' };
+  return (await shop.sales.post<{ payUrl: string }>(`/invoices/${invoiceId}/send`, delivery))
+    .payUrl;
 }
 
 export function sellWorkshopTicket(shop: Shop, index: number): Promise<void> {
