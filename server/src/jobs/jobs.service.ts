@@ -21,10 +21,19 @@ export interface JobDefinition<Payload> {
 const WORKER_CONCURRENCY = 5;
 
 /**
+ * The next minute's job is the retry. A lower `priority` runs first: cron replaces a waiting job
+ * every minute, which would otherwise keep it behind a mail backlog for as long as that lasts.
+ */
+export const PERIODIC_JOB_OPTIONS = { maxAttempts: 1, priority: -1 };
+
+/** graphile-worker's own lock timeout is four hours and cannot be configured. */
+const JOB_LOCK_TIMEOUT = '5 minutes';
+
+/**
  * Two kinds of background work, both delivered at least once:
  * - A job is enqueued in the caller's transaction and retried with backoff.
  * - A periodic task runs every minute and finds its due rows by `Clock`. Timed money work is a
- *   periodic task, because the queue keeps a killed worker's job locked for four hours.
+ *   periodic task, so it does not wait for a killed worker's job to be unlocked.
  */
 @Injectable()
 export class JobsService implements BeforeApplicationShutdown {
@@ -35,7 +44,9 @@ export class JobsService implements BeforeApplicationShutdown {
   constructor(
     private readonly database: Database,
     @Inject(LOGGER) private readonly logger: Logger,
-  ) {}
+  ) {
+    this.registerPeriodicTask('recover_jobs', () => this.recoverJobs());
+  }
 
   registerJob<Payload>(
     job: JobDefinition<Payload>,
@@ -86,8 +97,9 @@ export class JobsService implements BeforeApplicationShutdown {
     const cronItems = [...this.periodicTasks.keys()].map((task) => ({
       task,
       match: '* * * * *',
-      options: { backfillPeriod: 0, maxAttempts: 1, jobKey: task },
+      options: { ...PERIODIC_JOB_OPTIONS, backfillPeriod: 0, jobKey: task },
     }));
+    process.on('unhandledRejection', this.logUnhandledRejection);
     this.runner = await run({
       ...this.getRunnerOptions(),
       concurrency: WORKER_CONCURRENCY,
@@ -110,6 +122,30 @@ export class JobsService implements BeforeApplicationShutdown {
 
   async beforeApplicationShutdown(): Promise<void> {
     await this.runner?.stop();
+    process.off('unhandledRejection', this.logUnhandledRejection);
+  }
+
+  /**
+   * graphile-worker does not await the statement that records a job's result, so a connection lost
+   * at that moment would end the process. The job stays locked until `recoverJobs` releases it.
+   */
+  private readonly logUnhandledRejection = (error: unknown): void => {
+    this.logger.error({ err: error }, 'Unhandled rejection in the worker');
+  };
+
+  /** Releases the jobs of dead workers, and deletes periodic jobs that have used their attempt. */
+  private async recoverJobs(): Promise<void> {
+    const { db } = this.database;
+    // The queue's timestamps come from PostgreSQL, not from `Clock`.
+    await db.execute(sql`
+      select graphile_worker.force_unlock_workers(array(
+        select locked_by from graphile_worker.jobs
+        where locked_at < now() - ${JOB_LOCK_TIMEOUT}::interval))`);
+    await db.execute(sql`
+      select from graphile_worker.complete_jobs(array(
+        select id from graphile_worker.jobs
+        where task_identifier in ${[...this.periodicTasks.keys()]}
+          and attempts >= max_attempts and locked_at is null))`);
   }
 
   private getRunnerOptions(): RunnerOptions {

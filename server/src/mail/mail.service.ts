@@ -28,6 +28,9 @@ export interface MailAttachment {
 /** The payload is encrypted because it holds addresses and one-time codes while it is queued. */
 const SEND_MAIL_JOB: JobDefinition<{ encryptedMail: string }> = { name: 'send_mail' };
 
+/** An unresponsive SMTP server holds a worker's job slots, which timed money work also needs. */
+const SMTP_TIMEOUT_MS = 30_000;
+
 function renderText(mail: Mail): string {
   const rowLines = mail.rows?.map((row) => `${row.label}: ${row.value}`).join('\n');
   const actionLine = mail.action && `${mail.action.label}: ${mail.action.url}`;
@@ -45,7 +48,7 @@ export class MailService implements OnApplicationShutdown {
     private readonly jobs: JobsService,
     private readonly secrets: Secrets,
   ) {
-    this.transporter = createTransport({ url: config.SMTP_URL, pool: true });
+    this.transporter = createTransport({ url: config.SMTP_URL, pool: true, connectionTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS });
     jobs.registerJob(SEND_MAIL_JOB, ({ encryptedMail }) =>
       this.sendMail(JSON.parse(secrets.decryptText(encryptedMail)) as Mail),
     );
