@@ -13,8 +13,6 @@ export interface InboxMessage {
   attachments: ParsedMail['attachments'];
 }
 
-const MAX_MESSAGE_COUNT = 1000;
-
 /** A local SMTP server that keeps the newest messages in memory. */
 export class Inbox {
   private messages: InboxMessage[] = [];
@@ -31,6 +29,8 @@ export class Inbox {
       }, callback);
     },
   });
+
+  constructor(private readonly maxMessageCount = 1000) {}
 
   /** Listens on loopback and returns the SMTP URL. Port 0 selects a free port. */
   async start(port = 0): Promise<string> {
@@ -60,6 +60,6 @@ export class Inbox {
       headerNames: [...mail.headers.keys()],
       attachments: mail.attachments,
     };
-    this.messages = [message, ...this.messages].slice(0, MAX_MESSAGE_COUNT);
+    this.messages = [message, ...this.messages].slice(0, this.maxMessageCount);
   }
 }

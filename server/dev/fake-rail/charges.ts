@@ -112,6 +112,13 @@ export class FakeCharges implements ChargesRail, InPersonRail {
 
   async cancelCardRead(reference: string): Promise<ChargeResult> {
     const cancellation: ChargeResult = { status: 'failed', failure: CANCELLED };
+    // Recording an unknown reference stops a delayed `startCardRead` from opening the read.
+    await this.records.insertRecord({
+      reference,
+      kind: 'card_read',
+      request: {},
+      result: cancellation,
+    });
     await this.records.updateResult(reference, 'pending', cancellation);
     return (await this.records.findRecord<ChargeResult>(reference))?.result ?? cancellation;
   }

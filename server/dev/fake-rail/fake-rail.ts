@@ -22,7 +22,6 @@ export type TerminalSale = Pick<
 /** A provider that moves no money. It keeps its own books and answers through signed webhooks. */
 export class FakeRail implements PaymentRail {
   readonly records: RailRecords;
-  readonly webhooks = new FakeWebhooks();
   readonly accounts = fakeAccounts;
   readonly fx = new FakeFx();
   readonly charges: FakeCharges;
@@ -31,7 +30,10 @@ export class FakeRail implements PaymentRail {
   readonly refunds: FakeOperations<RefundRequest>;
   readonly airtime: FakeOperations<AirtimeRequest>;
 
-  constructor(databaseUrl: string) {
+  constructor(
+    databaseUrl: string,
+    readonly webhooks = new FakeWebhooks(),
+  ) {
     this.records = new RailRecords(databaseUrl);
     this.charges = new FakeCharges(this.records, this.webhooks);
     this.inPerson = this.charges;

@@ -33,7 +33,12 @@ export class RailRecords {
   }
 
   /** Returns false, and changes nothing, if the reference is already recorded. */
-  async insertRecord({ reference, kind, request, result }: RailRecord): Promise<boolean> {
+  async insertRecord({
+    reference,
+    kind,
+    request,
+    result,
+  }: RailRecord<RailRecord['result'], object>): Promise<boolean> {
     const { rowCount } = await this.pool.query(
       'insert into fake_rail.records values ($1, $2, $3, $4) on conflict do nothing',
       [reference, kind, request, result],

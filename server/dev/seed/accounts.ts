@@ -18,9 +18,9 @@ export interface Team extends Record<BuiltInRoleKey | 'partner', HttpClient> {
 }
 
 /** Signs up with the emailed code. With `businessName`, the user owns a new business. */
-async function signUp(
+export async function signUp(
   server: DevServer,
-  login: TestLogin,
+  login: Pick<TestLogin, 'email' | 'displayName'>,
   businessName?: string,
 ): Promise<HttpClient> {
   const anonymous = new HttpClient(server.url);
@@ -39,7 +39,7 @@ async function signUp(
   return user;
 }
 
-async function getBusinessId(owner: HttpClient): Promise<string> {
+export async function getBusinessId(owner: HttpClient): Promise<string> {
   const { businesses } = await owner.get<{ businesses: [{ id: string }] }>('/v1/me');
   return businesses[0].id;
 }

@@ -4,7 +4,7 @@ import { createId } from '../../src/common/random.js';
 export class HttpClient {
   constructor(
     private readonly baseUrl: string,
-    private readonly token = '',
+    readonly token = '',
   ) {}
 
   /** Returns a client for the same user below the path of one business. */

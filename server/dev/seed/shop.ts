@@ -56,9 +56,9 @@ async function configureSettlement({ owner }: Team): Promise<string> {
   ).id;
 }
 
-async function installTerminals(
+export async function installTerminals(
   dev: HttpClient,
-  { owner }: Team,
+  owner: HttpClient,
   locationId: string,
 ): Promise<string[]> {
   const request = { locationId, quantity: 2, deliveryAddress: '7 Allen Avenue, Ikeja, Lagos' };
@@ -110,7 +110,7 @@ export async function openShop(server: DevServer): Promise<Shop> {
     customers,
     euroAccountId,
     lekkiLocationId: lekki.id,
-    terminalSerials: await installTerminals(dev, team, ikeja.id),
+    terminalSerials: await installTerminals(dev, team.owner, ikeja.id),
     workshopUrl: workshop.url,
     recipientIds: await saveRecipients(team),
   };

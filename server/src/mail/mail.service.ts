@@ -48,7 +48,12 @@ export class MailService implements OnApplicationShutdown {
     private readonly jobs: JobsService,
     private readonly secrets: Secrets,
   ) {
-    this.transporter = createTransport({ url: config.SMTP_URL, pool: true, connectionTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS });
+    this.transporter = createTransport({
+      url: config.SMTP_URL,
+      pool: true,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    });
     jobs.registerJob(SEND_MAIL_JOB, ({ encryptedMail }) =>
       this.sendMail(JSON.parse(secrets.decryptText(encryptedMail)) as Mail),
     );

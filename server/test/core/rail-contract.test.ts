@@ -85,6 +85,15 @@ describe.each(ADAPTERS)('$name', ({ adapter, payout }) => {
     expect((await adapter.inPerson.cancelCardRead(reference)).status).toBe('failed');
   });
 
+  it('does not open a card read whose cancellation arrived first', async () => {
+    const reference = randomUUID();
+    await adapter.inPerson.cancelCardRead(reference);
+
+    await adapter.inPerson.startCardRead({ reference, amountMinor: 10_000, currency: 'NGN' });
+
+    expect((await adapter.charges.getStatus(reference)).status).toBe('failed');
+  });
+
   it('resolves an account to its name', async () => {
     expect(await adapter.accounts.findAccountName(payout.account)).toBe(payout.accountName);
   });
