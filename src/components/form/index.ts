@@ -1,4 +1,5 @@
-export { AmountField, LargeAmountField } from './AmountField';
+export { AmountField } from './AmountField';
+export { LargeAmountField } from './LargeAmountField';
 export { CodeEntry } from './CodeEntry';
 export { DateField, DateRangeInput, DateRangeModal, TimeField } from './DateField';
 export { Field, FieldError, PickerField } from './Field';

@@ -11,6 +11,8 @@ import {
 import type { FormFieldProps } from './Field';
 import { useFormField } from './useFormField';
 
+const MAX_TEXT_LENGTH = 30;
+
 /** The form value is in minor units. It is 0 while the text is empty or invalid. */
 export interface AmountFieldProps<Values extends FieldValues> extends FormFieldProps<
   Values,
@@ -26,11 +28,13 @@ interface AmountFieldBinding {
   error: string | undefined;
   /** The formatted amount that the text was parsed as. */
   formattedAmount: string | undefined;
+  /** Zero while the text is blank; undefined while it is invalid. */
   amountParts: MoneyParts | undefined;
   inputProps: {
     ref: (input: unknown) => void;
     value: string;
     placeholder: string;
+    maxLength: number;
     inputMode: 'decimal' | 'numeric';
     onChangeText: (text: string) => void;
     onBlur: () => void;
@@ -78,11 +82,12 @@ export function useAmountField<Values extends FieldValues>({
     symbol: currency.symbol,
     error: error ?? (isBlank || parsed.isValid || !/\d/.test(text) ? undefined : parsed.message),
     formattedAmount: parsed.isValid ? formatMoney(typedMinor, currency) : undefined,
-    amountParts: parsed.isValid ? formatMoneyParts(typedMinor, currency) : undefined,
+    amountParts: parsed.isValid || isBlank ? formatMoneyParts(typedMinor, currency) : undefined,
     inputProps: {
       ref: registerInput,
       value: text,
       placeholder: formatDecimal(0, currency.decimalPlaces),
+      maxLength: MAX_TEXT_LENGTH,
       inputMode: currency.decimalPlaces > 0 ? 'decimal' : 'numeric',
       onChangeText: setText,
       onBlur,
