@@ -31,7 +31,7 @@ test.describe('locations', () => {
     await openApp(page, account, '/locations');
     await getButton(page, 'Add a location').click();
     await getField(page, 'Name').fill('Lekki');
-    await getField(page, 'City or town').fill('Lagos');
+    await getField(page, 'Town or city').fill('Lagos');
     await getButton(page, 'Save location').click();
 
     await page.getByRole('button', { name: /^Lekki/ }).click();

@@ -121,13 +121,6 @@ export const MENU_SECTIONS: { title: string; entries: Entry[] }[] = [
         permission: ['transfer.create', 'transfer.approve'],
       },
 
-      {
-        label: 'Approvals',
-        icon: 'how-to-reg',
-        tone: 'purple',
-        route: 'Approvals',
-        permission: 'transfer.approve',
-      },
 
       {
         label: 'Recipients',

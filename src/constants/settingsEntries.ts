@@ -25,6 +25,12 @@ export const SETTINGS_SECTIONS: { title: string; entries: SettingsEntry[] }[] = 
         permission: 'business.manage',
       },
       {
+        label: 'Settlement accounts',
+        icon: 'account-balance',
+        route: 'SettlementAccounts',
+        permission: 'settlement.view',
+      },
+      {
         label: 'Your role',
         icon: 'badge',
         tone: 'warning',

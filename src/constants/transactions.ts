@@ -39,7 +39,7 @@ export const TRANSACTION_STATUSES: Record<TransactionStatus, Appearance> = {
   pending_approval: { label: 'To approve', icon: 'how-to-reg', tone: 'warning' },
   refunded: { label: 'Refunded', icon: 'undo', tone: 'info' },
   failed: { label: 'Failed', icon: 'close', tone: 'danger' },
-  reversed: { label: 'Reversed', icon: 'undo', tone: 'danger' },
+  reversed: { label: 'Returned', icon: 'undo', tone: 'danger' },
   cancelled: { label: 'Cancelled', icon: 'block', tone: 'neutral' },
 };
 

@@ -16,7 +16,7 @@ const CLOSED_REQUEST_STATUSES = {
 
 export const TRANSFER_STATUSES: Record<TransferStatus, StatusStyle> = {
   ...CLOSED_REQUEST_STATUSES,
-  pending_approval: { label: 'Needs approval', tone: 'warning', icon: 'how-to-reg' },
+  pending_approval: { label: 'To approve', tone: 'warning', icon: 'how-to-reg' },
   processing: { label: 'Processing', tone: 'warning', icon: 'schedule' },
   success: { label: 'Sent', tone: 'brand', icon: 'check' },
   failed: { label: 'Failed', tone: 'danger', icon: 'close' },

@@ -76,6 +76,11 @@ export function addMonths(date: string, monthCount: number): string {
   return result.toISOString().slice(0, 10);
 }
 
+/** Returns the range from the first day of the month of `date` to `date`. */
+export function getMonthToDate(date: string): DateRange {
+  return { from: `${date.slice(0, 7)}-01`, to: date };
+}
+
 /** Negative when `toDate` precedes `fromDate`. */
 export function countDaysBetween(fromDate: string, toDate: string): number {
   return (Date.parse(toDate) - Date.parse(fromDate)) / MILLISECONDS_PER_DAY;

@@ -35,7 +35,7 @@ function buildPaidContent(payable: Payable, attempt: Attempt): PageContent {
     rowGroups: [
       [
         ...listReceiptRows(attempt, business.timeZone),
-        ...(balance ? [{ label: 'Left to pay', value: balance }] : []),
+        ...(balance ? [{ label: 'Amount due', value: balance }] : []),
       ],
     ],
     actions: balance ? [{ label: 'Back to the invoice', url: getPayPath(payable) }] : [],

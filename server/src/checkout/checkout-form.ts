@@ -55,7 +55,7 @@ function createAmountSchema(payable: Payable): z.ZodType<number> {
     if (parsed.amountMinor === 0) {
       context.addIssue('The amount must be more than zero.');
     } else if (dueMinor !== null && parsed.amountMinor > dueMinor) {
-      context.addIssue(`That is more than the balance of ${formatAmount(dueMinor, currency)}.`);
+      context.addIssue(`That’s more than the ${formatAmount(dueMinor, currency)} due.`);
     }
     return parsed.amountMinor;
   });

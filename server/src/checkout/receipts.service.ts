@@ -67,7 +67,7 @@ function buildReceiptMail(report: PaymentReport, to: string): Mail {
     rows: [
       { label: 'For', value: payment.description },
       ...listReceiptRows(payment, report.timeZone),
-      ...(balance ? [{ label: 'Left to pay', value: balance }] : []),
+      ...(balance ? [{ label: 'Amount due', value: balance }] : []),
     ],
     footnote: `Sent with Tillwell for ${businessName}. For a question or a refund, contact them and quote the reference.`,
   };
@@ -115,7 +115,7 @@ export class ReceiptsService {
   private notifyMerchant(report: PaymentReport): Promise<void> {
     const { id, businessId, source, counterpartyName, description, ...payment } = report.payment;
     const balance = formatBalance(report);
-    const balanceText = balance ? ` ${balance} is left to pay.` : '';
+    const balanceText = balance ? ` ${balance} is still due.` : '';
     return this.database.runInTransaction((tx) =>
       this.notifier.notifyMembers(tx, {
         businessId,

@@ -24,7 +24,7 @@ export const STATUS_LABELS: Record<TransactionStatus, string> = {
   success: 'Successful',
   refunded: 'Refunded',
   failed: 'Failed',
-  reversed: 'Reversed',
+  reversed: 'Returned',
   cancelled: 'Cancelled',
 };
 

@@ -31,7 +31,7 @@ export class SalesExportsService {
       Tax: (invoice) => createAmountCell(invoice.taxMinor, invoice.currency),
       Total: (invoice) => createAmountCell(invoice.totalMinor, invoice.currency),
       Paid: (invoice) => createAmountCell(invoice.amountPaidMinor, invoice.currency),
-      'Still owed': ({ status, balanceMinor, currency }) =>
+      'Amount due': ({ status, balanceMinor, currency }) =>
         createAmountCell(status === 'sent' || status === 'overdue' ? balanceMinor : 0, currency),
     };
     const invoices = readAllPages((page) =>

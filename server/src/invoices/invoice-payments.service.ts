@@ -28,7 +28,7 @@ function assertPayable(invoice: InvoiceRow, amountMinor: number): void {
   const balanceMinor = getBalanceMinor(invoice);
   const balance = formatAmount(balanceMinor, invoice.currency);
   if (amountMinor > balanceMinor) {
-    throw Problem.invalidField('amountMinor', `That’s more than the balance of ${balance}.`);
+    throw Problem.invalidField('amountMinor', `That’s more than the ${balance} due.`);
   }
   if (amountMinor < balanceMinor && !invoice.allowsPartPayments) {
     throw Problem.invalidField('amountMinor', `This invoice must be paid in full: ${balance}.`);

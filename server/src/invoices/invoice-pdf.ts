@@ -230,7 +230,7 @@ function drawSummary(document: Document, { invoice, status }: InvoicePdfInput): 
     .roundedRect(left, top, MARGIN + CONTENT_WIDTH + 12 - left, balanceHeight, 8)
     .fill(COLORS.brandTint);
   document.y = top + 13;
-  drawRow(document, [['Balance due', 'strong', summaryLabel]]);
+  drawRow(document, [['Amount due', 'strong', summaryLabel]]);
   document.y = top + 10;
   drawRow(document, [[formatAmount(balanceMinor, invoice.currency), 'figure', right]], 32);
 }

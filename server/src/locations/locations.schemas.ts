@@ -3,7 +3,7 @@ import { createLineSchema, currencySchema } from '../common/schemas.js';
 
 export const locationInputSchema = z.object({
   name: createLineSchema(60, 'Enter a name for this location.'),
-  city: createLineSchema(60, 'Enter the city or town.'),
+  city: createLineSchema(60, 'Enter the town or city.'),
 });
 export type LocationInput = z.output<typeof locationInputSchema>;
 

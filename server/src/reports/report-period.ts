@@ -26,12 +26,17 @@ function requireCustomRange({ from, to }: ReportQuery): DateRange {
 }
 
 function getRange(query: ReportQuery, today: string): DateRange {
+  const monthStart = getMonthStart(today);
   const yearStart = `${today.slice(0, 4)}-01-01`;
   switch (query.period ?? (query.from || query.to ? 'custom' : 'last_30_days')) {
     case 'last_7_days':
       return { from: addLocalDays(today, -6), to: today };
     case 'last_30_days':
       return { from: addLocalDays(today, -29), to: today };
+    case 'this_month':
+      return { from: monthStart, to: today };
+    case 'last_month':
+      return { from: addLocalMonths(monthStart, -1), to: addLocalDays(monthStart, -1) };
     case 'this_year':
       return { from: yearStart, to: today };
     case 'last_year':
@@ -50,7 +55,20 @@ function subtractMonths({ from, to }: DateRange, monthCount: number): DateRange 
 }
 
 /** Monthly buckets need a shift by whole months, so that each month has a counterpart. */
-function getPreviousRange(range: DateRange, interval: ReportPeriod['interval']): DateRange {
+function getPreviousRange(
+  range: DateRange,
+  interval: ReportPeriod['interval'],
+  period: ReportQuery['period'],
+): DateRange {
+  if (period === 'this_year') {
+    return subtractMonths(range, 12);
+  }
+  if (period === 'last_month') {
+    return subtractMonths(range, 1);
+  }
+  if (period === 'this_month') {
+    return { from: addLocalMonths(range.from, -1), to: addLocalMonths(range.to, -1) };
+  }
   if (interval === 'day') {
     return { from: addLocalDays(range.from, -countDays(range)), to: addLocalDays(range.from, -1) };
   }
@@ -65,9 +83,7 @@ function getPreviousRange(range: DateRange, interval: ReportPeriod['interval']):
 export function resolvePeriod(query: ReportQuery, today: string): ReportPeriod {
   const range = getRange(query, today);
   const interval = countDays(range) > MAX_DAY_COUNT_FOR_DAILY_BUCKETS ? 'month' : 'day';
-  const previousRange =
-    query.period === 'this_year' ? subtractMonths(range, 12) : getPreviousRange(range, interval);
-  return { range, previousRange, interval };
+  return { range, previousRange: getPreviousRange(range, interval, query.period), interval };
 }
 
 /** Divides `range` into days, or into calendar months of which the first and last can be partial. */

@@ -155,7 +155,7 @@ describe('part payments at checkout', () => {
 
     await payer
       .submitForm(url, { amount: '60.01' })
-      .expect(422, /more than the balance of ₦60\.00/);
+      .expect(422, /more than the ₦60\.00 due/);
   });
 
   it('are not possible unless the invoice allows them', async () => {

@@ -83,7 +83,7 @@ describe('an invoice PDF', () => {
 
     const [page] = await downloadPages(owner, id);
 
-    expect(page).toContain('Paid −₦40.00\nBalance due ₦60.00');
+    expect(page).toContain('Paid −₦40.00\nAmount due ₦60.00');
   });
 
   it('marks a draft and gives it no pay URL', async () => {

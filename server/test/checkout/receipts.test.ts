@@ -72,7 +72,7 @@ describe('after an online payment', () => {
 
     await new Payer(server).completePayment(payUrl, { email, amount: '40' });
 
-    expect((await server.readMail(email))[0]?.text).toContain('Left to pay: ₦60.00');
+    expect((await server.readMail(email))[0]?.text).toContain('Amount due: ₦60.00');
   });
 
   it('both sides are told if it requires a refund', async () => {

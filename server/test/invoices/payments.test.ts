@@ -145,7 +145,7 @@ describe('an outside payment', () => {
   });
 
   it.each([
-    [true, 10_001, 'That’s more than the balance of ₦100.00.'],
+    [true, 10_001, 'That’s more than the ₦100.00 due.'],
     [false, 9999, 'This invoice must be paid in full: ₦100.00.'],
   ])('with allowsPartPayments %s rejects %i', async (allowsPartPayments, amountMinor, message) => {
     const owner = await createOwner(server);

@@ -169,7 +169,7 @@ it('exports the filtered invoices with what is still owed', async () => {
   const invoice = await createSentInvoice(owner, { allowsPartPayments: true });
   await recordOutsidePayment(owner, invoice.id, 4000).expect(200);
   expect(await downloadCsv(owner, 'invoices', { status: 'unpaid' })).toMatchObject([
-    { Number: invoice.number, Total: '100.00', Paid: '40.00', 'Still owed': '60.00' },
+    { Number: invoice.number, Total: '100.00', Paid: '40.00', 'Amount due': '60.00' },
   ]);
 });
 

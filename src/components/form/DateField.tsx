@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { DatePickerModal, TimePickerModal } from 'react-native-paper-dates';
-import { formatDate, formatDateRange, padTwoDigits, type DateRange } from '../../utils/dates';
-import { PickerField, type FieldProps, type FormFieldProps } from './Field';
+import { formatDate, padTwoDigits, type DateRange } from '../../utils/dates';
+import { PickerField, type FormFieldProps } from './Field';
 import { PICKER_LOCALE, PickerTheme } from './PickerTheme';
 import { useFormField } from './useFormField';
 
@@ -161,41 +161,5 @@ export function DateRangeModal({
         }}
       />
     </PickerTheme>
-  );
-}
-
-interface DateRangeInputProps extends FieldProps, DateBounds {
-  value: DateRange | null | undefined;
-  onChange: (range: DateRange | null) => void;
-}
-
-/** A controlled field, for filter sheets. */
-export function DateRangeInput({
-  value,
-  onChange,
-  minDate,
-  maxDate,
-  ...fieldProps
-}: DateRangeInputProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <PickerField
-      icon="date-range"
-      {...fieldProps}
-      valueText={value ? formatDateRange(value) : undefined}
-      placeholder="Any date"
-      onPress={() => setIsOpen(true)}
-      onClear={() => onChange(null)}
-    >
-      {isOpen && (
-        <DateRangeModal
-          value={value}
-          minDate={minDate}
-          maxDate={maxDate}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </PickerField>
   );
 }

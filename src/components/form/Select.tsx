@@ -140,7 +140,7 @@ const useStyles = createStyles((colors) => ({
   container: { width: 0 },
   hidden: { display: 'none' },
   modal: { flex: 1, backgroundColor: colors.card },
-  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, borderBottomColor: colors.outline },
+  header: { padding: spacing.sm, paddingLeft: spacing.lg, borderBottomColor: colors.outline },
   title: { ...typography.title, color: colors.heading },
   searchInput: {
     minWidth: 0,

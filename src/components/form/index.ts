@@ -1,7 +1,8 @@
 export { AmountField } from './AmountField';
 export { LargeAmountField } from './LargeAmountField';
 export { CodeEntry } from './CodeEntry';
-export { DateField, DateRangeInput, DateRangeModal, TimeField } from './DateField';
+export { DateField, DateRangeModal, TimeField } from './DateField';
+export { DateRangeInput } from './DateRangeInput';
 export { Field, FieldError, PickerField } from './Field';
 export { FormError } from './FormError';
 export { Select } from './Select';

@@ -23,6 +23,7 @@ const LENGTH_MESSAGE = `Enter ${PIN_LENGTH} digits.`;
 
 const PIN_INPUT_PROPS = {
   icon: 'dialpad',
+  placeholder: `${PIN_LENGTH} digits`,
   secureTextEntry: true,
   keyboardType: 'number-pad',
   maxLength: PIN_LENGTH,

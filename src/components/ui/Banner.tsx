@@ -52,7 +52,7 @@ export function Banner({
             {message}
           </Text>
         )}
-        {action && <TextButton {...action} color={foreground} />}
+        {action && <TextButton {...action} hasArrow color={foreground} />}
       </Stack>
       {onPress && <Icon name="chevron-right" color={foreground} />}
     </Container>

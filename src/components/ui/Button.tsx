@@ -45,14 +45,13 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { background, foreground } = disabled ? DISABLED_COLORS : VARIANTS[variant];
-  const minHeight = size === 'small' ? sizes.touchTarget : sizes.button;
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={onPress}
-      style={[styles.button, { minHeight, backgroundColor: colors[background] }]}
+      style={[styles.button, size === 'small' && styles.small, { backgroundColor: colors[background] }]}
     >
       {isLoading ? (
         <Spinner color={foreground} />
@@ -76,6 +75,8 @@ interface TextButtonProps extends Action {
   /** Replaces `label` for screen readers where it is ambiguous, as "Change" is. */
   accessibilityLabel?: string;
   disabled?: boolean;
+  /** Marks the label as a link where it has the colour of the text around it. */
+  hasArrow?: boolean;
 }
 
 export function TextButton({
@@ -85,6 +86,7 @@ export function TextButton({
   color = 'onBrandTint',
   accessibilityLabel = label,
   disabled,
+  hasArrow,
 }: TextButtonProps): ReactNode {
   const foreground = disabled ? 'textSubtle' : color;
   return (
@@ -98,6 +100,7 @@ export function TextButton({
       <Text variant="strong" color={foreground} style={styles.label}>
         {label}
       </Text>
+      {hasArrow && <Icon name="arrow-forward" size={16} color={foreground} />}
     </Touchable>
   );
 }
@@ -117,10 +120,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    minHeight: sizes.button,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },
+  small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   textButton: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -105,7 +105,7 @@ export default function StatementScreen({ route }: ScreenProps<'Statement'>): Re
       <DateRangeInput
         label="Period"
         value={from && to ? { from, to } : null}
-        maxDate={today}
+        today={today}
         onChange={(range) => updateFilters({ from: range?.from, to: range?.to })}
       />
       <Row align="stretch">

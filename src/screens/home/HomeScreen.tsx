@@ -22,6 +22,8 @@ export default function HomeScreen(): ReactNode {
   const refreshQueries = useRefreshQueries();
   const home = query.data;
   const isLoading = useIsOnline() && !home && !query.error;
+  // Money that cannot settle outranks the rest of the profile, so its banner stands alone.
+  const isSettlementBlocked = home?.balances?.items.some((balance) => balance.isBlocked);
   return (
     <Screen
       header={<HomeHeader unreadCount={home?.unreadNotificationCount} />}
@@ -29,7 +31,7 @@ export default function HomeScreen(): ReactNode {
       onRefresh={refreshQueries}
     >
       <RefetchErrorBanner query={query} />
-      {home && <ProfileBanner checklist={home.profileChecklist} />}
+      {home && !isSettlementBlocked && <ProfileBanner checklist={home.profileChecklist} />}
       {home?.balances && <MissingAccountBanner balances={home.balances.items} />}
       <ApprovalsBanner requestCount={home?.approvalRequestCount ?? 0} />
       {isLoading && <Skeleton height={BALANCE_CARD_HEIGHT} />}

@@ -56,7 +56,7 @@ export function getHomeFigures(
   const date = home.collections?.[0]?.days.slice(-1)[0]?.date ?? context.today;
   const day = date < context.today ? toAdverb(formatRelativeDate(date, context.today)) : 'today';
   const describeCount = (count = 0): string =>
-    count > 0 ? formatCount(count, 'payment') : 'No payments yet';
+    count > 0 ? formatCount(count, 'payment') : `No payments ${day}`;
   return {
     balance: home.balances && {
       label: 'Available balance',

@@ -22,7 +22,7 @@ const CHANNEL_OPTIONS = [
 const SUBMIT_LABELS: Record<DeliveryChannel, string> = {
   email: 'Send email',
   sms: 'Open messages',
-  link: 'Share pay link',
+  link: 'Share invoice link',
 };
 
 interface DeliveryFormProps {

@@ -58,12 +58,12 @@ export function InvoiceSummaryCard({ invoice }: { invoice: Invoice }): ReactNode
       {isOpen && payUrl && (
         <Row gap="sm">
           <Stack flex={1}>
-            <CopyField label="Pay link" value={payUrl} />
+            <CopyField label="Invoice link" value={payUrl} />
           </Stack>
           <IconButton
             variant="filled"
             icon="ios-share"
-            label="Share pay link"
+            label="Share invoice link"
             onPress={() => sharePayUrl(invoice, 'link', 'invoice')}
           />
         </Row>

@@ -43,7 +43,7 @@ export function useInvoiceActions(
     const paymentNotice = invoice.amountPaidMinor > 0 ? ' Payments already made are kept.' : '';
     const isConfirmed = await confirm({
       title: `Cancel ${invoice.number}?`,
-      message: `Its pay link stops working, and you can’t reopen it.${paymentNotice}`,
+      message: `Its link stops working, and you can’t reopen it.${paymentNotice}`,
       confirmLabel: 'Cancel invoice',
       cancelLabel: 'Keep it',
       isDestructive: true,

@@ -22,7 +22,7 @@ export function useSharePayUrl(): SharePayUrl {
         ? links.openSmsComposer({ recipient: invoice.recipient.phone ?? '', body: message })
         : share.shareText({ message }));
     } catch {
-      showToast('This phone couldn’t open that. Copy the pay link instead.', 'error');
+      showToast('This phone couldn’t open that. Copy the invoice link instead.', 'error');
     }
   };
 }

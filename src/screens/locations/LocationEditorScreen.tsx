@@ -81,9 +81,9 @@ function LocationForm({ location }: { location?: Location }): ReactNode {
       <TextField
         control={form.control}
         name="city"
-        label="City or town"
+        label="Town or city"
         icon="location-city"
-        required="Enter the city or town."
+        required="Enter the town or city."
         maxLength={60}
         autoCapitalize="words"
         onSubmit={submit}

@@ -32,7 +32,7 @@ export function RefundBreakdown({ query }: { query: UseQueryResult<RefundPreview
         {fromAvailableMinor > 0 && (
           <DetailRow label="From available balance" value={format(fromAvailableMinor)} />
         )}
-        <DetailRow label="Fee we give back" value={format(returnedFeeMinor)} />
+        <DetailRow label="Fee returned" value={format(returnedFeeMinor)} />
         <Divider isDashed />
         <DetailRow
           label="They receive"

@@ -20,9 +20,11 @@ import { TotalTiles } from './TotalTiles';
 const PERIOD_OPTIONS: Option<ReportPeriod>[] = [
   { value: 'last_30_days', label: '30 days' },
   { value: 'last_7_days', label: '7 days' },
+  { value: 'this_month', label: 'This month' },
+  { value: 'last_month', label: 'Last month' },
   { value: 'this_year', label: 'This year' },
-  { value: 'custom', label: 'Custom' },
   { value: 'last_year', label: 'Last year' },
+  { value: 'custom', label: 'Custom' },
 ];
 
 function ReportSkeleton(): ReactNode {

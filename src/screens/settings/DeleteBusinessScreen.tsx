@@ -95,7 +95,7 @@ function TransactionBlockers({
               leading={<IconTile icon="hourglass-top" tone="warning" />}
               value={formatMoney(amountMinor, currency)}
               status={{
-                label: status === 'pending_approval' ? 'Needs approval' : 'In progress',
+                label: status === 'pending_approval' ? 'To approve' : 'In progress',
                 tone: 'warning',
               }}
               onPress={() => openSubject({ type: 'transaction', id })}

@@ -60,7 +60,7 @@ export default function AddSettlementAccountScreen({
 
   return (
     <FormScreen
-      title="Add bank account"
+      title="Add a bank account"
       form={form}
       offlineMessage="Adding an account needs a connection"
       submit={{ label: 'Save account', disabled: !isOnline || lookup.isChecking, onPress: submit }}

@@ -21,7 +21,7 @@ export default function SettlementAccountsScreen({
       renderFooter={() =>
         canManage && (
           <Button
-            label="Add bank account"
+            label="Add a bank account"
             icon="add"
             onPress={() => navigation.navigate('AddSettlementAccount')}
           />

@@ -27,7 +27,7 @@ import type { ScreenProps } from '../../types/routes';
 const TITLE = 'Request terminals';
 
 const REMEDIES = {
-  verification_not_submitted: { label: 'Complete profile', route: 'CompleteProfile' },
+  verification_not_submitted: { label: 'Start verification', route: 'Verification' },
   verification_in_review: { label: 'See the status', route: 'Verification' },
   verification_rejected: { label: 'See why', route: 'Verification' },
   country_not_approved: null,

@@ -52,7 +52,7 @@ export function TransactionFacts({ transaction }: FactsProps): ReactNode {
       {method && <DetailRow label="Method" value={PAYMENT_METHOD_LABELS[method]} />}
       {locationName && <DetailRow label="Location" value={locationName} />}
       <DetailRow label="Date" value={formatDateAndTime(transaction.occurredAt)} />
-      {type === 'payment' && failureCode && <DetailRow label="Decline code" value={failureCode} />}
+      {type === 'payment' && failureCode && <DetailRow label="Reason code" value={failureCode} />}
       <DetailRow
         label="Reference"
         value={reference}

@@ -52,7 +52,7 @@ function FilterFields({ draft, onChange }: FilterFieldsProps): ReactNode {
       )}
       <DateRangeInput
         label="Dates"
-        maxDate={today}
+        today={today}
         value={from && to ? { from, to } : null}
         onChange={(range) => onChange({ from: range?.from, to: range?.to })}
       />

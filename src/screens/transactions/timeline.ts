@@ -91,7 +91,7 @@ function createSettlementStep(
       return {
         title: 'Waiting for a bank account',
         state: 'current',
-        description: 'It settles once a settlement account is added for this currency.',
+        description: 'It settles once a bank account is added for this currency.',
       };
     case 'held':
       return {

@@ -96,7 +96,7 @@ export class ApprovalPolicyService {
         audience: { permission: 'transfer.approve' },
         category: 'security',
         title: 'The approval policy changed',
-        body: `${describePolicy(policy)}. If you didn’t expect this, check the audit log.`,
+        body: `${describePolicy(policy)}. If you didn’t expect this, check the activity log.`,
       });
     });
     return this.getPolicy(businessId);
