@@ -1,5 +1,6 @@
 import { listSettlements } from '../../src/services/api/generated';
 import {
+  API_URL,
   captureScreen,
   chooseOption,
   expect,
@@ -89,6 +90,26 @@ test('settlements', async ({ page, account }) => {
   await openApp(page, account, '/settlements');
   await expect(getText(page, 'We couldn’t load this')).toBeVisible();
   await captureScreen(page, 'settlements-error');
+});
+
+test('settlement that is processing, then returned', async ({ page, account }) => {
+  await addSettlementAccount(account, { accountNumber: ACCOUNT_NUMBERS.slow });
+  await receiveInvoicePayment(account, { amountMinor: 99_999_999_999, payerName: LONG_NAME });
+  await runNextSettlement();
+  const { headers, path } = account;
+  const { id } = (await listSettlements({ headers, path })).data.items[0]!;
+  await openApp(page, account, `/settlements/${id}`);
+  await expect(getText(page, 'Processing')).toBeVisible();
+  await captureScreen(page, 'settlement-processing');
+
+  await page.goto(`${API_URL}/dev`);
+  const newestPayout = page.getByRole('row', { name: /payout, / }).first();
+  await getButton(newestPayout, 'Succeed').click();
+  await getButton(newestPayout, 'Reverse').click();
+  await expect(newestPayout).toContainText('reversed');
+  await openApp(page, account, `/settlements/${id}`);
+  await expect(getText(page, 'Returned')).toBeVisible();
+  await captureScreen(page, 'settlement-reversed');
 });
 
 test('settlement accounts', async ({ page, account }) => {

@@ -5,7 +5,7 @@ export * from './api';
 export * from './app';
 export { API_URL } from './environment';
 export * from './network';
-export { captureScreen } from './screenshots';
+export { captureScreen, captureSmallScreen } from './screenshots';
 export { expect };
 
 export const test = base.extend<{ account: Account }>({

@@ -24,13 +24,17 @@ export async function holdRequests(page: Page, urlPattern: RegExp): Promise<Rest
   };
 }
 
-export function failRequests(page: Page, urlPattern: RegExp, status = 500): Promise<Restore> {
-  const json = {
-    status,
-    code: 'internal_error',
-    title: 'Error',
-    detail: 'Something went wrong on our side. Try again in a moment.',
-  };
+const PROBLEMS = {
+  403: { code: 'permission_denied', detail: 'Your role doesn’t allow this. Ask an owner or admin.' },
+  500: { code: 'internal_error', detail: 'Something went wrong on our side. Please try again.' },
+};
+
+export function failRequests(
+  page: Page,
+  urlPattern: RegExp,
+  status: keyof typeof PROBLEMS = 500,
+): Promise<Restore> {
+  const json = { status, title: 'Error', ...PROBLEMS[status] };
   return interceptRequests(page, urlPattern, (route) => route.fulfill({ status, json }));
 }
 

@@ -1,10 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 430, height: 932 },
-];
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const VIEWPORTS = [SMALL_VIEWPORT, { width: 430, height: 932 }];
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 // React Native has no tab order for a scroll view to take part in.
@@ -63,4 +61,12 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }
   await page.emulateMedia({ colorScheme: 'light' });
   await page.setViewportSize(originalViewport);
+}
+
+/** Writes build/screenshots/<name>.png at the small size only, and checks accessibility. */
+export async function captureSmallScreen(page: Page, name: string): Promise<void> {
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await waitForStableLayout(page);
+  await page.screenshot({ path: `build/screenshots/${name}.png` });
+  expect.soft(await listViolations(page), `axe violations on ${name}`).toEqual([]);
 }

@@ -36,7 +36,10 @@ if (!process.argv.includes('--no-seed')) {
   await seedOnce();
 }
 
-const server = await startDevServer({ clock: new AdjustableClock('running') });
+const server = await startDevServer({
+  clock: new AdjustableClock('running'),
+  hasRail: !process.argv.includes('--no-rail'),
+});
 await server.app.get(JobsService).startWorker();
 server.app.enableShutdownHooks();
 console.log(`API: ${server.config.PUBLIC_URL}  Dev console: ${server.config.PUBLIC_URL}/dev`);

@@ -2,7 +2,7 @@ import { CURRENCIES, formatAmount } from '../common/currencies.js';
 import type { Problem } from '../common/problem.js';
 import { createToken } from '../common/random.js';
 import { RESERVATION_MINUTES } from '../payments/reservations.js';
-import { formatDecimal, formatMoneyParts } from '../portable/money-text.js';
+import { formatMoneyParts } from '../portable/money-text.js';
 import { METHOD_LABELS } from '../rail/method-labels.js';
 import type { Money, PaymentMethod } from '../rail/payment-rail.js';
 import { isNameRequired, readFormValues, type FormValues } from './checkout-form.js';
@@ -120,7 +120,8 @@ export function buildReservedPage(payable: Payable): CheckoutPage {
 }
 
 export function formatTypedAmount({ amountMinor, currency }: Money): string {
-  return formatDecimal(amountMinor, CURRENCIES[currency].decimalPlaces);
+  const { integer, fraction } = formatMoneyParts(amountMinor, CURRENCIES[currency]);
+  return integer + fraction;
 }
 
 function buildForm(

@@ -29,7 +29,7 @@ export function describeFee(product: FeeProduct, currency: CurrencyCode): string
   const cap = capMinor ? `, at most ${format(capMinor)}` : '';
   const lastTier = tiers.at(-1);
   return [
-    ...tiers.map((tier) => `${format(tier.feeMinor)} up to ${format(tier.upToMinor)}`),
-    `${price}${cap}${lastTier ? ` above ${format(lastTier.upToMinor)}` : ''}`,
+    ...tiers.map((tier) => `${format(tier.feeMinor)} for up to ${format(tier.upToMinor)}`),
+    `${price}${cap}${lastTier ? ` for over ${format(lastTier.upToMinor)}` : ''}`,
   ];
 }

@@ -45,8 +45,8 @@ it.each([
 
 it('describes each tier on its own line', () => {
   expect(describeFee('local_transfer', 'NGN')).toEqual([
-    '₦10.00 up to ₦5,000.00',
-    '₦25.00 up to ₦50,000.00',
-    '₦50.00 above ₦50,000.00',
+    '₦10.00 for up to ₦5,000.00',
+    '₦25.00 for up to ₦50,000.00',
+    '₦50.00 for over ₦50,000.00',
   ]);
 });

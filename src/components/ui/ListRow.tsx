@@ -50,8 +50,8 @@ export function ListRow({
     <Container {...(onPress && { onPress })} style={styles.row}>
       {leading}
       <Stack flex={1} gap="xxs">
-        <Row gap="sm" align="flex-start">
-          <Text variant="rowTitle" color={titleColor} numberOfLines={2} style={styles.fill}>
+        <Row gap="sm" align="flex-start" justify="flex-end" style={styles.titleLine}>
+          <Text variant="rowTitle" color={titleColor} numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           {value && (
@@ -83,5 +83,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.md,
   },
+  // A value that would leave the title less than its basis moves to the next line.
+  titleLine: { flexWrap: 'wrap', rowGap: 0 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 76, minWidth: 0 },
   fill: { flex: 1, minWidth: 0 },
 });

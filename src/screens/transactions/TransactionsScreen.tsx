@@ -54,7 +54,7 @@ export default function TransactionsScreen({
     >
       <SearchBar
         {...search.inputProps}
-        placeholder="Name, reference or amount"
+        placeholder="Name, amount or ref"
         activeFilterCount={sheetFilterCount}
         onFilterPress={() => setIsSheetOpen(true)}
       />
