@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { updateProfile } from '../../src/services/api/generated';
 import {
   API_URL,

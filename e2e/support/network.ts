@@ -25,7 +25,10 @@ export async function holdRequests(page: Page, urlPattern: RegExp): Promise<Rest
 }
 
 const PROBLEMS = {
-  403: { code: 'permission_denied', detail: 'Your role doesn’t allow this. Ask an owner or admin.' },
+  403: {
+    code: 'permission_denied',
+    detail: 'Your role doesn’t allow this. Ask an owner or admin.',
+  },
   500: { code: 'internal_error', detail: 'Something went wrong on our side. Please try again.' },
 };
 

@@ -121,7 +121,6 @@ export const MENU_SECTIONS: { title: string; entries: Entry[] }[] = [
         permission: ['transfer.create', 'transfer.approve'],
       },
 
-
       {
         label: 'Recipients',
         icon: 'contacts',

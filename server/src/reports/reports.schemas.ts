@@ -3,7 +3,15 @@ import { currencySchema, localDateSchema } from '../common/schemas.js';
 import { paymentMethodSchema, paymentSourceSchema } from '../transactions/transactions.schemas.js';
 
 const reportPeriodSchema = z
-  .enum(['last_7_days', 'last_30_days', 'this_month', 'last_month', 'this_year', 'last_year', 'custom'])
+  .enum([
+    'last_7_days',
+    'last_30_days',
+    'this_month',
+    'last_month',
+    'this_year',
+    'last_year',
+    'custom',
+  ])
   .meta({ id: 'ReportPeriod' });
 
 /** Only the `custom` period takes `from` and `to`. `currency` defaults to the base currency. */

@@ -153,9 +153,7 @@ describe('part payments at checkout', () => {
     const { owner, invoice, url, payer } = await setUpInvoice({ allowsPartPayments: true });
     await recordOutsidePayment(owner, invoice.id, 4_000).expect(200);
 
-    await payer
-      .submitForm(url, { amount: '60.01' })
-      .expect(422, /more than the ₦60\.00 due/);
+    await payer.submitForm(url, { amount: '60.01' }).expect(422, /more than the ₦60\.00 due/);
   });
 
   it('are not possible unless the invoice allows them', async () => {

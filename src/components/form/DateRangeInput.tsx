@@ -47,7 +47,9 @@ export function DateRangeInput({
           { value: thisMonth, label: 'This month' },
           { value: lastMonth, label: 'Last month' },
         ]}
-        value={[thisMonth, lastMonth].find(({ from, to }) => from === value?.from && to === value.to)}
+        value={[thisMonth, lastMonth].find(
+          ({ from, to }) => from === value?.from && to === value.to,
+        )}
         onChange={onChange}
       />
     </Stack>

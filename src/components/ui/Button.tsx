@@ -51,7 +51,11 @@ export function Button({
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={onPress}
-      style={[styles.button, size === 'small' && styles.small, { backgroundColor: colors[background] }]}
+      style={[
+        styles.button,
+        size === 'small' && styles.small,
+        { backgroundColor: colors[background] },
+      ]}
     >
       {isLoading ? (
         <Spinner color={foreground} />
