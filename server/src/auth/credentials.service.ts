@@ -79,6 +79,6 @@ export class CredentialsService {
   ): Promise<void> {
     await this.usersService.lockAuthenticatedUser(tx, user);
     await tx.update(users).set({ passwordHash }).where(eq(users.id, user.id));
-    await this.mail.enqueueMail(tx, createSecurityNotice(user.email, 'password_changed'));
+    this.mail.enqueueMail(tx, createSecurityNotice(user.email, 'password_changed'));
   }
 }

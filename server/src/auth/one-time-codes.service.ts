@@ -95,7 +95,7 @@ export class OneTimeCodesService {
           target: [oneTimeCodes.emailDigest, oneTimeCodes.purpose],
           set: values,
         });
-      await this.mail.enqueueMail(tx, {
+      this.mail.enqueueMail(tx, {
         to: email,
         ...(substituteMail ?? createCodeMail(purpose, code)),
       });

@@ -79,7 +79,7 @@ export class SignInService {
     return this.database.runInTransaction(async (tx) => {
       await this.users.lockAuthenticatedUser(tx, user);
       const rows = [{ label: 'Device', value: deviceName }];
-      await this.mail.enqueueMail(tx, createSecurityNotice(user.email, 'signed_in', rows));
+      this.mail.enqueueMail(tx, createSecurityNotice(user.email, 'signed_in', rows));
       return { token: await this.sessions.createSession(tx, user.id, deviceName) };
     });
   }

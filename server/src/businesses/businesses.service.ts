@@ -49,7 +49,7 @@ export class BusinessesService {
       status: 'active',
       createdAt: business.createdAt,
     });
-    await this.ledger.openWallet(tx, business.id, business.baseCurrency);
+    this.ledger.openWallet(tx, business.id, business.baseCurrency);
     return business;
   }
 

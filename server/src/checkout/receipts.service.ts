@@ -44,6 +44,14 @@ const selectReport = definePreparedQuery((db) =>
     .prepare('select_payment_report'),
 );
 
+const markReceiptSent = definePreparedQuery((db) =>
+  db
+    .update(payments)
+    .set({ receiptSentAt: sql`${sql.placeholder('now')}` })
+    .where(eq(payments.id, sql.placeholder('id')))
+    .prepare('mark_receipt_sent'),
+);
+
 function formatBalance({ payment, invoiceBalanceMinor }: PaymentReport): string | null {
   return invoiceBalanceMinor === null || payment.requiresRefund
     ? null
@@ -85,9 +93,9 @@ export class ReceiptsService {
     jobs: JobsService,
   ) {
     jobs.registerJob(REPORT_PAYMENT_JOB, ({ paymentId }) => this.reportPayment(paymentId));
-    chargeResults.registerListener(async (tx, payment) => {
+    chargeResults.registerListener((tx, payment) => {
       if (ONLINE_SOURCES.some((source) => source === payment.source)) {
-        await jobs.enqueueJob(tx, REPORT_PAYMENT_JOB, { paymentId: payment.id });
+        jobs.enqueueJob(tx, REPORT_PAYMENT_JOB, { paymentId: payment.id });
       }
     });
   }
@@ -105,10 +113,7 @@ export class ReceiptsService {
     }
     if (report.payerEmail && !report.receiptSentAt) {
       await this.mail.sendMail(buildReceiptMail(report, report.payerEmail));
-      await db
-        .update(payments)
-        .set({ receiptSentAt: this.clock.now() })
-        .where(eq(payments.id, paymentId));
+      await markReceiptSent(db).execute({ id: paymentId, now: this.clock.now() });
     }
   }
 

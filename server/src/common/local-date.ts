@@ -1,8 +1,9 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { addMonths } from 'date-fns/addMonths';
 
 // A local date is a `YYYY-MM-DD` string that is interpreted in a business's time zone.
 
+const MILLISECONDS_PER_MINUTE = 60_000;
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Both dates are inclusive. */
@@ -11,8 +12,14 @@ export interface DateRange {
   to: string;
 }
 
+/** Formats as `2027-01-11 10:00:00`. One offset look-up is several times faster than a `TZDate`. */
+export function formatLocalTime(instant: Date, timeZone: string): string {
+  const shiftedTime = instant.getTime() + tzOffset(timeZone, instant) * MILLISECONDS_PER_MINUTE;
+  return new Date(shiftedTime).toISOString().slice(0, 19).replace('T', ' ');
+}
+
 export function getLocalDate(instant: Date, timeZone: string): string {
-  return new TZDate(instant, timeZone).toISOString().slice(0, 10);
+  return formatLocalTime(instant, timeZone).slice(0, 10);
 }
 
 export function addLocalDays(localDate: string, dayCount: number): string {

@@ -12,8 +12,10 @@ type Callback = () => Promise<unknown>;
 
 export interface DbTransaction extends Executor {
   $client: pg.PoolClient;
-  /** Statements to run last, so that locks on contended rows are taken in one order and held briefly. */
-  beforeCommit: Callback[];
+  /** The error of the first pipelined statement that failed. */
+  pipelineError?: Error | null;
+  /** Sends pipelined statements last, so that contended rows are locked in one order and briefly. */
+  beforeCommit: (() => void)[];
   /** Best-effort work to run concurrently after the commit. An error is logged, not thrown. */
   afterCommit: Callback[];
 }
@@ -66,6 +68,7 @@ export class Database implements OnApplicationShutdown {
       connectionString: config.DATABASE_URL,
       max: config.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: 10_000,
+      pipeline: true,
     });
     const logConnectionError = (error: Error): void =>
       logger.warn({ err: error }, 'Database connection lost');
@@ -104,15 +107,19 @@ export class Database implements OnApplicationShutdown {
     try {
       await client.query('begin');
       const result = await work(tx);
-      for (const callback of tx.beforeCommit) {
-        await callback();
-      }
+      tx.beforeCommit.forEach((sendStatement) => sendStatement());
       await client.query('commit');
+      // PostgreSQL answers the commit of a failed transaction with a rollback, not an error.
+      if (tx.pipelineError) {
+        throw tx.pipelineError;
+      }
       return { result, afterCommit: tx.afterCommit };
     } catch (error) {
       await client.query('rollback').catch(() => (isConnectionBroken = true));
-      throw error;
+      // A statement that follows a failed one reports only that the transaction was aborted.
+      throw tx.pipelineError ?? error;
     } finally {
+      tx.pipelineError = null;
       tx.beforeCommit = [];
       tx.afterCommit = [];
       client.release(isConnectionBroken);

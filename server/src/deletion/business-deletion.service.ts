@@ -110,7 +110,7 @@ export class BusinessDeletionService {
 
   private async removeTeam(tx: DbTransaction, business: BusinessContext): Promise<void> {
     for (const { email } of await listActiveMembers(tx, business.id)) {
-      await this.mail.enqueueMail(tx, createBusinessDeletedMail(email, business.name));
+      this.mail.enqueueMail(tx, createBusinessDeletedMail(email, business.name));
     }
     await tx
       .update(memberships)

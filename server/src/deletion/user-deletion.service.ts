@@ -84,7 +84,7 @@ export class UserDeletionService {
       await this.sessions.deleteUserSessions(tx, userId);
       await tx.update(users).set({ deletedAt: now }).where(eq(users.id, userId));
       await tx.insert(deletionRequests).values({ userId, createdAt: now });
-      await this.mail.enqueueMail(tx, createRequestReceivedMail(user.email));
+      this.mail.enqueueMail(tx, createRequestReceivedMail(user.email));
     });
   }
 
@@ -137,6 +137,6 @@ export class UserDeletionService {
         mutedEmailCategories: [],
       })
       .where(isUser);
-    await this.mail.enqueueMail(tx, createUserDeletedMail(email));
+    this.mail.enqueueMail(tx, createUserDeletedMail(email));
   }
 }

@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { TZDate } from '@date-fns/tz';
 import { StreamableFile } from '@nestjs/common';
 import { stringify } from 'csv-stringify';
 import { CURRENCIES, type CurrencyCode } from '../common/currencies.js';
@@ -19,11 +18,6 @@ export function createAmountCell(amountMinor: number, currency: CurrencyCode): A
     value: formatDecimal(amountMinor, CURRENCIES[currency].decimalPlaces),
     escape_formulas: false,
   };
-}
-
-/** Formats as `2027-01-11 10:00:00`, which spreadsheets read as a date. */
-export function formatLocalTime(instant: Date, timeZone: string): string {
-  return new TZDate(instant, timeZone).toISOString().slice(0, 19).replace('T', ' ');
 }
 
 /** Yields every item of a keyset-paginated list, with one page in memory at a time. */

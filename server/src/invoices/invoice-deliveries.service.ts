@@ -45,7 +45,7 @@ export class InvoiceDeliveriesService {
       createdAt: this.clock.now(),
     });
     if (delivery.channel === 'email') {
-      await this.jobs.enqueueJob(tx, SEND_INVOICE_MAIL_JOB, { deliveryId });
+      this.jobs.enqueueJob(tx, SEND_INVOICE_MAIL_JOB, { deliveryId });
     }
   }
 

@@ -10,7 +10,8 @@ import {
   type TaskList,
 } from 'graphile-worker';
 import { describeError, LOGGER, type Logger } from '../common/logger.js';
-import { Database, type Executor } from '../database/database.js';
+import { Database, type DbTransaction } from '../database/database.js';
+import { definePipelinedStatement } from '../database/statement.js';
 
 /** A queued job's name, typed by its JSON payload. */
 export interface JobDefinition<Payload> {
@@ -19,6 +20,8 @@ export interface JobDefinition<Payload> {
 }
 
 const WORKER_CONCURRENCY = 5;
+
+const addJob = definePipelinedStatement('add_job', 'select from graphile_worker.add_job($1, $2)');
 
 /**
  * The next minute's job is the retry. A lower `priority` runs first: cron replaces a waiting job
@@ -69,14 +72,8 @@ export class JobsService implements BeforeApplicationShutdown {
     this.registerJob({ name }, handle);
   }
 
-  async enqueueJob<Payload>(
-    executor: Executor,
-    job: JobDefinition<Payload>,
-    payload: Payload,
-  ): Promise<void> {
-    await executor.execute(
-      sql`select 1 from graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json)`,
-    );
+  enqueueJob<Payload>(tx: DbTransaction, job: JobDefinition<Payload>, payload: Payload): void {
+    addJob(tx, [job.name, JSON.stringify(payload)]);
   }
 
   /** Processes `rows` in order for a periodic task. A failed row is logged and blocks no other. */

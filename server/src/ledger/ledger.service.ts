@@ -4,7 +4,7 @@ import { Clock } from '../common/clock.js';
 import { formatAmount, type CurrencyCode } from '../common/currencies.js';
 import { Problem } from '../common/problem.js';
 import { getOnlyRow, type DbTransaction, type Executor } from '../database/database.js';
-import { defineStatement } from '../database/statement.js';
+import { definePipelinedStatement } from '../database/statement.js';
 import { sumAmounts } from '../portable/money-math.js';
 import {
   wallets,
@@ -34,8 +34,16 @@ export interface Posting {
 
 const ACCOUNTS: Account[] = ['available', 'pending', 'reserved', 'rail', 'fees', 'suspense'];
 
-/** Updates the wallet and appends its entries in one round trip. It writes nothing without a wallet. */
-const applyLeg = defineStatement(
+/** Without `not exists`, the conflict check would wait for any transaction that updates the wallet. */
+const insertWallet = definePipelinedStatement(
+  'insert_wallet',
+  `insert into wallets (business_id, currency)
+   select $1, $2 where not exists (select from wallets where business_id = $1 and currency = $2)
+   on conflict do nothing`,
+);
+
+/** Updates an existing wallet and appends its entries. */
+const applyLeg = definePipelinedStatement(
   'apply_posting_leg',
   `with wallet as (
      update wallets
@@ -89,8 +97,8 @@ export class LedgerService {
     }
   }
 
-  async openWallet(tx: DbTransaction, businessId: string, currency: CurrencyCode): Promise<void> {
-    await tx.insert(wallets).values({ businessId, currency }).onConflictDoNothing();
+  openWallet(tx: DbTransaction, businessId: string, currency: CurrencyCode): void {
+    insertWallet(tx, [businessId, currency]);
   }
 
   /** Returns the balances, which no other transaction can change until `tx` ends. */
@@ -99,18 +107,14 @@ export class LedgerService {
     businessId: string,
     currency: CurrencyCode,
   ): Promise<WalletRow> {
-    const selectWallet = (): Promise<WalletRow[]> =>
-      tx
+    this.openWallet(tx, businessId, currency);
+    return getOnlyRow(
+      await tx
         .select()
         .from(wallets)
         .where(and(eq(wallets.businessId, businessId), eq(wallets.currency, currency)))
-        .for('no key update');
-    const [wallet] = await selectWallet();
-    if (wallet) {
-      return wallet;
-    }
-    await this.openWallet(tx, businessId, currency);
-    return getOnlyRow(await selectWallet());
+        .for('no key update'),
+    );
   }
 
   listWallets(executor: Executor, businessId: string): Promise<WalletRow[]> {
@@ -142,14 +146,11 @@ export class LedgerService {
       return;
     }
     const firstLineIndex = legIndex * ACCOUNTS.length;
+    this.openWallet(tx, businessId, currency);
     // prettier-ignore
-    const parameters = [
+    applyLeg(tx, [
       available, pending, reserved, businessId, currency,
       sourceId, kind, firstLineIndex, transactionId, this.clock.now(), ACCOUNTS, amounts,
-    ];
-    if ((await applyLeg(tx, parameters)) === 0) {
-      await this.openWallet(tx, businessId, currency);
-      await applyLeg(tx, parameters);
-    }
+    ]);
   }
 }

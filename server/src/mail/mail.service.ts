@@ -3,7 +3,7 @@ import { createTransport, type Transporter } from 'nodemailer';
 import { Secrets } from '../common/secrets.js';
 import { renderTemplate } from '../common/templates.js';
 import { CONFIG, type Config } from '../config/config.js';
-import type { Executor } from '../database/database.js';
+import type { DbTransaction } from '../database/database.js';
 import { JobsService, type JobDefinition } from '../jobs/jobs.service.js';
 
 /** The content of one email. Every value is plain text; the shared layout escapes it. */
@@ -59,10 +59,10 @@ export class MailService implements OnApplicationShutdown {
     );
   }
 
-  /** Sends `mail` in the background if the transaction of `executor` commits. */
-  async enqueueMail(executor: Executor, mail: Mail): Promise<void> {
+  /** Sends `mail` in the background if `tx` commits. */
+  enqueueMail(tx: DbTransaction, mail: Mail): void {
     const encryptedMail = this.secrets.encryptText(JSON.stringify(mail));
-    await this.jobs.enqueueJob(executor, SEND_MAIL_JOB, { encryptedMail });
+    this.jobs.enqueueJob(tx, SEND_MAIL_JOB, { encryptedMail });
   }
 
   /** Sends at once. Call it only from a job, which retries on failure. */

@@ -7,7 +7,7 @@ import { formatAmount } from '../common/currencies.js';
 import { getLocalDate } from '../common/local-date.js';
 import { LOGGER, type Logger } from '../common/logger.js';
 import { Database, definePreparedQuery, type DbTransaction } from '../database/database.js';
-import { defineStatement } from '../database/statement.js';
+import { definePipelinedStatement } from '../database/statement.js';
 import { LedgerService, type PostingLeg } from '../ledger/ledger.service.js';
 import { NotifierService } from '../notifications/notifier.service.js';
 import { calculateFee } from '../pricing/fees.js';
@@ -29,7 +29,7 @@ import { payments } from './payments.tables.js';
 export type PaymentAcceptor = (tx: DbTransaction, payment: TransactionRow) => Promise<boolean>;
 
 /** Runs in the database transaction that credits a payment or deposit. */
-export type PaymentListener = (tx: DbTransaction, payment: TransactionRow) => Promise<void>;
+export type PaymentListener = (tx: DbTransaction, payment: TransactionRow) => void;
 
 type Success = Extract<ChargeResult, { status: 'succeeded' }>;
 type Failure = Extract<ChargeResult, { status: 'failed' }>;
@@ -56,7 +56,7 @@ const lockAttempt = definePreparedQuery((db) =>
 );
 
 /** Stops polling and, if $3 is true, queues the net amount for settlement. */
-const recordArrival = defineStatement(
+const recordArrival = definePipelinedStatement(
   'record_payment_arrival',
   `with payment as (
      update payments set provider_ref = $2, next_poll_at = null where id = $1 returning business_id
@@ -132,7 +132,7 @@ export class ChargeResultsService {
   ): Promise<void> {
     await tx.update(payments).set({ nextPollAt: null }).where(eq(payments.id, attempt.id));
     if (attempt.status === 'pending') {
-      await this.transactionsService.updateTransaction(tx, attempt, {
+      this.transactionsService.updateTransaction(tx, attempt, {
         status: 'failed',
         counterpartyName: (!attempt.customerId && result.payerName) || attempt.counterpartyName,
         failureCode: result.failure.code,
@@ -160,7 +160,7 @@ export class ChargeResultsService {
     const netMinor = amountMinor - feeMinor;
     const now = this.clock.now();
 
-    const payment = await this.transactionsService.updateTransaction(tx, attempt, {
+    const payment = this.transactionsService.updateTransaction(tx, attempt, {
       status: 'success',
       amountMinor,
       currency,
@@ -172,7 +172,7 @@ export class ChargeResultsService {
       occurredAt: now,
       businessDate: getLocalDate(now, timeZone),
     });
-    await recordArrival(tx, [
+    recordArrival(tx, [
       payment.id,
       result.providerRef,
       isCollection,
@@ -185,7 +185,7 @@ export class ChargeResultsService {
       await this.notifyOfUnexpectedPayment(tx, payment);
     }
     for (const listener of this.listeners) {
-      await listener(tx, payment);
+      listener(tx, payment);
     }
     const leg: PostingLeg = {
       businessId: payment.businessId,

@@ -2,8 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import { eq } from 'drizzle-orm';
 import type { BusinessContext } from '../common/caller.js';
-import { Clock } from '../common/clock.js';
 import { Database, type DbTransaction } from '../database/database.js';
+import { definePipelinedStatement } from '../database/statement.js';
 import type { ChargeAction, ChargeRequest } from '../rail/payment-rail.js';
 import { getFirstPollTime } from '../rail/poll-schedule.js';
 import { RailService } from '../rail/rail.service.js';
@@ -22,12 +22,18 @@ export interface NewAttempt {
   expiresAt?: Date;
 }
 
+const insertPayment = definePipelinedStatement(
+  'insert_payment',
+  `insert into payments (id, business_id, payer_email, payer_key_hash, provider_ref, expires_at,
+     next_poll_at, created_at)
+   values ($1, $2, $3, $4, $5, $6, $7, $8)`,
+);
+
 /** Starts and abandons attempts to collect money. `ChargeResultsService` concludes them. */
 @Injectable()
 export class PaymentsService {
   constructor(
     private readonly database: Database,
-    private readonly clock: Clock,
     private readonly rail: RailService,
     private readonly transactions: TransactionsService,
   ) {}
@@ -44,14 +50,16 @@ export class PaymentsService {
       status: 'pending',
     });
     const { id, createdAt } = transaction;
-    await tx.insert(payments).values({
-      ...details,
+    insertPayment(tx, [
       id,
-      businessId: business.id,
-      expiresAt: details.expiresAt ?? addMinutes(createdAt, RESERVATION_MINUTES),
-      nextPollAt: getFirstPollTime(this.clock.now()),
+      business.id,
+      details.payerEmail ?? null,
+      details.payerKeyHash ?? null,
+      details.providerRef ?? null,
+      details.expiresAt ?? addMinutes(createdAt, RESERVATION_MINUTES),
+      getFirstPollTime(createdAt),
       createdAt,
-    });
+    ]);
     return transaction;
   }
 
@@ -77,7 +85,7 @@ export class PaymentsService {
     await this.database.runInTransaction(async (tx) => {
       const transaction = await this.transactions.lockTransaction(tx, paymentId);
       if (transaction.status === 'pending') {
-        await this.transactions.updateTransaction(tx, transaction, {
+        this.transactions.updateTransaction(tx, transaction, {
           status: 'cancelled',
           failureReason,
         });

@@ -158,7 +158,7 @@ export class RailOperationsService {
       const operation = getOnlyRow(rows);
       const transaction = await this.transactions.lockTransaction(tx, operation.transactionId);
       if (step === 'reverse' && (await isBusinessDeleted(tx, operation.businessId))) {
-        await this.transactions.updateTransaction(tx, transaction, { status: 'reversed' });
+        this.transactions.updateTransaction(tx, transaction, { status: 'reversed' });
         await this.ledger.post(tx, createSuspenseReversal(operation));
         return;
       }
@@ -167,7 +167,7 @@ export class RailOperationsService {
         operation,
         transaction,
       );
-      await this.transactions.updateTransaction(tx, transaction, {
+      this.transactions.updateTransaction(tx, transaction, {
         status: result.status === 'succeeded' ? 'success' : result.status,
         failureCode: operation.failure?.code ?? null,
         failureReason: operation.failure?.reason ?? null,

@@ -66,7 +66,7 @@ export class RefundOutcomesService {
     if (isFullyRefunded && payment.requiresRefund) {
       await releaseHeldItems(tx, payment.id);
     }
-    await this.transactions.updateTransaction(tx, payment, {
+    this.transactions.updateTransaction(tx, payment, {
       refundedMinor,
       status: isFullyRefunded ? 'refunded' : 'success',
       requiresRefund: payment.requiresRefund && !isFullyRefunded,

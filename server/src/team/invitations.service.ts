@@ -81,7 +81,7 @@ export class InvitationsService {
       );
       const record = { ...row, roleName, permissions };
       await this.recordEvent(tx, actor, record, 'invitation.sent', 'Sent an invitation');
-      await this.enqueueMail(tx, actor, record);
+      this.enqueueMail(tx, actor, record);
       return toInvitation(actor, record, this.clock.now());
     });
   }
@@ -102,7 +102,7 @@ export class InvitationsService {
         .set(this.getSendingColumns(actor))
         .where(eq(invitations.id, record.id));
       await this.recordEvent(tx, actor, record, 'invitation.resent', 'Resent an invitation');
-      await this.enqueueMail(tx, actor, record);
+      this.enqueueMail(tx, actor, record);
     });
   }
 
@@ -176,12 +176,8 @@ export class InvitationsService {
   }
 
   /** The mail carries no token: the invitation belongs to whoever proves that they own the address. */
-  private enqueueMail(
-    tx: DbTransaction,
-    { business }: Member,
-    record: InvitationRecord,
-  ): Promise<void> {
-    return this.mail.enqueueMail(tx, {
+  private enqueueMail(tx: DbTransaction, { business }: Member, record: InvitationRecord): void {
+    this.mail.enqueueMail(tx, {
       to: record.email,
       subject: `Join ${business.name} on Tillwell`,
       heading: `You’re invited to join ${business.name}`,

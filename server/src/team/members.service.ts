@@ -107,7 +107,7 @@ export class MembersService {
         targetUserId: userId,
       });
       const heading = `You were removed from ${actor.business.name}`;
-      await this.mail.enqueueMail(tx, {
+      this.mail.enqueueMail(tx, {
         to: target.email,
         subject: heading,
         heading,

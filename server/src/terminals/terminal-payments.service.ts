@@ -2,7 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 import { businessContextColumns, businesses } from '../businesses/businesses.tables.js';
 import { Problem } from '../common/problem.js';
-import { Database, type DbTransaction } from '../database/database.js';
+import { Database, definePreparedQuery, type DbTransaction } from '../database/database.js';
+import { definePipelinedStatement } from '../database/statement.js';
 import { locations } from '../locations/locations.tables.js';
 import { ChargeResultsService } from '../payments/charge-results.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
@@ -10,6 +11,35 @@ import { payments } from '../payments/payments.tables.js';
 import type { TerminalPaymentEvent } from '../rail/payment-rail.js';
 import { getSerialKey } from './serial.js';
 import { terminals } from './terminals.tables.js';
+
+/** Makes a concurrent duplicate wait and find the first payment. The unique index is the backstop. */
+const lockProviderRef = definePipelinedStatement(
+  'lock_provider_ref',
+  'select pg_advisory_xact_lock(hashtextextended($1, 0))',
+);
+
+const selectPayment = definePreparedQuery((db) =>
+  db
+    .select({ id: payments.id })
+    .from(payments)
+    .where(eq(payments.providerRef, sql.placeholder('providerRef')))
+    .prepare('select_payment_by_provider_ref'),
+);
+
+const selectTerminal = definePreparedQuery((db) =>
+  db
+    .select({
+      id: terminals.id,
+      locationId: locations.id,
+      locationName: locations.name,
+      business: businessContextColumns,
+    })
+    .from(terminals)
+    .innerJoin(locations, eq(locations.id, terminals.locationId))
+    .innerJoin(businesses, eq(businesses.id, terminals.businessId))
+    .where(eq(terminals.serialKey, sql.placeholder('serialKey')))
+    .prepare('select_terminal_by_serial'),
+);
 
 /** Records the sales that terminals report through the rail's webhook. */
 @Injectable()
@@ -27,12 +57,8 @@ export class TerminalPaymentsService {
   recordSale(event: TerminalPaymentEvent): Promise<void> {
     const { providerRef, amountMinor, currency, failure } = event;
     return this.database.runInTransaction(async (tx) => {
-      // Makes a concurrent duplicate wait and find this payment. The unique index is the backstop.
-      await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${providerRef}, 0))`);
-      const [storedPayment] = await tx
-        .select({ id: payments.id })
-        .from(payments)
-        .where(eq(payments.providerRef, providerRef));
+      lockProviderRef(tx, [providerRef]);
+      const [storedPayment] = await selectPayment(tx).execute({ providerRef });
       const { id } = storedPayment ?? (await this.createPayment(tx, event));
       await this.chargeResults.recordResult(
         tx,
@@ -49,17 +75,8 @@ export class TerminalPaymentsService {
     tx: DbTransaction,
     event: TerminalPaymentEvent,
   ): Promise<{ id: string }> {
-    const [terminal] = await tx
-      .select({
-        id: terminals.id,
-        locationId: locations.id,
-        locationName: locations.name,
-        business: businessContextColumns,
-      })
-      .from(terminals)
-      .innerJoin(locations, eq(locations.id, terminals.locationId))
-      .innerJoin(businesses, eq(businesses.id, terminals.businessId))
-      .where(eq(terminals.serialKey, getSerialKey(event.terminalSerial)));
+    const serialKey = getSerialKey(event.terminalSerial);
+    const [terminal] = await selectTerminal(tx).execute({ serialKey });
     if (!terminal) {
       // The refusal makes the provider redeliver the sale until an operator records the serial.
       throw Problem.notFound('terminal');

@@ -1,12 +1,12 @@
 import { and, between, eq, or, sql, type Column, type SQL } from 'drizzle-orm';
 import type { DateRange } from '../common/local-date.js';
 import type { DbTransaction } from '../database/database.js';
-import { defineStatement } from '../database/statement.js';
+import { definePipelinedStatement } from '../database/statement.js';
 import { splitDateRange } from './periods.js';
 import type { customerTotals, feedTotals } from './totals.tables.js';
 import { COMPLETED_STATUSES, type TransactionRow } from './transactions.tables.js';
 
-const addToTotals = defineStatement(
+const addToTotals = definePipelinedStatement(
   'add_to_totals',
   `with periods as (
      select period, date_trunc(period, $2::timestamp)::date as start_date

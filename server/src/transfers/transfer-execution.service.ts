@@ -110,7 +110,7 @@ export class TransferExecutionService {
     const status: TransactionStatus =
       changes.status === 'rejected' || changes.status === 'expired' ? 'cancelled' : changes.status;
     const { feeMinor, failureReason } = transfer;
-    const transaction = await this.transactions.updateTransaction(tx, record.transaction, {
+    const transaction = this.transactions.updateTransaction(tx, record.transaction, {
       status,
       feeMinor,
       failureReason,

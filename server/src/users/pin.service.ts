@@ -54,7 +54,7 @@ export class PinService {
         throw Problem.conflict('pin_already_set', 'You already have a PIN. Change it in Settings.');
       }
       await tx.update(users).set({ pinHash }).where(eq(users.id, userId));
-      await this.mail.enqueueMail(tx, createSecurityNotice(user.email, 'pin_set'));
+      this.mail.enqueueMail(tx, createSecurityNotice(user.email, 'pin_set'));
     });
   }
 
@@ -70,7 +70,7 @@ export class PinService {
     await this.database.runInTransaction(async (tx) => {
       await this.usersService.lockAuthenticatedUser(tx, user);
       await tx.update(users).set({ pinHash, pinFailureCount: 0 }).where(eq(users.id, user.id));
-      await this.mail.enqueueMail(tx, createSecurityNotice(user.email, 'pin_changed'));
+      this.mail.enqueueMail(tx, createSecurityNotice(user.email, 'pin_changed'));
     });
   }
 
@@ -118,7 +118,7 @@ export class PinService {
     }
     const pinLockedUntil = addMinutes(now, LOCK_MINUTES);
     await tx.update(users).set({ pinFailureCount: 0, pinLockedUntil }).where(isUser);
-    await this.mail.enqueueMail(tx, createSecurityNotice(user.email, 'pin_locked'));
+    this.mail.enqueueMail(tx, createSecurityNotice(user.email, 'pin_locked'));
     return createLockedProblem(pinLockedUntil, now);
   }
 }

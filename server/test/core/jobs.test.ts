@@ -12,7 +12,7 @@ const WAIT_OPTIONS = { timeout: 30_000 };
 async function enqueueMockJob(name: string, handle = async () => {}) {
   const handler = vi.fn(handle);
   jobs.registerJob({ name }, handler);
-  await jobs.enqueueJob(server.db, { name }, {});
+  await server.database.runInTransaction(async (tx) => jobs.enqueueJob(tx, { name }, {}));
   return handler;
 }
 
@@ -109,7 +109,9 @@ test('keeps the worker running when a connection is lost as it completes a job',
       where datname = current_database() and wait_event_type = 'Lock'`);
     return rowCount;
   }, WAIT_OPTIONS);
-  await jobs.enqueueJob(server.db, { name: 'next_job' }, {});
+  await server.database.runInTransaction(async (tx) =>
+    jobs.enqueueJob(tx, { name: 'next_job' }, {}),
+  );
 
   await vi.waitFor(() => {
     expect(logError).toHaveBeenCalledWith(expect.anything(), 'Unhandled rejection in the worker');

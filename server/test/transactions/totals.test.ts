@@ -21,7 +21,7 @@ async function listMismatches({ business }: TestMember) {
 it('removes a reversed transaction from the totals', async () => {
   const owner = await createOwner(server);
   const transfer = await addFeedRow(server, owner, { type: 'transfer_out' });
-  await server.database.runInTransaction((tx) =>
+  await server.database.runInTransaction(async (tx) =>
     server.app.get(TransactionsService).updateTransaction(tx, transfer, { status: 'reversed' }),
   );
   const rows = await server.db
