@@ -1,9 +1,11 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { Command, CommandRunner } from 'nest-commander';
 import { formatAmount } from '../common/currencies.js';
 import { Database } from '../database/database.js';
 import { ledgerEntries } from '../ledger/ledger.tables.js';
 import { payments } from '../payments/payments.tables.js';
+import { railOperations } from '../rail-operations/rail-operations.tables.js';
+import { transactions } from '../transactions/transactions.tables.js';
 import { verifyLedger } from './verify-ledger.js';
 
 @Command({ name: 'verify-ledger', description: 'Check the books; exit with 1 if any check fails' })
@@ -31,8 +33,7 @@ class SuspenseCommand extends CommandRunner {
 
   async run(): Promise<void> {
     const rows = await this.database.db
-      .select({ entry: ledgerEntries, providerRef: payments.providerRef })
-      .from(ledgerEntries)
+      .select({ entry: ledgerEntries, type: transactions.type, providerRef: sql`coalesce(${payments.providerRef}, ${railOperations.providerRef})` }).from(ledgerEntries).innerJoin(transactions, eq(transactions.id, ledgerEntries.transactionId)).leftJoin(railOperations, eq(railOperations.id, ledgerEntries.sourceId))
       .leftJoin(payments, eq(payments.id, ledgerEntries.transactionId))
       .where(eq(ledgerEntries.account, 'suspense'))
       .orderBy(ledgerEntries.id);
@@ -41,9 +42,9 @@ class SuspenseCommand extends CommandRunner {
       return;
     }
     console.table(
-      rows.map(({ entry, providerRef }) => ({
+      rows.map(({ entry, type, providerRef }) => ({
         receivedAt: entry.createdAt.toISOString(),
-        businessId: entry.businessId,
+        businessId: entry.businessId, type,
         amount: formatAmount(entry.amountMinor, entry.currency),
         providerRef,
       })),

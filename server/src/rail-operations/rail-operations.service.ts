@@ -41,12 +41,12 @@ export interface NewOperation {
 /**
  * Updates a feature's own records for a conclusive `operation.status`, in the database transaction
  * that moves the money. The returned changes override the default update of the locked feed row.
+ * @param isToSuspense The business was deleted, so the reversed money does not return to its wallet.
  */
 export type OutcomeHandler = (
   tx: DbTransaction,
   operation: RailOperationRow,
-  transaction: TransactionRow,
-) => Promise<TransactionChanges | void>;
+  transaction: TransactionRow, isToSuspense: boolean) => Promise<TransactionChanges | void>;
 
 /** The posting for each allowed transition. Any other result is a duplicate or out of order. */
 const TRANSITIONS: Partial<
@@ -157,23 +157,16 @@ export class RailOperationsService {
         .returning();
       const operation = getOnlyRow(rows);
       const transaction = await this.transactions.lockTransaction(tx, operation.transactionId);
-      if (step === 'reverse' && (await isBusinessDeleted(tx, operation.businessId))) {
-        this.transactions.updateTransaction(tx, transaction, { status: 'reversed' });
-        await this.ledger.post(tx, createSuspenseReversal(operation));
-        return;
-      }
-      const overrides = await this.outcomeHandlers.get(operation.kind)?.(
-        tx,
-        operation,
-        transaction,
-      );
+      const isToSuspense = step === 'reverse' && (await isBusinessDeleted(tx, operation.businessId));
+      const handleOutcome = this.outcomeHandlers.get(operation.kind);
+      const overrides = await handleOutcome?.(tx, operation, transaction, isToSuspense);
       this.transactions.updateTransaction(tx, transaction, {
         status: result.status === 'succeeded' ? 'success' : result.status,
         failureCode: operation.failure?.code ?? null,
         failureReason: operation.failure?.reason ?? null,
         ...overrides,
       });
-      await this.ledger.post(tx, createOperationPosting(operation, step));
+      await this.ledger.post(tx, isToSuspense ? createSuspenseReversal(operation) : createOperationPosting(operation, step));
     });
   }
 

@@ -20,8 +20,7 @@ export class RefundOutcomesService {
     private readonly transactions: TransactionsService,
     railOperations: RailOperationsService,
   ) {
-    railOperations.registerOutcomeHandler('refund', (tx, operation, refund) =>
-      this.recordOutcome(tx, operation, refund),
+    railOperations.registerOutcomeHandler('refund', (tx, operation, refund, isToSuspense) => this.recordOutcome(tx, operation, refund, isToSuspense),
     );
   }
 
@@ -29,9 +28,7 @@ export class RefundOutcomesService {
   private async recordOutcome(
     tx: DbTransaction,
     operation: RailOperationRow,
-    refund: TransactionRow,
-  ): Promise<void> {
-    if (!refund.sourceId) {
+    refund: TransactionRow, isToSuspense: boolean): Promise<void> { if (!refund.sourceId) {
       throw new Error(`Refund ${refund.id} has no sourceId`);
     }
     const payment = await this.transactions.lockTransaction(tx, refund.sourceId);
@@ -43,7 +40,7 @@ export class RefundOutcomesService {
     if (refund.status === 'success') {
       await this.setRefundedAmount(tx, payment, payment.refundedMinor - refund.amountMinor);
     }
-    if (operation.fromPendingMinor > 0) {
+    if (operation.fromPendingMinor > 0 && !isToSuspense) {
       await cancelRefundItem(tx, refund, operation.fromPendingMinor, this.clock.now());
     }
     await this.notifier.notifyMembers(tx, {

@@ -85,3 +85,8 @@ export async function releaseItems(
     select transaction_id, is_reversal, business_id, ${wallet.currency}, net_minor, created_at
     from released`);
 }
+
+/** Ends a settlement's items without another run, because their money went to suspense. */
+export async function closeItems(tx: DbTransaction, settlementId: string): Promise<void> {
+  await tx.update(settlementItems).set({ isLive: false }).where(eq(settlementItems.settlementId, settlementId));
+}

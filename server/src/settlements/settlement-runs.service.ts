@@ -17,13 +17,7 @@ import type { RailOperationRow } from '../rail-operations/rail-operations.tables
 import { TransactionsService } from '../transactions/transactions.service.js';
 import type { TransactionRow } from '../transactions/transactions.tables.js';
 import { findDefaultAccount } from './account-queries.js';
-import {
-  matchClearedItems,
-  moveItemsToSettlement,
-  releaseItems,
-  sumRunItems,
-  type RunTotals,
-} from './run-items.js';
+import { closeItems, matchClearedItems, moveItemsToSettlement, releaseItems, sumRunItems, type RunTotals } from './run-items.js';
 import { getRunTimes } from './run-times.js';
 import {
   createFailedNotification,
@@ -49,8 +43,7 @@ export class SettlementRunsService {
     private readonly transactions: TransactionsService,
   ) {
     jobs.registerPeriodicTask('run_settlements', () => this.runDueSettlements());
-    railOperations.registerOutcomeHandler('settlement', (tx, operation, payout) =>
-      this.recordOutcome(tx, operation, payout),
+    railOperations.registerOutcomeHandler('settlement', (tx, operation, payout, isToSuspense) => this.recordOutcome(tx, operation, payout, isToSuspense),
     );
   }
 
@@ -196,10 +189,9 @@ export class SettlementRunsService {
 
   private async recordOutcome(
     tx: DbTransaction,
-    operation: RailOperationRow,
-    payout: TransactionRow,
-  ): Promise<void> {
-    if (operation.status === 'succeeded') {
+    operation: RailOperationRow, payout: TransactionRow, isToSuspense: boolean): Promise<void> {
+ if (isToSuspense) { await closeItems(tx, payout.id); return; }
+ if (operation.status === 'succeeded') {
       await this.notifier.notifyMembers(
         tx,
         createSettledNotification(payout, payout.counterpartyName),

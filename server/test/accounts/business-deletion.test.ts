@@ -5,12 +5,16 @@ import type { DbTransaction } from '../../src/database/database.js';
 import { ledgerEntries } from '../../src/ledger/ledger.tables.js';
 import { verifyLedger } from '../../src/operator/verify-ledger.js';
 import { PaymentsService } from '../../src/payments/payments.service.js';
+import { settlementItems } from '../../src/settlements/settlements.tables.js';
 import { schedules } from '../../src/transfers/schedules/schedules.tables.js';
+import { transfers } from '../../src/transfers/transfers.tables.js';
 import { addMember, createOwner, PASSWORD, type TestMember } from '../support/accounts.js';
 import { readSubjects } from '../support/auth.js';
 import { createLink } from '../support/checkout.js';
 import { createSentInvoice } from '../support/invoices.js';
 import { fundWallet, getBalances, receivePayment, startPayment } from '../support/money.js';
+import { runOperatorCommand } from '../support/operator.js';
+import { addSettlementAccount, concludeOperation, getOperationId, listLedgerViolations, listSettlements, runNextSettlement } from '../support/settlements.js';
 import { startTestServer } from '../support/test-server.js';
 import {
   addRecipient,
@@ -231,5 +235,46 @@ describe('money that races a deletion', () => {
     expect(await listSuspenseAmounts(owner)).toEqual([TRANSFER_TOTAL_MINOR]);
     expect(await getBalances(server, owner)).toEqual(EMPTY_BALANCES);
     expect((await verifyLedger(server.db)).flatMap(({ violations }) => violations)).toEqual([]);
+  });
+});
+
+describe('a payout that is reversed after the deletion', () => {
+  it('marks its transfer as reversed', async () => {
+    const owner = await createFundedOwner(server, TRANSFER_TOTAL_MINOR);
+    const transfer = await sendTransfer(owner, 100_000);
+    const operation = await getRailOperation(server, transfer);
+    await deleteBusiness(owner).expect(204);
+
+    await server.rail.payouts.concludeOperation(operation.id, 'reversed');
+
+    expect(await server.db.select().from(transfers).where(eq(transfers.id, transfer.id))).toMatchObject([
+      { status: 'reversed', failureReason: 'The receiving bank returned the money.' },
+    ]);
+  });
+
+  async function reverseSettlement() {
+    const owner = await createOwner(server);
+    await addSettlementAccount(owner);
+    await receivePayment(server, owner, 100_000);
+    await runNextSettlement(server);
+    const [settlement] = await listSettlements(owner);
+    await deleteBusiness(owner).expect(204);
+    await concludeOperation(server, settlement, 'payouts', 'reversed');
+    return settlement;
+  }
+
+  it('ends its settlement’s items without queueing them for another run', async () => {
+    const { id } = await reverseSettlement();
+
+    expect(
+      await server.db.select().from(settlementItems).where(eq(settlementItems.settlementId, id)),
+    ).toMatchObject([{ isLive: false }]);
+    expect(await listLedgerViolations(server)).toEqual([]);
+  });
+
+  it('is listed for the operator with the provider’s reference', async () => {
+    const operationId = await getOperationId(server, await reverseSettlement());
+
+    expect((await runOperatorCommand(server, 'suspense')).stdout).toContain(`op_${operationId}`);
   });
 });
