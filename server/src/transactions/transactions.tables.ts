@@ -77,7 +77,7 @@ export const transactions = pgTable(
         sql`type || ':' || status || ':' || currency || ':' || coalesce(location_id::text, '')`,
       ),
     createdAt: column.instant().notNull(),
-    /** Orders the feed: `createdAt`, or the arrival time once incoming money has arrived. */
+    /** Orders the feed: `createdAt`, or the later time of the money's arrival or approval. */
     occurredAt: column.instant().notNull(),
     /** The date of `occurredAt` in the time zone that the business had then. */
     businessDate: date().notNull(),

@@ -8,6 +8,7 @@ import type { Subject } from '../common/subject.js';
 import { Database, type DbTransaction } from '../database/database.js';
 import { IdempotencyService } from '../idempotency/idempotency.service.js';
 import type { IdempotentRequest } from '../idempotency/idempotent-request.js';
+import { TransactionsService } from '../transactions/transactions.service.js';
 import { transactions } from '../transactions/transactions.tables.js';
 import { PinService } from '../users/pin.service.js';
 import { ApprovalPolicyService } from './approvals/approval-policy.service.js';
@@ -33,7 +34,7 @@ export class TransfersService {
     private readonly idempotency: IdempotencyService,
     private readonly pins: PinService,
     private readonly policy: ApprovalPolicyService,
-    private readonly quotes: QuotesService,
+    private readonly quotes: QuotesService, private readonly transactionsService: TransactionsService,
   ) {}
 
   async createTransfer(
@@ -120,7 +121,8 @@ export class TransfersService {
       ...pickPricedTerms(terms),
       status: 'processing',
     });
-    await this.execution.sendTransfer(tx, approver.business, record);
+    const transaction = this.transactionsService.moveToCurrentTime(tx, record.transaction, approver.business.timeZone);
+ await this.execution.sendTransfer(tx, approver.business, { ...record, transaction });
   }
 
   async applyRefusal(

@@ -304,3 +304,17 @@ describe('a waiting schedule', () => {
     expect(body.code).toBe('no_approver');
   });
 });
+
+it('reports a transfer on the day of its approval, when its money left', async () => {
+  const { owner, finance } = await createTeam();
+  const transfer = await sendTransfer(owner, THRESHOLD_MINOR);
+  server.clock.advanceTime({ days: 3 });
+
+  await approveSubject(finance, transfer);
+
+  const approvalDay = { from: '2027-01-14', to: '2027-01-14' };
+  expect((await owner.api.get('/report', approvalDay)).body.feesMinor).toBe(transfer.feeMinor);
+  expect((await owner.api.get('/transactions', approvalDay)).body.items).toMatchObject([
+    { sourceId: transfer.id },
+  ]);
+});
