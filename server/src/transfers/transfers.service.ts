@@ -24,6 +24,15 @@ function matchTransfer(businessId: string, transferId: string): SQL | undefined 
   return and(eq(transfers.businessId, businessId), eq(transfers.id, transferId));
 }
 
+function canViewAccountNumbers({ permissions }: Member): boolean {
+  return permissions.includes('transfer.create') || permissions.includes('transfer.approve');
+}
+
+/** The destination's `description` still has the last four digits. */
+function omitAccountNumber<Terms extends Pick<Transfer, 'destination'>>(terms: Terms): Terms {
+  return { ...terms, destination: { ...terms.destination, accountNumber: null } };
+}
+
 @Injectable()
 export class TransfersService {
   constructor(
@@ -66,7 +75,8 @@ export class TransfersService {
     const approval = transfer.approvalId
       ? await this.approvalRequests.getApproval(member, transfer.approvalId)
       : null;
-    return { ...transfer, ...presentPricedTerms(transfer), ...details, approval };
+    const result = { ...transfer, ...presentPricedTerms(transfer), ...details, approval };
+    return canViewAccountNumbers(member) ? result : { ...omitAccountNumber(result), approval: approval && omitAccountNumber(approval) };
   }
 
   /** Withdraws a request that is waiting for approval. */

@@ -7,18 +7,7 @@ import { LOGGER, type Logger } from '../../src/common/logger.js';
 import { addMember, createOwner, PIN, type TestMember } from '../support/accounts.js';
 import { fundWallet, getBalances, getTransaction } from '../support/money.js';
 import { startTestServer } from '../support/test-server.js';
-import {
-  addRecipient,
-  confirmQuote,
-  createFundedOwner,
-  createQuote,
-  getRailOperation,
-  getTransfer,
-  GHANAIAN_ACCOUNT,
-  listNotificationTitles,
-  NIGERIAN_ACCOUNT,
-  sendTransfer,
-} from '../support/transfers.js';
+import { addRecipient, confirmQuote, createFundedOwner, createQuote, getRailOperation, getTransfer, GHANAIAN_ACCOUNT, listNotificationTitles, NIGERIAN_ACCOUNT, sendTransfer } from '../support/transfers.js';
 
 const server = await startTestServer();
 
@@ -316,5 +305,31 @@ describe('a withdrawal', () => {
     const { body } = await confirmQuote(owner, quote).expect(422);
 
     expect(body.code).toBe('destination_unavailable');
+  });
+});
+
+describe('the recipient’s full account number', () => {
+  it.each([
+    ['finance', NIGERIAN_ACCOUNT.accountNumber],
+    ['viewer', null],
+  ] as const)('reads for the %s role as %s', async (role, expectedNumber) => {
+    const owner = await createFundedOwner(server);
+    const transfer = await sendTransfer(owner, 100_000);
+
+    const { destination } = await getTransfer(await addMember(server, owner, role), transfer);
+
+    expect(destination.accountNumber).toBe(expectedNumber);
+  });
+
+  it('is absent from the approval request that a Viewer reads', async () => {
+    const owner = await createFundedOwner(server);
+    await addMember(server, owner, 'finance');
+    const thresholds = [{ currency: 'NGN', amountMinor: 1 }];
+    await owner.api.put('/approval-policy', { isRequiredForSchedules: false, thresholds, pin: PIN }).expect(200);
+    const transfer = await sendTransfer(owner, 100_000);
+
+    const { approval } = await getTransfer(await addMember(server, owner, 'viewer'), transfer);
+
+    expect(approval.destination.accountNumber).toBeNull();
   });
 });
