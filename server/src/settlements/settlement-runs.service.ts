@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, lte, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
 import { formatAccountLabel } from '../banks/account-label.js';
+import { BusinessDetailsService } from '../businesses/business-details.service.js';
 import { businessContextColumns, businesses } from '../businesses/businesses.tables.js';
 import type { BusinessContext } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
@@ -40,8 +41,8 @@ export class SettlementRunsService {
     private readonly ledger: LedgerService,
     private readonly notifier: NotifierService,
     private readonly railOperations: RailOperationsService,
-    private readonly transactions: TransactionsService,
-  ) {
+    private readonly transactions: TransactionsService, businessDetails: BusinessDetailsService) {
+    businessDetails.registerTimeZoneListener((tx, businessId, timeZone) => this.moveNextRuns(tx, businessId, timeZone));
     jobs.registerPeriodicTask('run_settlements', () => this.runDueSettlements());
     railOperations.registerOutcomeHandler('settlement', (tx, operation, payout, isToSuspense) => this.recordOutcome(tx, operation, payout, isToSuspense),
     );
@@ -58,6 +59,12 @@ export class SettlementRunsService {
       .set({ settlementDueAt: this.clock.now() })
       .where(matchWallet({ businessId: business.id, currency }));
     tx.afterCommit.push(() => this.runSettlement(business, currency));
+  }
+
+  /** A run that is already due keeps its time. */
+  private async moveNextRuns(tx: DbTransaction, businessId: string, timeZone: string): Promise<void> {
+    const now = this.clock.now();
+    await tx.update(wallets).set({ settlementDueAt: getRunTimes(now, timeZone).nextRunAt }).where(and(eq(wallets.businessId, businessId), gt(wallets.settlementDueAt, now)));
   }
 
   private async runDueSettlements(): Promise<void> {

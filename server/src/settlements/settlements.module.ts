@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { BanksModule } from '../banks/banks.module.js';
+import { BusinessesModule } from '../businesses/businesses.module.js';
 import { RailOperationsModule } from '../rail-operations/rail-operations.module.js';
 import { TransactionsModule } from '../transactions/transactions.module.js';
 import { UsersModule } from '../users/users.module.js';
@@ -11,7 +12,7 @@ import { SettlementsController } from './settlements.controller.js';
 import { SettlementsService } from './settlements.service.js';
 
 @Module({
-  imports: [BanksModule, RailOperationsModule, TransactionsModule, UsersModule],
+  imports: [BanksModule, BusinessesModule, RailOperationsModule, TransactionsModule, UsersModule],
   controllers: [SettlementAccountsController, SettlementsController],
   providers: [
     SettlementAccountsService,

@@ -2,6 +2,7 @@ import { afterEach, describe, expect, it } from 'vitest';
 import { sumAmounts } from '../../src/portable/money-math.js';
 import { SettlementStatusService } from '../../src/settlements/settlement-status.service.js';
 import { createOwner, PIN, type TestMember } from '../support/accounts.js';
+import { updateDetails } from '../support/businesses.js';
 import { getBalances, getTransaction, receivePayment } from '../support/money.js';
 import {
   ACCOUNT_NUMBERS,
@@ -328,4 +329,15 @@ describe('where a payment’s money is', () => {
 
     expect((await findPaymentSettlement(owner, payment))!.state).toBe('offset_by_refunds');
   });
+});
+
+it('runs at the promised 06:00 after a change of time zone', async () => {
+  const { owner } = await createPaidBusiness();
+  await server.runDueWork();
+  await updateDetails(owner, { timeZone: 'Africa/Nairobi' }).expect(200);
+  const { nextRunAt } = (await owner.api.get('/balances')).body;
+
+  await runDueWorkAt(nextRunAt);
+
+  expect(await listSettlements(owner)).toMatchObject([{ createdAt: '2027-01-12T03:00:00.000Z' }]);
 });
