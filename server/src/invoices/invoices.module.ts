@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { BusinessesModule } from '../businesses/businesses.module.js';
 import { CustomersModule } from '../customers/customers.module.js';
 import { PaymentsModule } from '../payments/payments.module.js';
 import { InvoiceDeliveriesService } from './invoice-deliveries.service.js';
@@ -15,7 +16,7 @@ import { RemindersController } from './reminders.controller.js';
 import { RemindersService } from './reminders.service.js';
 
 @Module({
-  imports: [CustomersModule, PaymentsModule],
+  imports: [BusinessesModule, CustomersModule, PaymentsModule],
   controllers: [InvoicesController, InvoicePdfController, RemindersController],
   providers: [
     InvoiceDetailService,

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, between, desc, eq, isNull, lt, lte } from 'drizzle-orm';
+import { and, between, eq, gt, isNull, lt, lte } from 'drizzle-orm';
 import { AuditService } from '../audit/audit.service.js';
+import { BusinessDetailsService } from '../businesses/business-details.service.js';
 import { businesses } from '../businesses/businesses.tables.js';
 import type { Member } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
@@ -8,7 +9,8 @@ import { addLocalDays, getLocalDate, getLocalInstant } from '../common/local-dat
 import { Database, type DbTransaction } from '../database/database.js';
 import { JobsService } from '../jobs/jobs.service.js';
 import { InvoiceDeliveriesService } from './invoice-deliveries.service.js';
-import { invoiceDeliveries, invoices, type InvoiceRow } from './invoices.tables.js';
+import { findRecipient } from './invoice-queries.js';
+import { invoices, type InvoiceRow } from './invoices.tables.js';
 import type { ReminderSettings } from './reminders.schemas.js';
 import { reminderSettings, sentReminders, type ReminderStage } from './reminders.tables.js';
 
@@ -26,7 +28,7 @@ interface StageRange {
   lastOffset: number;
 }
 
-type RemindedInvoice = Pick<InvoiceRow, 'id' | 'businessId' | 'customerEmail'>;
+
 
 function listStageRanges(settings: ReminderSettings): StageRange[] {
   const { daysBefore, remindsOnDueDate, daysAfter } = settings;
@@ -56,17 +58,6 @@ function getNextRunTime(now: Date, timeZone: string): Date {
     : getLocalInstant(addLocalDays(today, 1), timeZone, RUN_HOUR);
 }
 
-/** Prefers the address that the invoice was last emailed to, which may correct the customer's. */
-async function findRecipient(tx: DbTransaction, invoice: RemindedInvoice): Promise<string | null> {
-  const [delivery] = await tx
-    .select({ recipient: invoiceDeliveries.recipient })
-    .from(invoiceDeliveries)
-    .where(and(eq(invoiceDeliveries.invoiceId, invoice.id), eq(invoiceDeliveries.channel, 'email')))
-    .orderBy(desc(invoiceDeliveries.createdAt), desc(invoiceDeliveries.id))
-    .limit(1);
-  return delivery?.recipient ?? invoice.customerEmail;
-}
-
 /** Emails automatic reminders once a day, at 09:00 business time. */
 @Injectable()
 export class RemindersService {
@@ -75,8 +66,8 @@ export class RemindersService {
     private readonly clock: Clock,
     private readonly audit: AuditService,
     private readonly deliveries: InvoiceDeliveriesService,
-    private readonly jobs: JobsService,
-  ) {
+    private readonly jobs: JobsService, businessDetails: BusinessDetailsService) {
+    businessDetails.registerTimeZoneListener((tx, businessId, timeZone) => this.moveNextRun(tx, businessId, timeZone));
     jobs.registerPeriodicTask('send_invoice_reminders', () => this.sendDueReminders());
   }
 
@@ -109,6 +100,12 @@ export class RemindersService {
     return settings;
   }
 
+  /** A run that is already due keeps its time. */
+  private async moveNextRun(tx: DbTransaction, businessId: string, timeZone: string): Promise<void> {
+    const now = this.clock.now();
+    await tx.update(reminderSettings).set({ nextRunAt: getNextRunTime(now, timeZone) }).where(and(eq(reminderSettings.businessId, businessId), gt(reminderSettings.nextRunAt, now)));
+  }
+
   private async sendDueReminders(): Promise<void> {
     const dueBusinesses = await this.database.db
       .select({ id: businesses.id, timeZone: businesses.timeZone })
@@ -135,11 +132,7 @@ export class RemindersService {
     const today = getLocalDate(now, timeZone);
     for (const { stage, firstOffset, lastOffset } of listStageRanges(settings)) {
       const dueInvoices = await tx
-        .select({
-          id: invoices.id,
-          businessId: invoices.businessId,
-          customerEmail: invoices.customerEmail,
-        })
+        .select()
         .from(invoices)
         .where(
           and(
@@ -161,10 +154,10 @@ export class RemindersService {
 
   private async sendReminder(
     tx: DbTransaction,
-    invoice: RemindedInvoice,
+    invoice: InvoiceRow,
     stage: ReminderStage,
   ): Promise<void> {
-    const recipient = await findRecipient(tx, invoice);
+    const { email: recipient } = await findRecipient(tx, invoice);
     if (!recipient) {
       return;
     }

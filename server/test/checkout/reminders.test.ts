@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createEmail, createOwner } from '../support/accounts.js';
-import { createCustomer, createSentInvoice, recordOutsidePayment } from '../support/invoices.js';
+import { updateDetails } from '../support/businesses.js';
+import { createCustomer, createInvoice, createSentInvoice, recordOutsidePayment } from '../support/invoices.js';
 import { startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();
@@ -116,6 +117,29 @@ describe('automatic reminders', () => {
     await owner.api.post(`/invoices/${invoice.id}/send`, { channel: 'email', email }).expect(200);
 
     await runAt('2027-01-25T09:00');
+
+    expect(await countReminders(email)).toBe(1);
+  });
+
+  it('go to the customer’s corrected address if the invoice was never emailed', async () => {
+    const owner = await createOwner(server);
+    const customer = await createCustomer(owner);
+    const { id } = await createInvoice(owner, { customerId: customer.id });
+    await owner.api.post(`/invoices/${id}/send`, { channel: 'link' }).expect(200);
+    await owner.api.put('/reminder-settings', ALL_STAGES).expect(200);
+    const email = createEmail();
+    await owner.api.put(`/customers/${customer.id}`, { ...customer, email }).expect(200);
+
+    await runAt('2027-01-25T09:00');
+
+    expect(await countReminders(email)).toBe(1);
+  });
+
+  it('go out at 09:00 in a new time zone', async () => {
+    const { owner, email } = await setUpInvoice(ALL_STAGES, { dueDate: '2027-01-12' });
+    await updateDetails(owner, { timeZone: 'Africa/Nairobi' }).expect(200);
+
+    await runAt('2027-01-12T07:00');
 
     expect(await countReminders(email)).toBe(1);
   });
