@@ -11,7 +11,7 @@ import { definePipelinedStatement } from '../database/statement.js';
 import { LedgerService, type PostingLeg } from '../ledger/ledger.service.js';
 import { NotifierService } from '../notifications/notifier.service.js';
 import { calculateFee } from '../pricing/fees.js';
-import type { ChargeResult } from '../rail/payment-rail.js';
+import { CANCELLATION_CODE, type ChargeResult } from '../rail/payment-rail.js';
 import { TransactionsService } from '../transactions/transactions.service.js';
 import {
   COMPLETED_STATUSES,
@@ -131,11 +131,11 @@ export class ChargeResultsService {
     result: Failure,
   ): Promise<void> {
     await tx.update(payments).set({ nextPollAt: null }).where(eq(payments.id, attempt.id));
-    if (attempt.status === 'pending') {
-      this.transactionsService.updateTransaction(tx, attempt, {
-        status: 'failed',
+    const isCancellation = result.failure.code === CANCELLATION_CODE;
+    // A payer can still submit an abandoned attempt, and must then be told of its decline.
+    if (attempt.status === 'pending' || (attempt.status === 'cancelled' && !isCancellation)) { this.transactionsService.updateTransaction(tx, attempt, { status: isCancellation ? 'cancelled' : 'failed',
         counterpartyName: (!attempt.customerId && result.payerName) || attempt.counterpartyName,
-        failureCode: result.failure.code,
+        failureCode: isCancellation ? null : result.failure.code,
         failureReason: result.failure.reason,
       });
     }

@@ -13,6 +13,9 @@ export interface Money {
   currency: CurrencyCode;
 }
 
+/** ISO 8583 "customer cancellation": the charge was ended, not declined. */
+export const CANCELLATION_CODE = '17';
+
 export interface RailFailure {
   /** The provider's code. For a card it is the ISO 8583 response code. */
   code: string;
@@ -68,7 +71,7 @@ export interface ChargesRail {
 export interface InPersonRail {
   /** Starts a contactless read. The result arrives by webhook or `charges.getStatus`. */
   startCardRead(request: { reference: string } & Money): Promise<void>;
-  /** Returns the final result: a failure with code 17, or that of a card that was read first. */
+  /** Returns the final result: `CANCELLATION_CODE`, or that of a card that was read first. */
   cancelCardRead(reference: string): Promise<ChargeResult>;
 }
 

@@ -6,14 +6,14 @@ import { Database, type DbTransaction } from '../database/database.js';
 import { JobsService } from '../jobs/jobs.service.js';
 import { ChargeResultsService } from '../payments/charge-results.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
+import { CANCELLATION_CODE } from '../rail/payment-rail.js';
 import { RailService } from '../rail/rail.service.js';
 import { transactions, type TransactionRow } from '../transactions/transactions.tables.js';
 import { openCardReads } from './tap-to-pay.tables.js';
 
 const READ_TIMEOUT_SECONDS = 60;
 
-/** ISO 8583 "customer cancellation", with which the rail confirms that it ended a read. */
-export const CANCELLATION_CODE = '17';
+
 
 export function getReadDeadline(payment: TransactionRow): Date {
   return addSeconds(payment.createdAt, READ_TIMEOUT_SECONDS);

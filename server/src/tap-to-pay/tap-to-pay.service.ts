@@ -18,7 +18,7 @@ import {
   transactions,
   type TransactionRow,
 } from '../transactions/transactions.tables.js';
-import { CANCELLATION_CODE, CardReadsService, getReadDeadline } from './card-reads.service.js';
+import { CardReadsService, getReadDeadline } from './card-reads.service.js';
 import type { NewTapPayment, TapPayment } from './tap-to-pay.schemas.js';
 
 function getTapState(payment: TransactionRow): TapPayment['state'] {
@@ -28,7 +28,7 @@ function getTapState(payment: TransactionRow): TapPayment['state'] {
   if (COMPLETED_STATUSES.includes(payment.status)) {
     return 'approved';
   }
-  if (payment.status === 'failed' && payment.failureCode !== CANCELLATION_CODE) {
+  if (payment.status === 'failed') {
     return 'declined';
   }
   return payment.statusChangedAt >= getReadDeadline(payment) ? 'timed_out' : 'cancelled';

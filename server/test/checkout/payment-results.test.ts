@@ -5,6 +5,7 @@ import { DECLINES } from '../../dev/fake-rail/charges.js';
 import { SIGNATURE_HEADER, signWebhook } from '../../dev/fake-rail/webhooks.js';
 import { businesses } from '../../src/businesses/businesses.tables.js';
 import { ledgerEntries } from '../../src/ledger/ledger.tables.js';
+import { PaymentsService } from '../../src/payments/payments.service.js';
 import { unsettledItems } from '../../src/payments/payments.tables.js';
 import { createOwner } from '../support/accounts.js';
 import { getBalances, getTransaction, startPayment } from '../support/money.js';
@@ -88,6 +89,27 @@ describe('a charge webhook', () => {
       failureCode: '51',
     });
     expect((await getBalances(server, owner)).pending).toBe(0);
+  });
+
+  it('records the decline of an abandoned attempt', async () => {
+    const { paymentId } = await startAttempt();
+    await server.app.get(PaymentsService).abandonAttempt(paymentId, 'The payer left.');
+
+    await charges.completeCharge(paymentId, { failure: DECLINES['51'] });
+
+    expect(await getTransaction(server, paymentId)).toMatchObject({
+      status: 'failed',
+      failureCode: '51',
+    });
+  });
+
+  it('records a cancellation by the payer as cancelled, not failed', async () => {
+    const { paymentId } = await startAttempt();
+    const failure = { code: '17', reason: 'The payment was cancelled.' };
+
+    await charges.completeCharge(paymentId, { failure });
+
+    expect((await getTransaction(server, paymentId)).status).toBe('cancelled');
   });
 
   it('credits a different amount and holds it out of settlement', async () => {
