@@ -1,5 +1,7 @@
+import { like } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { oneTimeCodes } from '../../src/auth/auth.tables.js';
+import { rateLimits } from '../../src/rate-limits/rate-limits.tables.js';
 import { createEmail, createUser, PASSWORD } from '../support/accounts.js';
 import { createSignUp, createWrongCode, readCode, readSubjects } from '../support/auth.js';
 import { startTestServer } from '../support/test-server.js';
@@ -100,6 +102,19 @@ describe('a one-time code', () => {
     const storedText = JSON.stringify(await server.db.select().from(oneTimeCodes));
 
     expect(storedText).not.toMatch(new RegExp(`${code}|${email}`));
+  });
+
+  it('is sent to one address at most 20 times a day', async () => {
+    const email = createEmail();
+    const statuses: number[] = [];
+
+    for (let requestCount = 0; requestCount < 21; requestCount++) {
+      // Limits follow the system time, so this stands in for the end of the 15-minute window.
+      await server.db.delete(rateLimits).where(like(rateLimits.key, 'code_email:%'));
+      statuses.push((await server.api.post('/v1/auth/sign-in-code', { email })).status);
+    }
+
+    expect(statuses).toEqual([...Array(20).fill(204), 429]);
   });
 
   it('is sent to one address at most five times in 15 minutes', async () => {
