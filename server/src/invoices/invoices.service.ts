@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { AuditService } from '../audit/audit.service.js';
 import type { Member } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
+import { formatAmount } from '../common/currencies.js';
 import { Problem } from '../common/problem.js';
 import { createToken } from '../common/random.js';
 import { Database, getOnlyRow, type DbTransaction } from '../database/database.js';
@@ -69,7 +70,9 @@ export class InvoicesService {
     if (kind === 'reminder' && invoice.status === 'draft') {
       throw Problem.conflict('invoice_not_sent', 'Send the invoice before you send a reminder.');
     }
-    await this.ensureOpen(tx, invoice);
+    const { number, totalMinor, currency } = await this.ensureOpen(tx, invoice);
+    if (invoice.status === 'draft') { await this.audit.recordEvent(tx, member, {
+category: 'sales', action: 'invoice.sent', summary: `Sent invoice ${number} for ${formatAmount(totalMinor, currency)}`, subject: { type: 'invoice', id: invoiceId } }); }
     const contact = await findRecipient(tx, invoice);
     const recipient = { email: email ?? contact.email, sms: contact.phone, link: null }[channel];
     if (channel === 'email' && !recipient) {

@@ -1,8 +1,10 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { AuditService } from '../audit/audit.service.js';
 import type { Member } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
+import { formatAmount } from '../common/currencies.js';
 import { Problem } from '../common/problem.js';
 import { createId, createToken } from '../common/random.js';
 import { CONFIG, type Config } from '../config/config.js';
@@ -34,7 +36,7 @@ export class QuickChargesService {
     @Inject(CONFIG) private readonly config: Config,
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly rail: RailService,
+    private readonly audit: AuditService, private readonly rail: RailService,
     chargeResults: ChargeResultsService,
   ) {
     chargeResults.registerAcceptor(
@@ -84,18 +86,17 @@ export class QuickChargesService {
         businessId: member.business.id,
         token: createToken(),
         expiresAt: addMinutes(now, LIFETIME_MINUTES),
-        createdAt: now,
-      });
-    });
+        createdAt: now, });
+      await this.audit.recordEvent(tx, member, {
+category: 'sales', action: 'quick_charge.created', summary: `Created a quick charge of ${formatAmount(input.amountMinor, input.currency)}` }); });
     return this.getCharge(member, id);
   }
 
   /** Returns the charge unchanged if it was paid first. */
   async cancelCharge(member: Member, chargeId: string): Promise<QuickCharge> {
-    await this.database.db
-      .update(quickCharges)
-      .set({ status: 'cancelled' })
-      .where(and(matchCharge(member, chargeId), eq(quickCharges.status, 'open')));
+    await this.database.runInTransaction(async (tx) => { const [charge] = await tx.update(quickCharges).set({ status: 'cancelled' }).where(and(matchCharge(member, chargeId), eq(quickCharges.status, 'open'))).returning();
+    if (charge) { await this.audit.recordEvent(tx, member, {
+category: 'sales', action: 'quick_charge.cancelled', summary: `Cancelled a quick charge of ${formatAmount(charge.amountMinor, charge.currency)}` }); } });
     return this.getCharge(member, chargeId);
   }
 }

@@ -1,8 +1,9 @@
 import { eq } from 'drizzle-orm';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { users } from '../../src/users/users.tables.js';
-import { addMember, createEmail, createOwner } from '../support/accounts.js';
+import { addMember, createEmail, createOwner, type TestMember } from '../support/accounts.js';
 import { updateDetails } from '../support/businesses.js';
+import { createSentInvoice } from '../support/invoices.js';
 import {
   changeRole,
   createRole,
@@ -113,4 +114,32 @@ it('continues from the cursor, newest first', async () => {
   expect(await listAuditEvents(owner, { cursor: firstPage.nextCursor })).toMatchObject([
     { summary: 'Created the role First' },
   ]);
+});
+
+describe('a money action', () => {
+  async function listActions(owner: TestMember) {
+    return (await listAuditEvents(owner)).map(({ action }) => action).sort();
+  }
+
+  it('is recorded once for sending an invoice twice', async () => {
+    const owner = await createOwner(server);
+    const { id } = await createSentInvoice(owner);
+
+    await owner.api.post(`/invoices/${id}/send`, { channel: 'link' }).expect(200);
+
+    expect(await listActions(owner)).toEqual(['invoice.sent']);
+  });
+
+  it.each([
+    ['deposit', '/deposits', { method: 'bank_transfer' }],
+    ['quick_charge', '/quick-charges', {}],
+  ])('is recorded once for creating and cancelling a %s', async (noun, path, fields) => {
+    const owner = await createOwner(server);
+    const { body } = await owner.api.post(path, { amountMinor: 5000, currency: 'NGN', ...fields });
+
+    await owner.api.post(`${path}/${body.id}/cancel`).expect(200);
+    await owner.api.post(`${path}/${body.id}/cancel`).expect(200);
+
+    expect(await listActions(owner)).toEqual([`${noun}.cancelled`, `${noun}.created`]);
+  });
 });
