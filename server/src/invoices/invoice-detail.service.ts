@@ -1,5 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
 import type { Member } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
 import { CONFIG, type Config } from '../config/config.js';
@@ -43,7 +43,7 @@ export class InvoiceDetailService {
         db
           .select()
           .from(outsidePayments)
-          .where(eq(outsidePayments.invoiceId, invoiceId))
+          .where(and(eq(outsidePayments.invoiceId, invoiceId), isNull(outsidePayments.removedAt)))
           .orderBy(desc(outsidePayments.createdAt))
           .limit(MAX_ENTRY_COUNT),
         this.listCompleted(business.id, 'payment', [invoiceId]),

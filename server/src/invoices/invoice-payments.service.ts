@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { AuditService } from '../audit/audit.service.js';
 import type { Member } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
@@ -11,8 +11,8 @@ import { ChargeResultsService } from '../payments/charge-results.service.js';
 import { lockInvoice } from './invoice-queries.js';
 import { getBalanceMinor } from './invoice-state.js';
 import type { OutsidePaymentInput } from './invoices.schemas.js';
-import { InvoicesService } from './invoices.service.js';
-import { outsidePayments, type InvoiceRow } from './invoices.tables.js';
+import { assertNotClosed, InvoicesService } from './invoices.service.js';
+import { invoices, outsidePayments, type InvoiceRow } from './invoices.tables.js';
 
 /** Adds $2 to an open invoice whose balance covers it, and closes the invoice at a zero balance. */
 const addPayment = defineStatement(
@@ -42,7 +42,7 @@ export class InvoicePaymentsService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly audit: AuditService,
-    private readonly invoices: InvoicesService,
+    private readonly invoicesService: InvoicesService,
     chargeResults: ChargeResultsService,
   ) {
     chargeResults.registerAcceptor('invoice', (tx, payment) =>
@@ -71,7 +71,7 @@ export class InvoicePaymentsService {
         await this.assertReplay(tx, invoiceId, input);
         return;
       }
-      const invoice = await this.invoices.ensureOpen(tx, lockedInvoice);
+      const invoice = await this.invoicesService.ensureOpen(tx, lockedInvoice);
       assertPayable(invoice, input.amountMinor);
       await this.applyPayment(tx, invoiceId, input.amountMinor);
       const amount = formatAmount(input.amountMinor, invoice.currency);
@@ -81,6 +81,23 @@ export class InvoicePaymentsService {
         summary: `Recorded an outside payment of ${amount} on invoice ${invoice.number}`,
         subject: { type: 'invoice', id: invoiceId },
       });
+    });
+  }
+
+  /** Corrects a mistake on an open invoice. Removing a payment twice is harmless. */
+  async removeOutsidePayment(member: Member, invoiceId: string, paymentId: string): Promise<void> {
+    await this.database.runInTransaction(async (tx) => {
+      const invoice = await lockInvoice(tx, member.business.id, invoiceId);
+      const isPayment = and(eq(outsidePayments.id, paymentId), eq(outsidePayments.invoiceId, invoiceId));
+      const [payment] = await tx.select().from(outsidePayments).where(isPayment);
+      if (!payment) { throw Problem.notFound('payment'); }
+      if (payment.removedAt) { return; }
+      assertNotClosed(invoice);
+      await tx.update(outsidePayments).set({ removedAt: this.clock.now() }).where(isPayment);
+      await tx.update(invoices).set({ amountPaidMinor: invoice.amountPaidMinor - payment.amountMinor }).where(eq(invoices.id, invoiceId));
+      const amount = formatAmount(payment.amountMinor, invoice.currency);
+      await this.audit.recordEvent(tx, member, {
+        category: 'money', action: 'invoice.payment_removed', summary: `Removed an outside payment of ${amount} from invoice ${invoice.number}`, subject: { type: 'invoice', id: invoiceId } });
     });
   }
 

@@ -31,7 +31,7 @@ const MAIL_PER_BUSINESS: RateLimit = {
   windowSeconds: 3600,
 };
 
-function assertNotClosed({ status, number }: InvoiceRow): void {
+export function assertNotClosed({ status, number }: InvoiceRow): void {
   if (status === 'paid' || status === 'cancelled') {
     throw Problem.conflict('invoice_closed', `Invoice ${number} is already ${status}.`);
   }

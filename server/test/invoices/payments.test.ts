@@ -8,6 +8,7 @@ import {
   recordOutsidePayment,
 } from '../support/invoices.js';
 import { getBalances, receivePayment, startPayment } from '../support/money.js';
+import { listAuditEvents } from '../support/team.js';
 import { startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();
@@ -154,5 +155,56 @@ describe('an outside payment', () => {
     const { body } = await recordOutsidePayment(owner, id, amountMinor);
 
     expect(body.errors).toEqual([{ field: 'amountMinor', message }]);
+  });
+});
+
+describe('removing an outside payment', () => {
+  async function createInvoiceWithPayment(amountMinor: number) {
+    const owner = await createOwner(server);
+    const { id } = await createSentInvoice(owner, { allowsPartPayments: true });
+    const paymentId = randomUUID();
+    await recordOutsidePayment(owner, id, amountMinor, paymentId).expect(200);
+    return { owner, id, paymentId, path: `/invoices/${id}/payments/${paymentId}` };
+  }
+
+  it('restores the balance once when repeated', async () => {
+    const { owner, id, path } = await createInvoiceWithPayment(3000);
+    await payOnline(owner, id, 4000);
+
+    await Promise.all([1, 2, 3].map(() => owner.api.delete(path).expect(200)));
+
+    expect(await getInvoice(owner, id)).toMatchObject({ amountPaidMinor: 4000, outsidePayments: [] });
+  });
+
+  it('is not undone by a delayed repeat of the recording', async () => {
+    const { owner, id, paymentId, path } = await createInvoiceWithPayment(3000);
+    await owner.api.delete(path).expect(200);
+
+    await recordOutsidePayment(owner, id, 3000, paymentId);
+
+    expect((await getInvoice(owner, id)).amountPaidMinor).toBe(0);
+  });
+
+  it('is refused once the invoice is paid', async () => {
+    const { owner, path } = await createInvoiceWithPayment(10_000);
+
+    expect((await owner.api.delete(path).expect(409)).body.code).toBe('invoice_closed');
+  });
+
+  it('is refused through another invoice', async () => {
+    const { owner, paymentId } = await createInvoiceWithPayment(3000);
+    const otherInvoice = await createSentInvoice(owner);
+
+    await owner.api.delete(`/invoices/${otherInvoice.id}/payments/${paymentId}`).expect(404);
+  });
+
+  it('is written to the audit log', async () => {
+    const { owner, path } = await createInvoiceWithPayment(3000);
+
+    await owner.api.delete(path).expect(200);
+
+    expect((await listAuditEvents(owner))[0].summary).toBe(
+      'Removed an outside payment of ₦30.00 from invoice INV-0001',
+    );
   });
 });
