@@ -17,18 +17,26 @@ export function parseIdempotencyKey(value: unknown): string {
   return value;
 }
 
+/** No request nests this deeply. The hash is taken before validation, so the recursion needs a bound. */
+const MAX_PAYLOAD_DEPTH = 10;
+
+/** Orders the properties of `value` by name and drops each `pin`. */
+function normalizePayload(value: unknown, depth: number): unknown {
+  if (typeof value !== 'object' || value === null) {
+    return value;
+  }
+  if (depth > MAX_PAYLOAD_DEPTH) {
+    throw new Problem(400, 'malformed_request', 'We couldn’t read that request.');
+  }
+  return Object.entries(value)
+    .filter(([name]) => name !== 'pin')
+    .sort(([first], [second]) => (first < second ? -1 : 1))
+    .map(([name, child]) => [name, normalizePayload(child, depth + 1)]);
+}
+
 /** Hashes `payload` independently of its property order, and without any `pin` property. */
 export function hashPayload(payload: object): string {
-  const json = JSON.stringify(payload, (name, value: unknown) => {
-    if (name === 'pin') {
-      return undefined;
-    }
-    const isRecord = typeof value === 'object' && value !== null && !Array.isArray(value);
-    return isRecord
-      ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
-      : value;
-  });
-  return hashSha256(json);
+  return hashSha256(JSON.stringify(normalizePayload(payload, 0)));
 }
 
 const documentHeader: ParameterDecorator = (target, methodName = '') => {
