@@ -113,3 +113,14 @@ describe('saving a customer under a client id', () => {
     expect(await listNames(owner)).toEqual(['Bello Interiors']);
   });
 });
+
+it('matches a search of two letters only at the start of a word', async () => {
+  const owner = await createOwner(server);
+  for (const name of ['Adaeze Obi', 'Ngozi Adams', 'Sade Bello']) {
+    await owner.api.post('/customers', { name, country: 'NG' }).expect(200);
+  }
+
+  const { body } = await owner.api.get('/customers', { search: 'ad' });
+
+  expect(body.items.map(({ name }) => name)).toEqual(['Adaeze Obi', 'Ngozi Adams']);
+});

@@ -132,7 +132,8 @@ category: 'sales', action: 'invoice.sent', summary: `Sent invoice ${number} for 
           number,
           payToken: createToken(),
           issuedAt: this.clock.now(),
-          searchText: createSearchText(number, invoice.searchText),
+          // The bare digits let `42` find INV-0042.
+ searchText: createSearchText(number, number.replace(/^INV-0*/, ''), invoice.searchText),
         })
         .where(eq(invoices.id, invoice.id))
         .returning(),

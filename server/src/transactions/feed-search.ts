@@ -2,13 +2,8 @@ import { and, eq, inArray, like, or, sql, type SQL } from 'drizzle-orm';
 import { CURRENCIES, type CurrencyCode } from '../common/currencies.js';
 import { matchSearch } from '../database/search.js';
 import { parseAmount } from '../portable/money-text.js';
-import { createSearchText } from '../portable/search-text.js';
 import { transactions } from './transactions.tables.js';
 
-const TRIGRAM_LENGTH = 3;
-
-/** A word without the punctuation around it. */
-const WORD_PATTERN = /[\p{L}\p{N}](?:\S*[\p{L}\p{N}])?/gu;
 
 /** A whole reference, with or without its prefix and separators. */
 const WHOLE_REFERENCE_PATTERN = /^(?:TW[- ]?)?([0-9A-Z]{5})[- ]?([0-9A-Z]{5})$/;
@@ -37,28 +32,11 @@ function matchAmount(search: string): SQL[] {
   );
 }
 
-/** The trigram index cannot find a short substring, so a short word matches the start of a word. */
-function matchText(search: string): SQL[] {
-  const { searchText } = transactions;
-  const words = createSearchText(search).match(WORD_PATTERN) ?? [];
-  const condition = and(
-    ...words.map((word) =>
-      word.length < TRIGRAM_LENGTH
-        ? or(like(searchText, `${word}%`), like(searchText, `% ${word}%`))
-        : matchSearch(searchText, word),
-    ),
-  );
-  return condition ? [condition] : [];
-}
-
 /** Returns one indexed condition for each way to read `search`. A row needs to match only one. */
 export function listSearchConditions(search: string): SQL[] {
   const amountConditions = matchAmount(search);
   // Digits alone can also be an invoice number or the end of a card number.
   const isOnlyAmount = amountConditions.length > 0 && /[.,]/.test(search);
-  return [
-    ...matchReference(search),
-    ...amountConditions,
-    ...(isOnlyAmount ? [] : matchText(search)),
-  ];
+  const textCondition = isOnlyAmount ? undefined : matchSearch(transactions.searchText, search);
+ return [...matchReference(search), ...amountConditions, ...(textCondition ? [textCondition] : [])];
 }

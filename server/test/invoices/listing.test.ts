@@ -1,11 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createOwner, type TestMember } from '../support/accounts.js';
-import {
-  createCustomer,
-  createInvoice,
-  createSentInvoice,
-  recordOutsidePayment,
-} from '../support/invoices.js';
+import { createCustomer, createInvoice, createSentInvoice, recordOutsidePayment } from '../support/invoices.js';
 import { startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();
@@ -114,4 +109,14 @@ describe('a due-date range', () => {
 
     expect(response.status).toBe(422);
   });
+});
+
+it('finds an invoice by its number without the prefix and zeros', async () => {
+  const owner = await createOwner(server);
+  await createSentInvoice(owner);
+  await createSentInvoice(owner);
+
+  const { body } = await owner.api.get('/invoices', { search: '2' });
+
+  expect(body.items).toMatchObject([{ number: 'INV-0002' }]);
 });
