@@ -110,6 +110,18 @@ test('two recorded part payments make an invoice paid', async ({ page, account }
   await expect(getText(page, 'Paid')).toBeVisible();
 });
 
+test('removes a payment that was recorded by mistake', async ({ page, account }) => {
+  const invoice = await addSentInvoice(account, { allowsPartPayments: true });
+  await addOutsidePayment(account, invoice, 5_000_000);
+  await addOutsidePayment(account, invoice, 2_000_000);
+  await openApp(page, account, `/invoices/${invoice.id}`);
+
+  await getText(page, 'Tap to remove').first().click();
+  await getButton(page, 'Remove payment').click();
+
+  await expect(getText(page, '₦50,000.00 of ₦150,000.00 paid')).toBeVisible();
+});
+
 test('records a payment once when its response is lost', async ({ page, account }) => {
   const invoice = await addSentInvoice(account, { allowsPartPayments: true });
   await openApp(page, account, `/invoices/${invoice.id}`);
