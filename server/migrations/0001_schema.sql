@@ -176,7 +176,8 @@ CREATE TABLE "outside_payments" (
 	"method" text NOT NULL,
 	"note" text,
 	"created_by" uuid NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"removed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "reminder_settings" (

@@ -79,9 +79,16 @@ export class DepositsService {
   /** Money that arrives afterwards is still credited. */
   async cancelDeposit(member: Member, depositId: string): Promise<Deposit> {
     const { amountMinor, currency } = await this.getDeposit(member, depositId);
-    await this.database.runInTransaction(async (tx) => { if (await this.paymentsService.cancelAttempt(tx, depositId, 'This deposit was cancelled.')) {
-    await this.audit.recordEvent(tx, member, {
-category: 'money', action: 'deposit.cancelled', summary: `Cancelled adding ${formatAmount(amountMinor, currency)}`, subject: { type: 'transaction', id: depositId } }); } });
+    await this.database.runInTransaction(async (tx) => {
+      if (await this.paymentsService.cancelAttempt(tx, depositId, 'This deposit was cancelled.')) {
+        await this.audit.recordEvent(tx, member, {
+          category: 'money',
+          action: 'deposit.cancelled',
+          summary: `Cancelled adding ${formatAmount(amountMinor, currency)}`,
+          subject: { type: 'transaction', id: depositId },
+        });
+      }
+    });
     return this.getDeposit(member, depositId);
   }
 

@@ -88,16 +88,30 @@ export class InvoicePaymentsService {
   async removeOutsidePayment(member: Member, invoiceId: string, paymentId: string): Promise<void> {
     await this.database.runInTransaction(async (tx) => {
       const invoice = await lockInvoice(tx, member.business.id, invoiceId);
-      const isPayment = and(eq(outsidePayments.id, paymentId), eq(outsidePayments.invoiceId, invoiceId));
+      const isPayment = and(
+        eq(outsidePayments.id, paymentId),
+        eq(outsidePayments.invoiceId, invoiceId),
+      );
       const [payment] = await tx.select().from(outsidePayments).where(isPayment);
-      if (!payment) { throw Problem.notFound('payment'); }
-      if (payment.removedAt) { return; }
+      if (!payment) {
+        throw Problem.notFound('payment');
+      }
+      if (payment.removedAt) {
+        return;
+      }
       assertNotClosed(invoice);
       await tx.update(outsidePayments).set({ removedAt: this.clock.now() }).where(isPayment);
-      await tx.update(invoices).set({ amountPaidMinor: invoice.amountPaidMinor - payment.amountMinor }).where(eq(invoices.id, invoiceId));
+      await tx
+        .update(invoices)
+        .set({ amountPaidMinor: invoice.amountPaidMinor - payment.amountMinor })
+        .where(eq(invoices.id, invoiceId));
       const amount = formatAmount(payment.amountMinor, invoice.currency);
       await this.audit.recordEvent(tx, member, {
-        category: 'money', action: 'invoice.payment_removed', summary: `Removed an outside payment of ${amount} from invoice ${invoice.number}`, subject: { type: 'invoice', id: invoiceId } });
+        category: 'money',
+        action: 'invoice.payment_removed',
+        summary: `Removed an outside payment of ${amount} from invoice ${invoice.number}`,
+        subject: { type: 'invoice', id: invoiceId },
+      });
     });
   }
 

@@ -151,11 +151,19 @@ export class InvoicesController {
     @IdParam('invoiceId') invoiceId: string,
     @Body({ schema: outsidePaymentInputSchema }) body: OutsidePaymentInput,
   ): Promise<Invoice> {
-    await this.payments.recordOutsidePayment(member, invoiceId, body); return this.detail.getInvoice(member, invoiceId); }
+    await this.payments.recordOutsidePayment(member, invoiceId, body);
+    return this.detail.getInvoice(member, invoiceId);
+  }
 
   @Delete(':invoiceId/payments/:paymentId')
   @RequirePermission('invoice.manage')
   @Returns(invoiceSchema)
-  async removeOutsidePayment(@CurrentMember() member: Member, @IdParam('invoiceId') invoiceId: string, @IdParam('paymentId') paymentId: string): Promise<Invoice> {
-    await this.payments.removeOutsidePayment(member, invoiceId, paymentId); return this.detail.getInvoice(member, invoiceId); }
+  async removeOutsidePayment(
+    @CurrentMember() member: Member,
+    @IdParam('invoiceId') invoiceId: string,
+    @IdParam('paymentId') paymentId: string,
+  ): Promise<Invoice> {
+    await this.payments.removeOutsidePayment(member, invoiceId, paymentId);
+    return this.detail.getInvoice(member, invoiceId);
+  }
 }

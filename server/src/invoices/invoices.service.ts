@@ -71,8 +71,14 @@ export class InvoicesService {
       throw Problem.conflict('invoice_not_sent', 'Send the invoice before you send a reminder.');
     }
     const { number, totalMinor, currency } = await this.ensureOpen(tx, invoice);
-    if (invoice.status === 'draft') { await this.audit.recordEvent(tx, member, {
-category: 'sales', action: 'invoice.sent', summary: `Sent invoice ${number} for ${formatAmount(totalMinor, currency)}`, subject: { type: 'invoice', id: invoiceId } }); }
+    if (invoice.status === 'draft') {
+      await this.audit.recordEvent(tx, member, {
+        category: 'sales',
+        action: 'invoice.sent',
+        summary: `Sent invoice ${number} for ${formatAmount(totalMinor, currency)}`,
+        subject: { type: 'invoice', id: invoiceId },
+      });
+    }
     const contact = await findRecipient(tx, invoice);
     const recipient = { email: email ?? contact.email, sms: contact.phone, link: null }[channel];
     if (channel === 'email' && !recipient) {
@@ -133,7 +139,7 @@ category: 'sales', action: 'invoice.sent', summary: `Sent invoice ${number} for 
           payToken: createToken(),
           issuedAt: this.clock.now(),
           // The bare digits let `42` find INV-0042.
- searchText: createSearchText(number, number.replace(/^INV-0*/, ''), invoice.searchText),
+          searchText: createSearchText(number, number.replace(/^INV-0*/, ''), invoice.searchText),
         })
         .where(eq(invoices.id, invoice.id))
         .returning(),

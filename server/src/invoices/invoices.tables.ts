@@ -137,9 +137,11 @@ export const outsidePayments = pgTable(
       .references(() => invoices.id),
     amountMinor: column.amount().notNull(),
     method: text({ enum: OUTSIDE_PAYMENT_METHODS }).notNull(),
-    note: text(), createdBy: uuid().notNull(), createdAt: column.instant().notNull(),
-/** A removed payment keeps its row, so that a delayed repeat cannot record it again. */
-removedAt: column.instant(),
+    note: text(),
+    createdBy: uuid().notNull(),
+    createdAt: column.instant().notNull(),
+    /** A removed payment keeps its row, so that a delayed repeat cannot record it again. */
+    removedAt: column.instant(),
   },
   (table) => [index().on(table.invoiceId, table.createdAt)],
 );

@@ -28,8 +28,6 @@ interface StageRange {
   lastOffset: number;
 }
 
-
-
 function listStageRanges(settings: ReminderSettings): StageRange[] {
   const { daysBefore, remindsOnDueDate, daysAfter } = settings;
   const ranges: StageRange[] = [];
@@ -66,8 +64,12 @@ export class RemindersService {
     private readonly clock: Clock,
     private readonly audit: AuditService,
     private readonly deliveries: InvoiceDeliveriesService,
-    private readonly jobs: JobsService, businessDetails: BusinessDetailsService) {
-    businessDetails.registerTimeZoneListener((tx, businessId, timeZone) => this.moveNextRun(tx, businessId, timeZone));
+    private readonly jobs: JobsService,
+    businessDetails: BusinessDetailsService,
+  ) {
+    businessDetails.registerTimeZoneListener((tx, businessId, timeZone) =>
+      this.moveNextRun(tx, businessId, timeZone),
+    );
     jobs.registerPeriodicTask('send_invoice_reminders', () => this.sendDueReminders());
   }
 
@@ -101,9 +103,16 @@ export class RemindersService {
   }
 
   /** A run that is already due keeps its time. */
-  private async moveNextRun(tx: DbTransaction, businessId: string, timeZone: string): Promise<void> {
+  private async moveNextRun(
+    tx: DbTransaction,
+    businessId: string,
+    timeZone: string,
+  ): Promise<void> {
     const now = this.clock.now();
-    await tx.update(reminderSettings).set({ nextRunAt: getNextRunTime(now, timeZone) }).where(and(eq(reminderSettings.businessId, businessId), gt(reminderSettings.nextRunAt, now)));
+    await tx
+      .update(reminderSettings)
+      .set({ nextRunAt: getNextRunTime(now, timeZone) })
+      .where(and(eq(reminderSettings.businessId, businessId), gt(reminderSettings.nextRunAt, now)));
   }
 
   private async sendDueReminders(): Promise<void> {

@@ -33,7 +33,14 @@ class SuspenseCommand extends CommandRunner {
 
   async run(): Promise<void> {
     const rows = await this.database.db
-      .select({ entry: ledgerEntries, type: transactions.type, providerRef: sql`coalesce(${payments.providerRef}, ${railOperations.providerRef})` }).from(ledgerEntries).innerJoin(transactions, eq(transactions.id, ledgerEntries.transactionId)).leftJoin(railOperations, eq(railOperations.id, ledgerEntries.sourceId))
+      .select({
+        entry: ledgerEntries,
+        type: transactions.type,
+        providerRef: sql`coalesce(${payments.providerRef}, ${railOperations.providerRef})`,
+      })
+      .from(ledgerEntries)
+      .innerJoin(transactions, eq(transactions.id, ledgerEntries.transactionId))
+      .leftJoin(railOperations, eq(railOperations.id, ledgerEntries.sourceId))
       .leftJoin(payments, eq(payments.id, ledgerEntries.transactionId))
       .where(eq(ledgerEntries.account, 'suspense'))
       .orderBy(ledgerEntries.id);
@@ -44,7 +51,8 @@ class SuspenseCommand extends CommandRunner {
     console.table(
       rows.map(({ entry, type, providerRef }) => ({
         receivedAt: entry.createdAt.toISOString(),
-        businessId: entry.businessId, type,
+        businessId: entry.businessId,
+        type,
         amount: formatAmount(entry.amountMinor, entry.currency),
         providerRef,
       })),

@@ -36,7 +36,8 @@ export class QuickChargesService {
     @Inject(CONFIG) private readonly config: Config,
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly audit: AuditService, private readonly rail: RailService,
+    private readonly audit: AuditService,
+    private readonly rail: RailService,
     chargeResults: ChargeResultsService,
   ) {
     chargeResults.registerAcceptor(
@@ -86,17 +87,33 @@ export class QuickChargesService {
         businessId: member.business.id,
         token: createToken(),
         expiresAt: addMinutes(now, LIFETIME_MINUTES),
-        createdAt: now, });
+        createdAt: now,
+      });
       await this.audit.recordEvent(tx, member, {
-category: 'sales', action: 'quick_charge.created', summary: `Created a quick charge of ${formatAmount(input.amountMinor, input.currency)}` }); });
+        category: 'sales',
+        action: 'quick_charge.created',
+        summary: `Created a quick charge of ${formatAmount(input.amountMinor, input.currency)}`,
+      });
+    });
     return this.getCharge(member, id);
   }
 
   /** Returns the charge unchanged if it was paid first. */
   async cancelCharge(member: Member, chargeId: string): Promise<QuickCharge> {
-    await this.database.runInTransaction(async (tx) => { const [charge] = await tx.update(quickCharges).set({ status: 'cancelled' }).where(and(matchCharge(member, chargeId), eq(quickCharges.status, 'open'))).returning();
-    if (charge) { await this.audit.recordEvent(tx, member, {
-category: 'sales', action: 'quick_charge.cancelled', summary: `Cancelled a quick charge of ${formatAmount(charge.amountMinor, charge.currency)}` }); } });
+    await this.database.runInTransaction(async (tx) => {
+      const [charge] = await tx
+        .update(quickCharges)
+        .set({ status: 'cancelled' })
+        .where(and(matchCharge(member, chargeId), eq(quickCharges.status, 'open')))
+        .returning();
+      if (charge) {
+        await this.audit.recordEvent(tx, member, {
+          category: 'sales',
+          action: 'quick_charge.cancelled',
+          summary: `Cancelled a quick charge of ${formatAmount(charge.amountMinor, charge.currency)}`,
+        });
+      }
+    });
     return this.getCharge(member, chargeId);
   }
 }

@@ -133,7 +133,9 @@ export class ChargeResultsService {
     await tx.update(payments).set({ nextPollAt: null }).where(eq(payments.id, attempt.id));
     const isCancellation = result.failure.code === CANCELLATION_CODE;
     // A payer can still submit an abandoned attempt, and must then be told of its decline.
-    if (attempt.status === 'pending' || (attempt.status === 'cancelled' && !isCancellation)) { this.transactionsService.updateTransaction(tx, attempt, { status: isCancellation ? 'cancelled' : 'failed',
+    if (attempt.status === 'pending' || (attempt.status === 'cancelled' && !isCancellation)) {
+      this.transactionsService.updateTransaction(tx, attempt, {
+        status: isCancellation ? 'cancelled' : 'failed',
         counterpartyName: (!attempt.customerId && result.payerName) || attempt.counterpartyName,
         failureCode: isCancellation ? null : result.failure.code,
         failureReason: result.failure.reason,

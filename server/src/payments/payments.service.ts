@@ -81,8 +81,21 @@ export class PaymentsService {
   }
 
   /** Cancels a `pending` attempt, which frees what it reserved. Late money is still credited. */
-  async abandonAttempt(paymentId: string, failureReason: string): Promise<void> { await this.database.runInTransaction((tx) => this.cancelAttempt(tx, paymentId, failureReason)); }
+  async abandonAttempt(paymentId: string, failureReason: string): Promise<void> {
+    await this.database.runInTransaction((tx) => this.cancelAttempt(tx, paymentId, failureReason));
+  }
 
   /** `abandonAttempt` inside the caller's database transaction. Returns false if it had concluded. */
-  async cancelAttempt(tx: DbTransaction, paymentId: string, failureReason: string): Promise<boolean> { const transaction = await this.transactions.lockTransaction(tx, paymentId); if (transaction.status !== 'pending') { return false; } this.transactions.updateTransaction(tx, transaction, { status: 'cancelled', failureReason }); return true; }
+  async cancelAttempt(
+    tx: DbTransaction,
+    paymentId: string,
+    failureReason: string,
+  ): Promise<boolean> {
+    const transaction = await this.transactions.lockTransaction(tx, paymentId);
+    if (transaction.status !== 'pending') {
+      return false;
+    }
+    this.transactions.updateTransaction(tx, transaction, { status: 'cancelled', failureReason });
+    return true;
+  }
 }

@@ -46,7 +46,9 @@ export interface NewOperation {
 export type OutcomeHandler = (
   tx: DbTransaction,
   operation: RailOperationRow,
-  transaction: TransactionRow, isToSuspense: boolean) => Promise<TransactionChanges | void>;
+  transaction: TransactionRow,
+  isToSuspense: boolean,
+) => Promise<TransactionChanges | void>;
 
 /** The posting for each allowed transition. Any other result is a duplicate or out of order. */
 const TRANSITIONS: Partial<
@@ -157,7 +159,8 @@ export class RailOperationsService {
         .returning();
       const operation = getOnlyRow(rows);
       const transaction = await this.transactions.lockTransaction(tx, operation.transactionId);
-      const isToSuspense = step === 'reverse' && (await isBusinessDeleted(tx, operation.businessId));
+      const isToSuspense =
+        step === 'reverse' && (await isBusinessDeleted(tx, operation.businessId));
       const handleOutcome = this.outcomeHandlers.get(operation.kind);
       const overrides = await handleOutcome?.(tx, operation, transaction, isToSuspense);
       this.transactions.updateTransaction(tx, transaction, {
@@ -166,7 +169,10 @@ export class RailOperationsService {
         failureReason: operation.failure?.reason ?? null,
         ...overrides,
       });
-      await this.ledger.post(tx, isToSuspense ? createSuspenseReversal(operation) : createOperationPosting(operation, step));
+      await this.ledger.post(
+        tx,
+        isToSuspense ? createSuspenseReversal(operation) : createOperationPosting(operation, step),
+      );
     });
   }
 

@@ -20,7 +20,8 @@ export class RefundOutcomesService {
     private readonly transactions: TransactionsService,
     railOperations: RailOperationsService,
   ) {
-    railOperations.registerOutcomeHandler('refund', (tx, operation, refund, isToSuspense) => this.recordOutcome(tx, operation, refund, isToSuspense),
+    railOperations.registerOutcomeHandler('refund', (tx, operation, refund, isToSuspense) =>
+      this.recordOutcome(tx, operation, refund, isToSuspense),
     );
   }
 
@@ -28,7 +29,10 @@ export class RefundOutcomesService {
   private async recordOutcome(
     tx: DbTransaction,
     operation: RailOperationRow,
-    refund: TransactionRow, isToSuspense: boolean): Promise<void> { if (!refund.sourceId) {
+    refund: TransactionRow,
+    isToSuspense: boolean,
+  ): Promise<void> {
+    if (!refund.sourceId) {
       throw new Error(`Refund ${refund.id} has no sourceId`);
     }
     const payment = await this.transactions.lockTransaction(tx, refund.sourceId);

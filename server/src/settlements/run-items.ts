@@ -88,5 +88,8 @@ export async function releaseItems(
 
 /** Ends a settlement's items without another run, because their money went to suspense. */
 export async function closeItems(tx: DbTransaction, settlementId: string): Promise<void> {
-  await tx.update(settlementItems).set({ isLive: false }).where(eq(settlementItems.settlementId, settlementId));
+  await tx
+    .update(settlementItems)
+    .set({ isLive: false })
+    .where(eq(settlementItems.settlementId, settlementId));
 }

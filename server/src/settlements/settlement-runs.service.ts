@@ -18,7 +18,14 @@ import type { RailOperationRow } from '../rail-operations/rail-operations.tables
 import { TransactionsService } from '../transactions/transactions.service.js';
 import type { TransactionRow } from '../transactions/transactions.tables.js';
 import { findDefaultAccount } from './account-queries.js';
-import { closeItems, matchClearedItems, moveItemsToSettlement, releaseItems, sumRunItems, type RunTotals } from './run-items.js';
+import {
+  closeItems,
+  matchClearedItems,
+  moveItemsToSettlement,
+  releaseItems,
+  sumRunItems,
+  type RunTotals,
+} from './run-items.js';
 import { getRunTimes } from './run-times.js';
 import {
   createFailedNotification,
@@ -41,10 +48,15 @@ export class SettlementRunsService {
     private readonly ledger: LedgerService,
     private readonly notifier: NotifierService,
     private readonly railOperations: RailOperationsService,
-    private readonly transactions: TransactionsService, businessDetails: BusinessDetailsService) {
-    businessDetails.registerTimeZoneListener((tx, businessId, timeZone) => this.moveNextRuns(tx, businessId, timeZone));
+    private readonly transactions: TransactionsService,
+    businessDetails: BusinessDetailsService,
+  ) {
+    businessDetails.registerTimeZoneListener((tx, businessId, timeZone) =>
+      this.moveNextRuns(tx, businessId, timeZone),
+    );
     jobs.registerPeriodicTask('run_settlements', () => this.runDueSettlements());
-    railOperations.registerOutcomeHandler('settlement', (tx, operation, payout, isToSuspense) => this.recordOutcome(tx, operation, payout, isToSuspense),
+    railOperations.registerOutcomeHandler('settlement', (tx, operation, payout, isToSuspense) =>
+      this.recordOutcome(tx, operation, payout, isToSuspense),
     );
   }
 
@@ -62,9 +74,16 @@ export class SettlementRunsService {
   }
 
   /** A run that is already due keeps its time. */
-  private async moveNextRuns(tx: DbTransaction, businessId: string, timeZone: string): Promise<void> {
+  private async moveNextRuns(
+    tx: DbTransaction,
+    businessId: string,
+    timeZone: string,
+  ): Promise<void> {
     const now = this.clock.now();
-    await tx.update(wallets).set({ settlementDueAt: getRunTimes(now, timeZone).nextRunAt }).where(and(eq(wallets.businessId, businessId), gt(wallets.settlementDueAt, now)));
+    await tx
+      .update(wallets)
+      .set({ settlementDueAt: getRunTimes(now, timeZone).nextRunAt })
+      .where(and(eq(wallets.businessId, businessId), gt(wallets.settlementDueAt, now)));
   }
 
   private async runDueSettlements(): Promise<void> {
@@ -196,9 +215,15 @@ export class SettlementRunsService {
 
   private async recordOutcome(
     tx: DbTransaction,
-    operation: RailOperationRow, payout: TransactionRow, isToSuspense: boolean): Promise<void> {
- if (isToSuspense) { await closeItems(tx, payout.id); return; }
- if (operation.status === 'succeeded') {
+    operation: RailOperationRow,
+    payout: TransactionRow,
+    isToSuspense: boolean,
+  ): Promise<void> {
+    if (isToSuspense) {
+      await closeItems(tx, payout.id);
+      return;
+    }
+    if (operation.status === 'succeeded') {
       await this.notifier.notifyMembers(
         tx,
         createSettledNotification(payout, payout.counterpartyName),

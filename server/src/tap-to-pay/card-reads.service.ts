@@ -13,8 +13,6 @@ import { openCardReads } from './tap-to-pay.tables.js';
 
 const READ_TIMEOUT_SECONDS = 60;
 
-
-
 export function getReadDeadline(payment: TransactionRow): Date {
   return addSeconds(payment.createdAt, READ_TIMEOUT_SECONDS);
 }

@@ -37,7 +37,8 @@ function selectCandidates(
   );
   const rowFilter = filterKeys && inArray(transactions.filterKey, filterKeys);
   if (search) {
-    const parts = listSearchConditions(search).map((condition) =>
+    const conditions = listSearchConditions(search);
+    const parts = (conditions.length > 0 ? conditions : [sql`false`]).map((condition) =>
       selectNewest(and(scope, rowFilter, condition), rowCount),
     );
     return sql.join(parts, sql` union `);

@@ -1,9 +1,8 @@
 import { and, eq, inArray, like, or, sql, type SQL } from 'drizzle-orm';
 import { CURRENCIES, type CurrencyCode } from '../common/currencies.js';
-import { matchSearch } from '../database/search.js';
+import { matchWords } from '../database/search.js';
 import { parseAmount } from '../portable/money-text.js';
 import { transactions } from './transactions.tables.js';
-
 
 /** A whole reference, with or without its prefix and separators. */
 const WHOLE_REFERENCE_PATTERN = /^(?:TW[- ]?)?([0-9A-Z]{5})[- ]?([0-9A-Z]{5})$/;
@@ -37,6 +36,10 @@ export function listSearchConditions(search: string): SQL[] {
   const amountConditions = matchAmount(search);
   // Digits alone can also be an invoice number or the end of a card number.
   const isOnlyAmount = amountConditions.length > 0 && /[.,]/.test(search);
-  const textCondition = isOnlyAmount ? undefined : matchSearch(transactions.searchText, search);
- return [...matchReference(search), ...amountConditions, ...(textCondition ? [textCondition] : [])];
+  const textCondition = isOnlyAmount ? undefined : matchWords(transactions.searchText, search);
+  return [
+    ...matchReference(search),
+    ...amountConditions,
+    ...(textCondition ? [textCondition] : []),
+  ];
 }

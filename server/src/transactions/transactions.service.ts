@@ -156,9 +156,16 @@ export class TransactionsService {
     const values = MUTABLE_FIELDS.map((field) => next[field]);
     updateRow(tx, [...values, next.searchText, next.statusChangedAt, next.id]);
     updateTotals(tx, current, -1);
-    updateTotals(tx, next, 1); return next; }
+    updateTotals(tx, next, 1);
+    return next;
+  }
 
   /** Dates a row that has waited, so that the feed and the reports agree with the ledger. */
-  moveToCurrentTime(tx: DbTransaction, current: TransactionRow, timeZone: string): TransactionRow { const now = this.clock.now(); return this.updateTransaction(tx, current, { occurredAt: now, businessDate: getLocalDate(now, timeZone) });
+  moveToCurrentTime(tx: DbTransaction, current: TransactionRow, timeZone: string): TransactionRow {
+    const now = this.clock.now();
+    return this.updateTransaction(tx, current, {
+      occurredAt: now,
+      businessDate: getLocalDate(now, timeZone),
+    });
   }
 }

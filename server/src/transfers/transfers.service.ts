@@ -43,7 +43,8 @@ export class TransfersService {
     private readonly idempotency: IdempotencyService,
     private readonly pins: PinService,
     private readonly policy: ApprovalPolicyService,
-    private readonly quotes: QuotesService, private readonly transactionsService: TransactionsService,
+    private readonly quotes: QuotesService,
+    private readonly transactionsService: TransactionsService,
   ) {}
 
   async createTransfer(
@@ -76,7 +77,9 @@ export class TransfersService {
       ? await this.approvalRequests.getApproval(member, transfer.approvalId)
       : null;
     const result = { ...transfer, ...presentPricedTerms(transfer), ...details, approval };
-    return canViewAccountNumbers(member) ? result : { ...omitAccountNumber(result), approval: approval && omitAccountNumber(approval) };
+    return canViewAccountNumbers(member)
+      ? result
+      : { ...omitAccountNumber(result), approval: approval && omitAccountNumber(approval) };
   }
 
   /** Withdraws a request that is waiting for approval. */
@@ -131,8 +134,12 @@ export class TransfersService {
       ...pickPricedTerms(terms),
       status: 'processing',
     });
-    const transaction = this.transactionsService.moveToCurrentTime(tx, record.transaction, approver.business.timeZone);
- await this.execution.sendTransfer(tx, approver.business, { ...record, transaction });
+    const transaction = this.transactionsService.moveToCurrentTime(
+      tx,
+      record.transaction,
+      approver.business.timeZone,
+    );
+    await this.execution.sendTransfer(tx, approver.business, { ...record, transaction });
   }
 
   async applyRefusal(

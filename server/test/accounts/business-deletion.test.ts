@@ -14,7 +14,14 @@ import { createLink } from '../support/checkout.js';
 import { createSentInvoice } from '../support/invoices.js';
 import { fundWallet, getBalances, receivePayment, startPayment } from '../support/money.js';
 import { runOperatorCommand } from '../support/operator.js';
-import { addSettlementAccount, concludeOperation, getOperationId, listLedgerViolations, listSettlements, runNextSettlement } from '../support/settlements.js';
+import {
+  addSettlementAccount,
+  concludeOperation,
+  getOperationId,
+  listLedgerViolations,
+  listSettlements,
+  runNextSettlement,
+} from '../support/settlements.js';
 import { startTestServer } from '../support/test-server.js';
 import {
   addRecipient,
@@ -247,7 +254,9 @@ describe('a payout that is reversed after the deletion', () => {
 
     await server.rail.payouts.concludeOperation(operation.id, 'reversed');
 
-    expect(await server.db.select().from(transfers).where(eq(transfers.id, transfer.id))).toMatchObject([
+    expect(
+      await server.db.select().from(transfers).where(eq(transfers.id, transfer.id)),
+    ).toMatchObject([
       { status: 'reversed', failureReason: 'The receiving bank returned the money.' },
     ]);
   });

@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { createEmail, createOwner } from '../support/accounts.js';
 import { updateDetails } from '../support/businesses.js';
-import { createCustomer, createInvoice, createSentInvoice, recordOutsidePayment } from '../support/invoices.js';
+import {
+  createCustomer,
+  createInvoice,
+  createSentInvoice,
+  recordOutsidePayment,
+} from '../support/invoices.js';
 import { startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();

@@ -8,7 +8,12 @@ import { receivePayment } from '../support/money.js';
 import { buildSample, iterateMutations, OPERATIONS } from '../support/openapi.js';
 import { getRoleId } from '../support/team.js';
 import { startTestServer } from '../support/test-server.js';
-import { addRecipient, createQuote, createSchedule, NIGERIAN_ACCOUNT } from '../support/transfers.js';
+import {
+  addRecipient,
+  createQuote,
+  createSchedule,
+  NIGERIAN_ACCOUNT,
+} from '../support/transfers.js';
 
 const server = await startTestServer({ environment: { IP_RATE_LIMIT_FACTOR: '1000' } });
 
@@ -36,7 +41,16 @@ function listBadValues({ type, format, maximum, maxLength = 100 }, field: string
   if (type === 'string') {
     // U+FDFA expands to 18 characters under Unicode normalization.
     const longestText = '\ufdfa'.repeat(Math.min(maxLength, 200));
-    return ['', 'a\0b', '\ud800', "%_\\'", 'constructor', longestText, 'a'.repeat(5000), ['a', 'b']];
+    return [
+      '',
+      'a\0b',
+      '\ud800',
+      "%_\\'",
+      'constructor',
+      longestText,
+      'a'.repeat(5000),
+      ['a', 'b'],
+    ];
   }
   return [null, 'a\0b', [], {}, DEEP_NESTING_MARKER];
 }
@@ -87,7 +101,9 @@ function sendRequest(owner: TestMember, operation, { path, query, body }) {
     .set('Idempotency-Key', randomUUID());
   return body === undefined
     ? request
-    : request.type('json').send(JSON.stringify(body).replace(`"${DEEP_NESTING_MARKER}"`, DEEP_NESTING));
+    : request
+        .type('json')
+        .send(JSON.stringify(body).replace(`"${DEEP_NESTING_MARKER}"`, DEEP_NESTING));
 }
 
 it.each(OPERATIONS)('$operationId answers no bad input with a server error', async (operation) => {
@@ -95,7 +111,11 @@ it.each(OPERATIONS)('$operationId answers no bad input with a server error', asy
   const validRequest = await buildSample(operation.schema, createValueFinder(owner));
   const serverErrors: string[] = [];
 
-  for (const { field, value, sample } of iterateMutations(operation.schema, validRequest, listBadValues)) {
+  for (const { field, value, sample } of iterateMutations(
+    operation.schema,
+    validRequest,
+    listBadValues,
+  )) {
     const { status } = await sendRequest(owner, operation, sample);
     if (status >= 500) {
       serverErrors.push(`${status} for ${field} = ${JSON.stringify(value).slice(0, 40)}`);

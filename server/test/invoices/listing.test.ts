@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { createOwner, type TestMember } from '../support/accounts.js';
-import { createCustomer, createInvoice, createSentInvoice, recordOutsidePayment } from '../support/invoices.js';
+import {
+  createCustomer,
+  createInvoice,
+  createSentInvoice,
+  recordOutsidePayment,
+} from '../support/invoices.js';
 import { startTestServer } from '../support/test-server.js';
 
 const server = await startTestServer();

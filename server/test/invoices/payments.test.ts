@@ -173,7 +173,10 @@ describe('removing an outside payment', () => {
 
     await Promise.all([1, 2, 3].map(() => owner.api.delete(path).expect(200)));
 
-    expect(await getInvoice(owner, id)).toMatchObject({ amountPaidMinor: 4000, outsidePayments: [] });
+    expect(await getInvoice(owner, id)).toMatchObject({
+      amountPaidMinor: 4000,
+      outsidePayments: [],
+    });
   });
 
   it('is not undone by a delayed repeat of the recording', async () => {

@@ -30,7 +30,7 @@ export const OPERATIONS = Object.entries<object>(document.paths).flatMap(([path,
       ...(body && { body }),
     };
     const schema = { type: 'object', properties, required: Object.keys(properties) };
- return { operationId: operation.operationId, method, path, schema };
+    return { operationId: operation.operationId, method, path, schema };
   }),
 );
 
@@ -65,7 +65,12 @@ export function* iterateMutations(unresolvedSchema, sample, listValues, field = 
     }
   }
   for (const [name, property] of Object.entries(schema.properties ?? {})) {
-    for (const mutation of iterateMutations(property, sample?.[name], listValues, `${field}.${name}`)) {
+    for (const mutation of iterateMutations(
+      property,
+      sample?.[name],
+      listValues,
+      `${field}.${name}`,
+    )) {
       yield { ...mutation, sample: { ...sample, [name]: mutation.sample } };
     }
   }

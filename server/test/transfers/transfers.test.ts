@@ -7,7 +7,18 @@ import { LOGGER, type Logger } from '../../src/common/logger.js';
 import { addMember, createOwner, PIN, type TestMember } from '../support/accounts.js';
 import { fundWallet, getBalances, getTransaction } from '../support/money.js';
 import { startTestServer } from '../support/test-server.js';
-import { addRecipient, confirmQuote, createFundedOwner, createQuote, getRailOperation, getTransfer, GHANAIAN_ACCOUNT, listNotificationTitles, NIGERIAN_ACCOUNT, sendTransfer } from '../support/transfers.js';
+import {
+  addRecipient,
+  confirmQuote,
+  createFundedOwner,
+  createQuote,
+  getRailOperation,
+  getTransfer,
+  GHANAIAN_ACCOUNT,
+  listNotificationTitles,
+  NIGERIAN_ACCOUNT,
+  sendTransfer,
+} from '../support/transfers.js';
 
 const server = await startTestServer();
 
@@ -325,7 +336,9 @@ describe('the recipient’s full account number', () => {
     const owner = await createFundedOwner(server);
     await addMember(server, owner, 'finance');
     const thresholds = [{ currency: 'NGN', amountMinor: 1 }];
-    await owner.api.put('/approval-policy', { isRequiredForSchedules: false, thresholds, pin: PIN }).expect(200);
+    await owner.api
+      .put('/approval-policy', { isRequiredForSchedules: false, thresholds, pin: PIN })
+      .expect(200);
     const transfer = await sendTransfer(owner, 100_000);
 
     const { approval } = await getTransfer(await addMember(server, owner, 'viewer'), transfer);

@@ -1,9 +1,22 @@
 import type { ReactNode } from 'react';
 import { OUTSIDE_METHOD_LABELS } from '../../components/invoices/invoiceLabels';
 import { IconTile, ListCard, ListRow, Section } from '../../components/ui';
-import { useConfirm, useDates, useIsOnline, useMoneyFormatter, useOpenSubject, usePermissions, useToast } from '../../hooks';
+import {
+  useConfirm,
+  useDates,
+  useIsOnline,
+  useMoneyFormatter,
+  useOpenSubject,
+  usePermissions,
+  useToast,
+} from '../../hooks';
 import { useInvoiceMutation } from '../../hooks/useInvoices';
-import { removeOutsidePayment, type Invoice, type OutsidePayment, type Transaction } from '../../services/api';
+import {
+  removeOutsidePayment,
+  type Invoice,
+  type OutsidePayment,
+  type Transaction,
+} from '../../services/api';
 import { isUnpaid } from '../../utils/invoices';
 
 function OnlinePaymentRow({ payment }: { payment: Transaction }): ReactNode {
@@ -26,7 +39,10 @@ function OnlinePaymentRow({ payment }: { payment: Transaction }): ReactNode {
   );
 }
 
-interface OutsidePaymentRowProps { invoice: Invoice; payment: OutsidePayment; }
+interface OutsidePaymentRowProps {
+  invoice: Invoice;
+  payment: OutsidePayment;
+}
 
 function OutsidePaymentRow({ invoice, payment }: OutsidePaymentRowProps): ReactNode {
   const formatMoney = useMoneyFormatter();
@@ -35,7 +51,9 @@ function OutsidePaymentRow({ invoice, payment }: OutsidePaymentRowProps): ReactN
   const showToast = useToast();
   const canManage = usePermissions().hasPermission('invoice.manage');
   const canRemove = useIsOnline() && canManage && isUnpaid(invoice);
-  const removal = useInvoiceMutation(invoice.id, (path) => removeOutsidePayment({ path: { ...path, paymentId: payment.id } }));
+  const removal = useInvoiceMutation(invoice.id, (path) =>
+    removeOutsidePayment({ path: { ...path, paymentId: payment.id } }),
+  );
   const amount = formatMoney(payment.amountMinor, invoice.currency);
 
   async function confirmRemoval(): Promise<void> {
@@ -71,7 +89,9 @@ export function InvoicePayments({ invoice }: { invoice: Invoice }): ReactNode {
         {payments.map((payment) => (
           <OnlinePaymentRow key={payment.id} payment={payment} />
         ))}
-        {outsidePayments.map((payment) => (<OutsidePaymentRow key={payment.id} invoice={invoice} payment={payment} />))}
+        {outsidePayments.map((payment) => (
+          <OutsidePaymentRow key={payment.id} invoice={invoice} payment={payment} />
+        ))}
       </ListCard>
     </Section>
   );

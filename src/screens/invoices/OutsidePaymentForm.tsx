@@ -55,7 +55,8 @@ export function OutsidePaymentForm({ invoice, onDone }: OutsidePaymentFormProps)
   return (
     <>
       <Text color="textSubtle">
-        For money that you received outside Tillwell. It doesn’t change your Tillwell balance. Once the invoice is fully paid, you can’t undo it.
+        For money that you received outside Tillwell. It doesn’t change your Tillwell balance. Once
+        the invoice is fully paid, you can’t undo it.
       </Text>
       {invoice.isPaymentInProgress && (
         <Banner
