@@ -1,8 +1,9 @@
-import { mkdirSync, openSync } from 'node:fs';
+import { openSync } from 'node:fs';
 import pg from 'pg';
 import { migrateDatabase } from '../../src/migrate-database.js';
 import { createDatabase, dropDatabase } from '../databases.js';
 import { Cluster } from './cluster.js';
+import { compileServer } from './compile-server.js';
 import { FaultSchedule } from './fault-schedule.js';
 import { MailServer } from './mail-server.js';
 import { createMerchants } from './merchants.js';
@@ -27,12 +28,12 @@ function exitWithFailure(reason: string): never {
 
 setTimeout(() => exitWithFailure(`Exceeded ${timeoutMinutes} minutes`), timeoutMinutes * 60_000);
 
+compileServer();
 await dropDatabase(databaseUrl);
 await createDatabase(databaseUrl);
 await migrateDatabase(databaseUrl);
 const merchants = await createMerchants(settings);
 
-mkdirSync('build', { recursive: true });
 const logFileDescriptor = openSync(LOG_PATH, 'w');
 const pool = new pg.Pool({ connectionString: databaseUrl, max: 4 });
 const mailServer = new MailServer(settings.firstPort + 2);

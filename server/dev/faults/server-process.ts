@@ -1,5 +1,6 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { SERVER_ENTRY_POINT } from './compile-server.js';
 import { waitUntil } from './wait-until.js';
 
 /** What every server process receives at its start and on each change. */
@@ -16,8 +17,6 @@ export interface ServerProcessOptions {
   logFileDescriptor: number;
   getState: () => SharedState;
 }
-
-const ENTRY_POINT = new URL('server-main.ts', import.meta.url);
 
 /** Supervises one child process, and starts it again whenever it exits. */
 export class ServerProcess {
@@ -54,7 +53,8 @@ export class ServerProcess {
 
   private startChild(): ChildProcess {
     const { role, seed, environment, logFileDescriptor } = this.options;
-    const child = fork(ENTRY_POINT, [role, `${seed}:${this.startCount++}`], {
+    const child = fork(SERVER_ENTRY_POINT, [role, `${seed}:${this.startCount++}`], {
+      execArgv: [],
       env: { ...process.env, ...environment },
       stdio: ['ignore', logFileDescriptor, logFileDescriptor, 'ipc'],
     });

@@ -88,7 +88,8 @@ export async function runWorkload(options: WorkloadOptions): Promise<JournalEntr
       const [entry] = await Promise.all([runOperation(index), faults.injectFaults(index)]);
       journal.push(entry);
       if (journal.length % (settings.operationCount / 10) === 0) {
-        console.log(`${journal.length} operations, ${cluster.killCount} kills`);
+        const seconds = Math.round(process.uptime());
+        console.log(`${seconds} s: ${journal.length} operations, ${cluster.killCount} kills`);
       }
     }
   }
