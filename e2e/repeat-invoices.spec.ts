@@ -18,7 +18,7 @@ test('sets up a weekly invoice, which is emailed on its date', async ({ page, ac
   await advanceDays(2);
   await page.reload();
 
-  await expect(page.getByRole('button', { name: /INV-0001.*₦9,000.00/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /₦9,000.00 INV-0001/ })).toBeVisible();
   await waitForEmail(customer.email!, /INV-0001/);
 });
 

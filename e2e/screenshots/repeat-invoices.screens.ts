@@ -64,7 +64,7 @@ test('repeat invoices', async ({ page, account }) => {
   await getButton(page, 'Save changes').waitFor();
   await captureScreen(page, 'repeat-invoice-editor');
   await page.getByText(/We email each invoice/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'repeat-invoice-editor-timing');
+  await captureScreen(page, 'repeat-invoice-editor-summary');
 
   await page.goto('/repeat-invoices');
   await page.getByRole('radio', { name: 'Paused' }).click();

@@ -10,22 +10,29 @@ const INFORMAL_NAMES: Record<string, string[]> = {
   ZA: ['RSA'],
 };
 
-const COUNTRY_LABELS = COUNTRIES.map(({ code, name }) => {
-  const names = [
-    code,
-    name,
-    isoCountries.alpha2ToAlpha3(code),
-    ...NAME_LANGUAGES.flatMap((language) =>
-      isoCountries.getName(code, language, { select: 'all' }),
-    ),
-    ...(INFORMAL_NAMES[code] ?? []),
-  ];
-  return { code, labels: new Set(names.flatMap((text) => (text ? normalizeLabel(text) : []))) };
-});
+function indexCountryCodes(): Map<string, Set<string>> {
+  const codesByLabel = new Map<string, Set<string>>();
+  for (const { code, name } of COUNTRIES) {
+    const names = [
+      code,
+      name,
+      isoCountries.alpha2ToAlpha3(code) ?? code,
+      ...NAME_LANGUAGES.flatMap(
+        (language) => isoCountries.getName(code, language, { select: 'all' }) ?? [],
+      ),
+      ...(INFORMAL_NAMES[code] ?? []),
+    ];
+    for (const label of names.map(normalizeLabel)) {
+      codesByLabel.set(label, new Set(codesByLabel.get(label)).add(code));
+    }
+  }
+  return codesByLabel;
+}
+
+const CODES_BY_LABEL = indexCountryCodes();
 
 /** Returns the ISO 3166 code for a country's name or code, unless `text` fits none or several. */
 export function findCountryCode(text: string): string | undefined {
-  const label = normalizeLabel(text);
-  const matches = COUNTRY_LABELS.filter(({ labels }) => labels.has(label));
-  return matches.length === 1 ? matches[0]?.code : undefined;
+  const [code, otherCode] = CODES_BY_LABEL.get(normalizeLabel(text)) ?? [];
+  return otherCode ? undefined : code;
 }

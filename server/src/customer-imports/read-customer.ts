@@ -23,7 +23,7 @@ const FORMULA_ERROR = /^#(N\/A|NAME\?|[A-Z/0]+!)$/;
 const LOST_LETTER = /\ufffd|\?\p{L}/u;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+?\d+$/i;
 const SUMMARY_LINE =
-  /^(#|(grand |sub)?totals?\b|(generated|exported|printed)\b|\d+ (customers|rows|records)\b)/i;
+  /^(#|(grand |sub)?totals?\b|(generated|exported|printed)\b|\d+ (customers|rows|records)\b|[^\p{L}\p{N}]+$)/iu;
 /** Google Contacts joins several values of one field with this separator. */
 const VALUE_SEPARATOR = ':::';
 
@@ -83,11 +83,9 @@ function assertAligned(
       `It has more cells than there are headings. Put quotation marks around text that contains “${delimiter}”.`,
     );
   }
-  if (
-    columnIndexes.name.some(
-      (index) => cells[index]?.includes(delimiter) && /[\r\n]/.test(cells[index]),
-    )
-  ) {
+  const containsWholeRow = (cell: string): boolean =>
+    /[\r\n]/.test(cell.trim()) && cell.split(delimiter, headings.length).length === headings.length;
+  if (columnIndexes.name.some((index) => containsWholeRow(cells[index] ?? ''))) {
     throw new RowError(
       'A stray quotation mark (") has joined it with the rows below. Remove the mark.',
     );
@@ -162,6 +160,12 @@ function parsePhone(text: string, countryCode: string): string {
   return phone;
 }
 
+function findPhoneCountry(phone: string | null): string | undefined {
+  const region = phone && parsePhoneNumberFromString(phone)?.country;
+  // Some telephone regions, such as Ascension Island, are not ISO 3166 countries.
+  return region ? findCountryCode(region) : undefined;
+}
+
 /** A row without a country takes its phone number's country, or else `defaultCountry`. */
 export function readCustomer(sheet: Sheet, cells: string[], defaultCountry: string): RowReading {
   const nameText = getName(sheet, cells);
@@ -173,10 +177,7 @@ export function readCustomer(sheet: Sheet, cells: string[], defaultCountry: stri
     const statedCountry = countryText ? parseCountry(countryText) : undefined;
     const phoneText = getOptionalValue(sheet, cells, 'phone');
     const phone = phoneText ? parsePhone(phoneText, statedCountry ?? defaultCountry) : null;
-    const country =
-      statedCountry ??
-      findCountryCode(parsePhoneNumberFromString(phone ?? '')?.country ?? '') ??
-      defaultCountry;
+    const country = statedCountry ?? findPhoneCountry(phone) ?? defaultCountry;
     return { customer: { name, email, phone, country } };
   } catch (error) {
     if (!(error instanceof RowError)) {

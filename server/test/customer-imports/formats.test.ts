@@ -100,6 +100,7 @@ describe('a rejected row', () => {
     ['"Efua,,,\nAda",,,', 'stray quotation mark'],
     [HEADER, 'repeats the headings'],
     ['Total: 1,,,', 'a total or a note'],
+    ['-----', 'a total or a note'],
   ])('%s', async (row, reason) => {
     const preview = await requestPreview(`${HEADER}\n${row}`);
 
@@ -138,6 +139,12 @@ describe('a refused file', () => {
       detail: expect.stringContaining(message),
     });
   });
+});
+
+it('joins the lines of a name that has a line break', async () => {
+  const preview = await requestPreview(`${HEADER}\n"Mensah,\nEfua",,,`);
+
+  expect(preview.addedRows).toMatchObject([{ name: 'Mensah, Efua' }]);
 });
 
 it('reads NA as Namibia', async () => {

@@ -19,7 +19,7 @@ function ImportGuide(): ReactNode {
         message="Choose a CSV file from Excel, Google Sheets, Numbers or your contacts. You’ll check it before anyone is added."
       />
       <Card title="Columns, in any order">
-        <DetailRow label="Name" value="Or first and last name" />
+        <DetailRow label="Name" value="Full, or first and last" />
         <DetailRow label="Email" value="Optional" />
         <DetailRow label="Phone" value="Optional" />
         <DetailRow label="Country" value={`${countryName} if empty`} />

@@ -146,16 +146,15 @@ export function ImportPreview({
           icon="error-outline"
           tone="warning"
           title={`${formatCount(rejectedCount, 'row')} can’t be added`}
-          message="Fix the file and choose it again, now or later. No one is added twice."
+          message="Fix the file and import it again. No one is added twice."
           onPress={() => setOutcome('rejected')}
         />
       )}
       {ignoredHeadings.length > 0 && (
         <Banner
           icon="view-column"
-          tone="neutral"
-          title="Columns left out"
-          message={ignoredHeadings.join(', ')}
+          tone="info"
+          message={`Columns left out: ${ignoredHeadings.join(', ')}`}
         />
       )}
       <Pills

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useForm, useWatch, type Control } from 'react-hook-form';
+import { useForm, useFormState, useWatch, type Control } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 import { FormScreen, QueryGate } from '../../components/common';
-import { StepperField } from '../../components/form';
+import { FieldError, StepperField } from '../../components/form';
 import { InvoiceFields } from '../../components/invoices/InvoiceFields';
 import type { InvoiceFormProps } from '../../components/invoices/invoiceForm';
 import { FormTotalRows } from '../../components/invoices/InvoiceTotalRows';
@@ -43,6 +43,13 @@ function TimingSummary({ control }: { control: Control<SeriesFormValues> }): Rea
   );
 }
 
+/** The form is longer than the screen, so an invalid field can be out of view. */
+function InvalidFieldNotice({ control }: { control: Control<SeriesFormValues> }): ReactNode {
+  const { errors } = useFormState({ control });
+  const hasFieldError = Object.keys(errors).some((name) => name !== 'root');
+  return hasFieldError && <FieldError message="Check the fields marked above." />;
+}
+
 interface SeriesEditorProps {
   /** Omit it for a new series. */
   seriesId?: string;
@@ -71,7 +78,12 @@ function SeriesEditor({ seriesId, defaultValues }: SeriesEditorProps): ReactNode
       title={seriesId ? EDIT_TITLE : NEW_TITLE}
       form={form}
       offlineMessage="Repeat invoices need a connection"
-      footer={<FormTotalRows form={invoiceForm} />}
+      footer={
+        <>
+          <InvalidFieldNotice control={form.control} />
+          <FormTotalRows form={invoiceForm} />
+        </>
+      }
       submit={{
         label: seriesId ? 'Save changes' : 'Start repeating',
         onPress: submit,
@@ -81,6 +93,8 @@ function SeriesEditor({ seriesId, defaultValues }: SeriesEditorProps): ReactNode
       {seriesId && (
         <Banner icon="info" tone="info" message="Changes apply to future invoices only." />
       )}
+      <RecurrenceFields control={form.control} isRepeating frequencies={FREQUENCIES} />
+      <Divider />
       <InvoiceFields
         form={invoiceForm}
         dueField={
@@ -93,8 +107,6 @@ function SeriesEditor({ seriesId, defaultValues }: SeriesEditorProps): ReactNode
           />
         }
       />
-      <Divider />
-      <RecurrenceFields control={form.control} isRepeating frequencies={FREQUENCIES} />
       <TimingSummary control={form.control} />
     </FormScreen>
   );
