@@ -1,15 +1,12 @@
-import { and, between, desc, eq } from 'drizzle-orm';
+import { and, between, eq } from 'drizzle-orm';
 import type { CurrencyCode } from '../common/currencies.js';
 import type { DateRange } from '../common/local-date.js';
-import { customers } from '../customers/customers.tables.js';
 import type { Executor } from '../database/database.js';
 import { locations } from '../locations/locations.tables.js';
 import { matchDateRange, sumColumn, sumRows } from '../transactions/totals.js';
-import { customerTotals, feedTotals } from '../transactions/totals.tables.js';
+import { feedTotals } from '../transactions/totals.tables.js';
 import { listBucketRanges, type ReportPeriod } from './report-period.js';
-import type { NamedTotal, Total } from './reports.schemas.js';
-
-const TOP_CUSTOMER_COUNT = 10;
+import type { Total } from './reports.schemas.js';
 
 export interface ReportScope {
   businessId: string;
@@ -91,50 +88,4 @@ export async function selectBucketAmounts(
       'amountMinor',
     ),
   );
-}
-
-/** True if the range holds every payment of one calendar year, and no other. */
-function isWholeYear({ from, to }: DateRange, today: string): boolean {
-  const yearEnd = `${from.slice(0, 4)}-12-31`;
-  return from.endsWith('-01-01') && (to === yearEnd || (to >= today && to < yearEnd));
-}
-
-/** A calendar year is read from the ranking index. Any other range sums each customer's rows. */
-export function selectTopCustomers(
-  db: Executor,
-  { businessId, currency, range }: ReportScope,
-  today: string,
-): Promise<NamedTotal[]> {
-  const { customerId, amountMinor, transactionCount, period, startDate } = customerTotals;
-  const scope = and(
-    eq(customerTotals.businessId, businessId),
-    eq(customerTotals.currency, currency),
-  );
-  const ranking = isWholeYear(range, today)
-    ? db
-        .select({ customerId, amountMinor, transactionCount })
-        .from(customerTotals)
-        .where(and(scope, eq(period, 'year'), eq(startDate, range.from)))
-        .orderBy(desc(amountMinor), desc(customerId))
-    : db
-        .select({
-          customerId,
-          amountMinor: sumColumn(amountMinor).as('amount_minor'),
-          transactionCount: sumColumn(transactionCount).as('transaction_count'),
-        })
-        .from(customerTotals)
-        .where(and(scope, matchDateRange(customerTotals, range)))
-        .groupBy(customerId)
-        .orderBy(desc(sumColumn(amountMinor)), desc(customerId));
-  const top = ranking.limit(TOP_CUSTOMER_COUNT).as('top');
-  return db
-    .select({
-      id: top.customerId,
-      name: customers.name,
-      amountMinor: top.amountMinor,
-      count: top.transactionCount,
-    })
-    .from(top)
-    .innerJoin(customers, eq(customers.id, top.customerId))
-    .orderBy(desc(top.amountMinor), desc(top.customerId));
 }

@@ -11,10 +11,10 @@ import { listBucketRanges, resolvePeriod } from './report-period.js';
 import {
   selectBucketAmounts,
   selectGroupTotals,
-  selectTopCustomers,
   type GroupTotal,
 } from './report-queries.js';
 import type { NamedTotal, Report, ReportQuery, Total } from './reports.schemas.js';
+import { selectTopCustomers } from './top-customers.js';
 
 function sumTotals(totals: Total[]): Total {
   return { amountMinor: sumRows(totals, 'amountMinor'), count: sumRows(totals, 'count') };
@@ -95,7 +95,7 @@ export class ReportsService {
         selectGroupTotals(db, scope),
         selectBucketAmounts(db, scope, interval),
         selectBucketAmounts(db, { ...scope, range: previousRange }, interval),
-        permissions.includes('customer.view') ? selectTopCustomers(db, scope, today) : [],
+        permissions.includes('customer.view') ? selectTopCustomers(db, scope) : [],
         permissions.includes('invoice.view')
           ? selectUnpaidTotals(db, business.id, today)
           : undefined,

@@ -58,6 +58,7 @@ export const customerTotals = pgTable(
       name: 'customer_totals_key',
       columns: [table.businessId, table.currency, table.period, table.startDate, table.customerId],
     }),
+    index('customer_totals_customer_index').on(table.customerId, table.period, table.startDate),
     index('customer_totals_ranking_index')
       .on(table.businessId, table.currency, table.startDate, table.amountMinor, table.customerId)
       .where(sql`${table.period} = 'year'`),

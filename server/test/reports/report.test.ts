@@ -152,6 +152,19 @@ describe('figures', () => {
     },
   );
 
+  it('ranks a customer first who is small in each calendar year of the range', async () => {
+    const owner = await createOwner(server);
+    for (let index = 0; index < 31; index++) {
+      const { id: customerId } = await createCustomer(owner);
+      await addPaymentOn(owner, '2026-06-01', 1000, { customerId });
+    }
+    const { id: customerId } = await createCustomer(owner);
+    await addPaymentOn(owner, '2026-12-20', 600, { customerId });
+    await addPaymentOn(owner, '2027-01-05', 600, { customerId });
+    const { byCustomer } = await getReport(owner, { from: '2026-01-12', to: '2027-01-11' });
+    expect(byCustomer[0]).toMatchObject({ id: customerId, amountMinor: 1200, count: 2 });
+  });
+
   it('leaves a customer’s later payments out of a range that starts on 1 January', async () => {
     const owner = await createOwner(server);
     const { id: customerId } = await createCustomer(owner);
