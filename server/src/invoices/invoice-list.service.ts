@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { and, count, sql } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import type { Member } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
+import type { CurrencyCode } from '../common/currencies.js';
 import { getLocalDate } from '../common/local-date.js';
 import { Database } from '../database/database.js';
 import { Keyset, type Page } from '../database/pagination.js';
@@ -14,6 +15,7 @@ import type {
   ReceivableTotals,
 } from './invoices.schemas.js';
 import { invoices, type InvoiceRow } from './invoices.tables.js';
+import { selectReceivables } from './receivable-totals.js';
 
 const NEWEST_FIRST = new Keyset(invoices.createdAt, invoices.id, 'descending');
 const EARLIEST_DUE_FIRST = new Keyset(invoices.dueDate, invoices.id, 'ascending');
@@ -79,27 +81,20 @@ export class InvoiceListService {
     return keyset.createPage(summaries, query.limit, (row) => row[sortField]);
   }
 
-  /** Reads only unpaid invoices, so its cost does not grow with the paid ones. */
-  private async sumReceivables(
-    businessId: string,
-    today: string,
-    filter: InvoiceFilter,
-  ): Promise<ReceivableTotals[]> {
-    const balance = sql`${invoices.totalMinor} - ${invoices.amountPaidMinor}`;
-    const isOverdue = sql`${invoices.dueDate} < ${today}`;
+  private sumReceivables(businessId: string, today: string, filter: InvoiceFilter): Promise<ReceivableTotals[]> {
+    const currency = sql<CurrencyCode>`currency`;
+    const sumOverdue = (value: SQL): SQL<number> =>
+      sql`coalesce(sum(${value}) filter (where due_date < ${today}), 0)`.mapWith(Number);
     return this.database.db
       .select({
-        currency: invoices.currency,
-        outstandingMinor: sql`sum(${balance})`.mapWith(Number),
-        outstandingCount: count(),
-        overdueMinor: sql`coalesce(sum(${balance}) filter (where ${isOverdue}), 0)`.mapWith(Number),
-        overdueCount: sql`count(*) filter (where ${isOverdue})`.mapWith(Number),
+        currency,
+        outstandingMinor: sql`sum(balance_minor)`.mapWith(Number),
+        outstandingCount: sql`sum(invoice_count)`.mapWith(Number),
+        overdueMinor: sumOverdue(sql`balance_minor`),
+        overdueCount: sumOverdue(sql`invoice_count`),
       })
-      .from(invoices)
-      .where(
-        buildInvoiceFilter(businessId, today, { ...filter, status: 'unpaid', search: undefined }),
-      )
-      .groupBy(invoices.currency)
-      .orderBy(invoices.currency);
+      .from(selectReceivables(businessId, filter))
+      .groupBy(currency)
+      .orderBy(currency);
   }
 }

@@ -1,28 +1,35 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import { AuditService } from '../audit/audit.service.js';
 import type { Member } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
 import { formatAmount } from '../common/currencies.js';
 import { Problem } from '../common/problem.js';
-import { Database, type DbTransaction } from '../database/database.js';
-import { defineStatement } from '../database/statement.js';
+import { Database, definePreparedQuery, type DbTransaction } from '../database/database.js';
 import { ChargeResultsService } from '../payments/charge-results.service.js';
 import { lockInvoice } from './invoice-queries.js';
 import { getBalanceMinor } from './invoice-state.js';
 import type { OutsidePaymentInput } from './invoices.schemas.js';
 import { assertNotClosed, InvoicesService } from './invoices.service.js';
 import { invoices, outsidePayments, type InvoiceRow } from './invoices.tables.js';
+import { updateReceivables } from './receivable-totals.js';
 
-/** Adds $2 to an open invoice whose balance covers it, and closes the invoice at a zero balance. */
-const addPayment = defineStatement(
-  'add_invoice_payment',
-  `update invoices
-   set amount_paid_minor = amount_paid_minor + $2,
-       status = case when amount_paid_minor + $2 = total_minor then 'paid' else status end,
-       closed_at = case when amount_paid_minor + $2 = total_minor then $3::timestamptz end
-   where id = $1 and status = 'sent' and amount_paid_minor + $2 <= total_minor`,
-);
+/** Adds the amount to an open invoice whose balance covers it, and closes it at a zero balance. */
+const addPayment = definePreparedQuery((db) => {
+  const paidMinor = sql`${invoices.amountPaidMinor} + ${sql.placeholder('amountMinor')}`;
+  const isPaid = eq(invoices.totalMinor, paidMinor);
+  const { businessId, currency, dueDate, status } = invoices;
+  return db
+    .update(invoices)
+    .set({
+      amountPaidMinor: paidMinor,
+      status: sql`case when ${isPaid} then 'paid' else ${status} end`,
+      closedAt: sql`case when ${isPaid} then ${sql.placeholder('now')}::timestamptz end`,
+    })
+    .where(and(eq(invoices.id, sql.placeholder('invoiceId')), eq(status, 'sent'), gte(invoices.totalMinor, paidMinor)))
+    .returning({ businessId, currency, dueDate, status })
+    .prepare('add_invoice_payment');
+});
 
 function assertPayable(invoice: InvoiceRow, amountMinor: number): void {
   const balanceMinor = getBalanceMinor(invoice);
@@ -105,6 +112,7 @@ export class InvoicePaymentsService {
         .update(invoices)
         .set({ amountPaidMinor: invoice.amountPaidMinor - payment.amountMinor })
         .where(eq(invoices.id, invoiceId));
+      updateReceivables(tx, invoice, { invoiceCount: 0, balanceMinor: payment.amountMinor });
       const amount = formatAmount(payment.amountMinor, invoice.currency);
       await this.audit.recordEvent(tx, member, {
         category: 'money',
@@ -134,6 +142,12 @@ export class InvoicePaymentsService {
     invoiceId: string | null,
     amountMinor: number,
   ): Promise<boolean> {
-    return (await addPayment(tx, [invoiceId, amountMinor, this.clock.now()])) === 1;
+    const [invoice] = await addPayment(tx).execute({ invoiceId, amountMinor, now: this.clock.now() });
+    if (!invoice) {
+      return false;
+    }
+    const invoiceCount = invoice.status === 'paid' ? -1 : 0;
+    updateReceivables(tx, invoice, { invoiceCount, balanceMinor: -amountMinor });
+    return true;
   }
 }

@@ -11,6 +11,7 @@ import { createSearchText } from '../portable/search-text.js';
 import { RateLimitsService, type RateLimit } from '../rate-limits/rate-limits.service.js';
 import { InvoiceDeliveriesService } from './invoice-deliveries.service.js';
 import { findRecipient, lockInvoice } from './invoice-queries.js';
+import { getBalanceMinor } from './invoice-state.js';
 import type { DeliveryInput } from './invoices.schemas.js';
 import {
   invoiceCounters,
@@ -19,6 +20,7 @@ import {
   type InvoiceRow,
 } from './invoices.tables.js';
 import { ItemSuggestionsService } from './item-suggestions.service.js';
+import { updateReceivables } from './receivable-totals.js';
 
 export interface DeliveryRequest extends Pick<InvoiceDeliveryRow, 'kind' | 'channel'> {
   email?: DeliveryInput['email'];
@@ -110,6 +112,7 @@ export class InvoicesService {
         .update(invoices)
         .set({ status: 'cancelled', closedAt: this.clock.now() })
         .where(eq(invoices.id, invoiceId));
+      updateReceivables(tx, invoice, { invoiceCount: -1, balanceMinor: -getBalanceMinor(invoice) });
       await this.audit.recordEvent(tx, member, {
         category: 'money',
         action: 'invoice.cancelled',
@@ -130,6 +133,7 @@ export class InvoicesService {
     }
     const number = await this.allocateNumber(tx, invoice.businessId);
     await this.suggestions.recordItems(tx, invoice);
+    updateReceivables(tx, invoice, { invoiceCount: 1, balanceMinor: invoice.totalMinor });
     return getOnlyRow(
       await tx
         .update(invoices)

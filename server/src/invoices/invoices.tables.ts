@@ -63,9 +63,11 @@ export const invoices = pgTable(
     const listOrder = [table.createdAt, table.id] as const;
     return [
       index('invoices_list_index').on(table.businessId, ...listOrder),
-      index('invoices_status_index').on(table.businessId, table.status, ...listOrder),
+      // The last two columns let `overdue` and a currency filter skip rows without reading them.
+      index('invoices_status_index').on(table.businessId, table.status, ...listOrder, table.dueDate, table.currency),
       index('invoices_currency_index').on(table.businessId, table.currency, ...listOrder),
       index('invoices_customer_index').on(table.customerId, ...listOrder),
+      index('invoices_customer_status_index').on(table.customerId, table.status, ...listOrder),
       index('invoices_due_date_index').on(table.businessId, table.dueDate, table.id),
       index('invoices_status_due_date_index').on(
         table.businessId,
@@ -89,6 +91,19 @@ export const invoices = pgTable(
 );
 
 export type InvoiceRow = typeof invoices.$inferSelect;
+
+/** Sums of the invoices with the status `sent`, by due date. Only `updateReceivables` writes it. */
+export const receivableTotals = pgTable(
+  'receivable_totals',
+  {
+    businessId: uuid().notNull(),
+    currency: column.currency().notNull(),
+    dueDate: date().notNull(),
+    invoiceCount: integer().notNull(),
+    balanceMinor: column.amount().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.businessId, table.currency, table.dueDate] })],
+);
 
 /** Incremented in the transaction that issues an invoice, so a rollback leaves no gap. */
 export const invoiceCounters = pgTable('invoice_counters', {

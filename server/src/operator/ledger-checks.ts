@@ -94,4 +94,18 @@ export const LEDGER_CHECKS: LedgerCheck[] = [
       join settlement_items using (transaction_id, is_reversal)
       where is_live`,
   },
+  {
+    invariant: 'Every receivable total equals its open invoices',
+    violations: sql`
+      select * from receivable_totals
+      full join (
+        select business_id, currency, due_date, count(*) as open_count,
+          sum(total_minor - amount_paid_minor) as sum_minor
+        from invoices
+        where status = 'sent'
+        group by business_id, currency, due_date
+      ) open_invoices using (business_id, currency, due_date)
+      where (invoice_count, balance_minor) is distinct from
+        (coalesce(open_count, 0), coalesce(sum_minor, 0))`,
+  },
 ];

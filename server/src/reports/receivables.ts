@@ -1,9 +1,8 @@
-import { count, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { CurrencyCode } from '../common/currencies.js';
 import { addLocalDays } from '../common/local-date.js';
 import type { Executor } from '../database/database.js';
-import { buildInvoiceFilter } from '../invoices/invoice-filter.js';
-import { invoices } from '../invoices/invoices.tables.js';
+import { selectReceivables } from '../invoices/receivable-totals.js';
 import { sumRows } from '../transactions/totals.js';
 import type { AgedReceivables, Total } from './reports.schemas.js';
 
@@ -18,35 +17,34 @@ const AGES: { age: AgedReceivables['age']; minDayCount?: number; maxDayCount?: n
 
 interface UnpaidTotal extends Total {
   currency: CurrencyCode;
-  dueDate: string;
+  /** An index into `AGES`. */
+  ageIndex: number;
 }
 
-/** Sums the balances of unpaid invoices for each currency and due date. */
+/** Sums the balances of unpaid invoices for each currency and age. */
 export function selectUnpaidTotals(
   db: Executor,
   businessId: string,
   today: string,
 ): Promise<UnpaidTotal[]> {
+  const minDayCounts = AGES.flatMap(({ minDayCount }) => minDayCount ?? []);
   return db
     .select({
-      currency: invoices.currency,
-      dueDate: invoices.dueDate,
-      amountMinor: sql`sum(${invoices.totalMinor} - ${invoices.amountPaidMinor})`.mapWith(Number),
-      count: count(),
+      currency: sql<CurrencyCode>`currency`,
+      ageIndex: sql<number>`width_bucket(${today}::date - due_date, ${sql.param(minDayCounts)}::integer[])`.as('age_index'),
+      amountMinor: sql`sum(balance_minor)`.mapWith(Number),
+      count: sql`sum(invoice_count)`.mapWith(Number),
     })
-    .from(invoices)
-    .where(buildInvoiceFilter(businessId, today, { status: 'unpaid' }))
-    .groupBy(invoices.currency, invoices.dueDate);
+    .from(selectReceivables(businessId, {}))
+    .groupBy(sql`currency`, sql`age_index`);
 }
 
 /** @param totals Totals in one currency. */
 export function groupByAge(totals: UnpaidTotal[], today: string): AgedReceivables[] {
-  return AGES.map(({ age, minDayCount, maxDayCount }) => {
+  return AGES.map(({ age, minDayCount, maxDayCount }, index) => {
     const dueFrom = maxDayCount === undefined ? undefined : addLocalDays(today, -maxDayCount);
     const dueTo = minDayCount === undefined ? undefined : addLocalDays(today, -minDayCount);
-    const rows = totals.filter(
-      ({ dueDate }) => dueDate >= (dueFrom ?? dueDate) && dueDate <= (dueTo ?? dueDate),
-    );
+    const rows = totals.filter(({ ageIndex }) => ageIndex === index);
     return {
       age,
       dueFrom,

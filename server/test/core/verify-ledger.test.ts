@@ -38,6 +38,10 @@ it.each([
     'Every reserved balance equals its processing rail operations',
     'update wallets set reserved_minor = 1',
   ],
+  [
+    'Every receivable total equals its open invoices',
+    `insert into receivable_totals select id, 'NGN', '2027-01-25', 1, 100 from businesses`,
+  ],
   ['Every report total equals its transactions', 'update transactions set fee_minor = 1'],
 ])('detects a breach of "%s"', async (invariant, statement) => {
   expect(await listBrokenInvariants(statement)).toContain(invariant);

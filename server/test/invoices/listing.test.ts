@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { verifyLedger } from '../../src/operator/verify-ledger.js';
 import { createOwner, type TestMember } from '../support/accounts.js';
 import {
   createCustomer,
@@ -69,6 +70,14 @@ describe('totals', () => {
         overdueCount: 0,
       },
     ]);
+  });
+
+  it('agree with the invoices after payments and cancellations', async () => {
+    await createInvoiceBook();
+
+    const results = await verifyLedger(server.db);
+
+    expect(results.flatMap((result) => result.violations)).toEqual([]);
   });
 
   it('follow the customer filter', async () => {
