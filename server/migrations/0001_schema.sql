@@ -180,6 +180,15 @@ CREATE TABLE "outside_payments" (
 	"removed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "receivable_totals" (
+	"business_id" uuid NOT NULL,
+	"currency" text NOT NULL,
+	"due_date" date NOT NULL,
+	"invoice_count" integer NOT NULL,
+	"balance_minor" bigint NOT NULL,
+	CONSTRAINT "receivable_totals_business_id_currency_due_date_pk" PRIMARY KEY("business_id","currency","due_date")
+);
+--> statement-breakpoint
 CREATE TABLE "reminder_settings" (
 	"business_id" uuid PRIMARY KEY NOT NULL,
 	"days_before" smallint,
@@ -719,9 +728,10 @@ CREATE INDEX "customers_search_index" ON "customers" USING gin ("business_id","s
 CREATE INDEX "deletion_requests_created_at_index" ON "deletion_requests" USING btree ("created_at") WHERE "deletion_requests"."status" = 'received';--> statement-breakpoint
 CREATE INDEX "invoice_deliveries_invoice_id_created_at_index" ON "invoice_deliveries" USING btree ("invoice_id","created_at");--> statement-breakpoint
 CREATE INDEX "invoices_list_index" ON "invoices" USING btree ("business_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "invoices_status_index" ON "invoices" USING btree ("business_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_status_index" ON "invoices" USING btree ("business_id","status","created_at","id","due_date","currency");--> statement-breakpoint
 CREATE INDEX "invoices_currency_index" ON "invoices" USING btree ("business_id","currency","created_at","id");--> statement-breakpoint
 CREATE INDEX "invoices_customer_index" ON "invoices" USING btree ("customer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_customer_status_index" ON "invoices" USING btree ("customer_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "invoices_due_date_index" ON "invoices" USING btree ("business_id","due_date","id");--> statement-breakpoint
 CREATE INDEX "invoices_status_due_date_index" ON "invoices" USING btree ("business_id","status","due_date","id");--> statement-breakpoint
 CREATE INDEX "invoices_search_index" ON "invoices" USING gin ("business_id","search_text" gin_trgm_ops);--> statement-breakpoint
@@ -768,6 +778,7 @@ CREATE INDEX "terminals_business_id_index" ON "terminals" USING btree ("business
 CREATE INDEX "terminals_request_id_index" ON "terminals" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "terminals_location_id_index" ON "terminals" USING btree ("location_id");--> statement-breakpoint
 CREATE INDEX "top_up_batches_business_id_created_at_id_index" ON "top_up_batches" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "customer_totals_customer_index" ON "customer_totals" USING btree ("customer_id","period","start_date");--> statement-breakpoint
 CREATE INDEX "customer_totals_ranking_index" ON "customer_totals" USING btree ("business_id","currency","start_date","amount_minor","customer_id") WHERE "customer_totals"."period" = 'year';--> statement-breakpoint
 CREATE INDEX "transactions_feed_index" ON "transactions" USING btree ("business_id","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "transactions_filter_index" ON "transactions" USING btree ("business_id","filter_key","occurred_at","id");--> statement-breakpoint

@@ -81,7 +81,11 @@ export class InvoiceListService {
     return keyset.createPage(summaries, query.limit, (row) => row[sortField]);
   }
 
-  private sumReceivables(businessId: string, today: string, filter: InvoiceFilter): Promise<ReceivableTotals[]> {
+  private sumReceivables(
+    businessId: string,
+    today: string,
+    filter: InvoiceFilter,
+  ): Promise<ReceivableTotals[]> {
     const currency = sql<CurrencyCode>`currency`;
     const sumOverdue = (value: SQL): SQL<number> =>
       sql`coalesce(sum(${value}) filter (where due_date < ${today}), 0)`.mapWith(Number);

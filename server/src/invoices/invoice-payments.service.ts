@@ -26,7 +26,13 @@ const addPayment = definePreparedQuery((db) => {
       status: sql`case when ${isPaid} then 'paid' else ${status} end`,
       closedAt: sql`case when ${isPaid} then ${sql.placeholder('now')}::timestamptz end`,
     })
-    .where(and(eq(invoices.id, sql.placeholder('invoiceId')), eq(status, 'sent'), gte(invoices.totalMinor, paidMinor)))
+    .where(
+      and(
+        eq(invoices.id, sql.placeholder('invoiceId')),
+        eq(status, 'sent'),
+        gte(invoices.totalMinor, paidMinor),
+      ),
+    )
     .returning({ businessId, currency, dueDate, status })
     .prepare('add_invoice_payment');
 });
@@ -142,7 +148,11 @@ export class InvoicePaymentsService {
     invoiceId: string | null,
     amountMinor: number,
   ): Promise<boolean> {
-    const [invoice] = await addPayment(tx).execute({ invoiceId, amountMinor, now: this.clock.now() });
+    const [invoice] = await addPayment(tx).execute({
+      invoiceId,
+      amountMinor,
+      now: this.clock.now(),
+    });
     if (!invoice) {
       return false;
     }

@@ -64,7 +64,13 @@ export const invoices = pgTable(
     return [
       index('invoices_list_index').on(table.businessId, ...listOrder),
       // The last two columns let `overdue` and a currency filter skip rows without reading them.
-      index('invoices_status_index').on(table.businessId, table.status, ...listOrder, table.dueDate, table.currency),
+      index('invoices_status_index').on(
+        table.businessId,
+        table.status,
+        ...listOrder,
+        table.dueDate,
+        table.currency,
+      ),
       index('invoices_currency_index').on(table.businessId, table.currency, ...listOrder),
       index('invoices_customer_index').on(table.customerId, ...listOrder),
       index('invoices_customer_status_index').on(table.customerId, table.status, ...listOrder),

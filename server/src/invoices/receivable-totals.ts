@@ -30,7 +30,12 @@ export function updateReceivables(
  */
 export function selectReceivables(
   businessId: string,
-  { customerId, currency, dueFrom, dueTo }: Pick<InvoiceFilter, 'customerId' | 'currency' | 'dueFrom' | 'dueTo'>,
+  {
+    customerId,
+    currency,
+    dueFrom,
+    dueTo,
+  }: Pick<InvoiceFilter, 'customerId' | 'currency' | 'dueFrom' | 'dueTo'>,
 ): SQL {
   const table = customerId ? invoices : receivableTotals;
   const condition = and(

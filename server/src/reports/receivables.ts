@@ -31,7 +31,10 @@ export function selectUnpaidTotals(
   return db
     .select({
       currency: sql<CurrencyCode>`currency`,
-      ageIndex: sql<number>`width_bucket(${today}::date - due_date, ${sql.param(minDayCounts)}::integer[])`.as('age_index'),
+      ageIndex:
+        sql<number>`width_bucket(${today}::date - due_date, ${sql.param(minDayCounts)}::integer[])`.as(
+          'age_index',
+        ),
       amountMinor: sql`sum(balance_minor)`.mapWith(Number),
       count: sql`sum(invoice_count)`.mapWith(Number),
     })

@@ -8,11 +8,7 @@ import { isKeptInBalance } from '../transactions/net-amount.js';
 import { sumRows } from '../transactions/totals.js';
 import { groupByAge, selectUnpaidTotals } from './receivables.js';
 import { listBucketRanges, resolvePeriod } from './report-period.js';
-import {
-  selectBucketAmounts,
-  selectGroupTotals,
-  type GroupTotal,
-} from './report-queries.js';
+import { selectBucketAmounts, selectGroupTotals, type GroupTotal } from './report-queries.js';
 import type { NamedTotal, Report, ReportQuery, Total } from './reports.schemas.js';
 import { selectTopCustomers } from './top-customers.js';
 

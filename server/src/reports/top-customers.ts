@@ -22,7 +22,11 @@ function listYearStarts({ from, to }: DateRange): string[] {
 }
 
 /** Ranks the customers whose rows match `filter` by their sum over the range. */
-function rankCustomers(db: Executor, scope: ReportScope, filter: SQL | undefined): Promise<NamedTotal[]> {
+function rankCustomers(
+  db: Executor,
+  scope: ReportScope,
+  filter: SQL | undefined,
+): Promise<NamedTotal[]> {
   const top = db
     .select({
       customerId,
@@ -30,13 +34,24 @@ function rankCustomers(db: Executor, scope: ReportScope, filter: SQL | undefined
       count: sumColumn(transactionCount).as('transaction_count'),
     })
     .from(customerTotals)
-    .where(and(filter, eq(customerTotals.currency, scope.currency), matchDateRange(customerTotals, scope.range)))
+    .where(
+      and(
+        filter,
+        eq(customerTotals.currency, scope.currency),
+        matchDateRange(customerTotals, scope.range),
+      ),
+    )
     .groupBy(customerId)
     .orderBy(desc(sumColumn(amountMinor)), desc(customerId))
     .limit(TOP_CUSTOMER_COUNT)
     .as('top');
   return db
-    .select({ id: top.customerId, name: customers.name, amountMinor: top.amountMinor, count: top.count })
+    .select({
+      id: top.customerId,
+      name: customers.name,
+      amountMinor: top.amountMinor,
+      count: top.count,
+    })
     .from(top)
     .innerJoin(customers, eq(customers.id, top.customerId))
     .orderBy(desc(top.amountMinor), desc(top.customerId));
@@ -54,7 +69,11 @@ function matchCustomers(customerIds: SQLWrapper): SQL {
  */
 async function rankLargeCustomers(db: Executor, scope: ReportScope): Promise<NamedTotal[]> {
   const { businessId, currency, range } = scope;
-  const isYearRow = and(eq(customerTotals.businessId, businessId), eq(customerTotals.currency, currency), eq(period, 'year'));
+  const isYearRow = and(
+    eq(customerTotals.businessId, businessId),
+    eq(customerTotals.currency, currency),
+    eq(period, 'year'),
+  );
   const middleDate = addLocalDays(range.from, Math.floor(countDays(range) / 2));
   const sampleIds = db
     .select({ customerId })
@@ -68,7 +87,13 @@ async function rankLargeCustomers(db: Executor, scope: ReportScope): Promise<Nam
   const candidateIds = db
     .select({ customerId })
     .from(customerTotals)
-    .where(and(isYearRow, inArray(startDate, yearStarts), gte(amountMinor, Math.floor(boundMinor / yearStarts.length))));
+    .where(
+      and(
+        isYearRow,
+        inArray(startDate, yearStarts),
+        gte(amountMinor, Math.floor(boundMinor / yearStarts.length)),
+      ),
+    );
   return rankCustomers(db, scope, matchCustomers(candidateIds));
 }
 
