@@ -22,7 +22,7 @@ interface AmountTextProps {
 /** Draws the caret after the last typed character: before, inside or after the fraction. */
 function AmountText({ parts, typedText, fontSize, hasCaret }: AmountTextProps): ReactNode {
   const styles = useStyles();
-  const typedFractionLength = /[.,]\d{0,2}$/.exec(typedText)?.[0].length ?? 0;
+  const typedFractionLength = hasCaret ? (/[.,]\d{0,2}$/.exec(typedText)?.[0].length ?? 0) : 0;
   const heroProps = { variant: 'hero', allowFontScaling: false } as const;
   const fractionStyle = { fontSize: fontSize * FRACTION_SCALE, letterSpacing: 0 };
   return (
