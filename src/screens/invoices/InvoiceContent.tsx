@@ -41,7 +41,7 @@ export function InvoiceContent({ invoice }: { invoice: Invoice }): ReactNode {
           />
         )}
         {amountPaidMinor > 0 && isUnpaid(invoice) && (
-          <DetailRow label="Balance" value={formatMoney(invoice.balanceMinor, currency)} />
+          <DetailRow label="Amount due" value={formatMoney(invoice.balanceMinor, currency)} />
         )}
         {refundedMinor > 0 && (
           <DetailRow label="Refunded" value={formatMoney(refundedMinor, currency)} />

@@ -70,7 +70,7 @@ export function OutsidePaymentForm({ invoice, onDone }: OutsidePaymentFormProps)
           name="amountMinor"
           label="Amount received"
           currency={invoice.currency}
-          hint={`Balance: ${balance}`}
+          hint={`Amount due: ${balance}`}
           required="Enter the amount that you received."
         />
       ) : (
