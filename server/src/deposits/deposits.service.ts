@@ -80,7 +80,7 @@ export class DepositsService {
   async cancelDeposit(member: Member, depositId: string): Promise<Deposit> {
     const { amountMinor, currency } = await this.getDeposit(member, depositId);
     await this.database.runInTransaction(async (tx) => {
-      if (await this.paymentsService.cancelAttempt(tx, depositId, 'This deposit was cancelled.')) {
+      if (await this.paymentsService.cancelAttempt(tx, depositId, 'This was cancelled.')) {
         await this.audit.recordEvent(tx, member, {
           category: 'money',
           action: 'deposit.cancelled',

@@ -37,7 +37,7 @@ export function DetailRow({
         color={valueColor ?? (onPress && !icon ? 'brand' : 'text')}
         align="right"
         isTabular={isEmphasized}
-        style={styles.value}
+        style={value.includes(' ') ? styles.value : styles.unbreakableValue}
       >
         {value}
       </Text>
@@ -50,6 +50,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   // Extends the touch target to 44 points without changing the spacing of the rows.
   pressable: { paddingVertical: spacing.md, marginVertical: -spacing.md },
-  label: { maxWidth: '55%' },
+  label: { flexShrink: 1, maxWidth: '55%' },
   value: { flex: 1, minWidth: 0 },
+  // The label wraps instead, so that an amount does not break between its digits.
+  unbreakableValue: { flexGrow: 1, flexShrink: 0, maxWidth: '75%' },
 });
