@@ -4,7 +4,7 @@ import { radii, spacing, tones, useTheme, type Tone } from '../../theme';
 import type { IconName } from '../../types/icons';
 import { TextButton, type Action } from './Button';
 import { Icon } from './Icon';
-import { Stack } from './Stack';
+import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -41,7 +41,7 @@ export function Banner({
       ]}
     >
       <Icon name={icon} color={foreground} />
-      <Stack flex={1} gap="none" align="flex-start">
+      <Stack flex={1} gap="none">
         {title && (
           <Text variant="strong" color={foreground}>
             {title}
@@ -52,7 +52,11 @@ export function Banner({
             {message}
           </Text>
         )}
-        {action && <TextButton {...action} hasArrow color={foreground} />}
+        {action && (
+          <Row>
+            <TextButton {...action} hasArrow color={foreground} />
+          </Row>
+        )}
       </Stack>
       {onPress && <Icon name="chevron-right" color={foreground} />}
     </Container>

@@ -35,11 +35,11 @@ function ShortfallBanner({
       <Sheet title="Your balance may run short" isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <Card>
           <DetailRow
-            label={`Missing by ${formatDayAndMonth(date)}`}
+            label={`Needed by ${formatDayAndMonth(date)}`}
             value={formatMoney(missingMinor, currency)}
           />
           <DetailRow
-            label={`Missing over ${dayCount} days`}
+            label={`Needed within ${dayCount} days`}
             value={formatMoney(totalMissingMinor, currency)}
           />
         </Card>
