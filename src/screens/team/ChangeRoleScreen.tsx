@@ -64,7 +64,10 @@ function RoleChangeForm({
       form={form}
       submit={{ label: 'Save', onPress: submit, disabled: !form.formState.isDirty }}
     >
-      <CounterpartyCard name={getMemberName(member)} description={`Current role: ${member.roleName}`} />
+      <CounterpartyCard
+        name={getMemberName(member)}
+        description={`Current role: ${member.roleName}`}
+      />
       <RoleField control={form.control} name="roleId" roleList={roleList} />
     </FormScreen>
   );
