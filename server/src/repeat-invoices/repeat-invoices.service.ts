@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, type SQL } from 'drizzle-orm';
 import { BusinessDetailsService } from '../businesses/business-details.service.js';
 import type { Member } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
@@ -16,11 +16,16 @@ import {
   SeriesStateService,
 } from './series-state.service.js';
 
+/** Bounds the mail that runs send, which no rate limit covers. */
+const MAX_OPEN_SERIES_COUNT = 500;
+
 const RECURRENCE_FIELDS = ['frequency', 'startDate', 'localTime', 'endDate'] as const;
 
 function isSameRecurrence(first: Recurrence, second: Recurrence): boolean {
   return RECURRENCE_FIELDS.every((field) => first[field] === second[field]);
 }
+
+function matchOpenSeries(businessId: string): SQL | undefined { return and(eq(repeatInvoices.businessId, businessId), ne(repeatInvoices.status, 'ended')); }
 
 function assertNotEnded({ status }: SeriesRow): void {
   if (status === 'ended') {
@@ -122,7 +127,7 @@ export class RepeatInvoicesService {
     await tx
       .update(repeatInvoices)
       .set({ ...buildStatusColumns(null), updatedAt: this.clock.now() })
-      .where(and(eq(repeatInvoices.businessId, businessId), ne(repeatInvoices.status, 'ended')));
+      .where(matchOpenSeries(businessId));
   }
 
   private changeSeries(
@@ -146,8 +151,8 @@ export class RepeatInvoicesService {
     id: string,
     { recurrence, ...content }: SeriesInput,
   ): Promise<void> {
-    const now = this.clock.now();
-    const [nextRun] = planRuns(recurrence, member.business.timeZone, now);
+    if ((await tx.$count(repeatInvoices, matchOpenSeries(member.business.id))) >= MAX_OPEN_SERIES_COUNT) { throw Problem.conflict('too_many_repeat_invoices', `You can have ${MAX_OPEN_SERIES_COUNT} repeat invoices. End one first.`); }
+const now = this.clock.now(); const [nextRun] = planRuns(recurrence, member.business.timeZone, now);
     const [series] = await tx
       .insert(repeatInvoices)
       .values({
