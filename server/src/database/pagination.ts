@@ -19,6 +19,20 @@ export function createPageSchema<Item extends z.ZodType>(
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
+const BATCH_SIZE = 500;
+
+/** Yields every item of a keyset-paginated list, with one page in memory at a time. */
+export async function* readAllPages<Item>(
+  loadPage: (query: { cursor?: string; limit: number }) => Promise<Page<Item>>,
+): AsyncGenerator<Item> {
+  let cursor: string | undefined;
+  do {
+    const page = await loadPage({ cursor, limit: BATCH_SIZE });
+    yield* page.items;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}
+
 const instantSchema = z.iso.datetime().regex(/^[12]/);
 const dateSchema = z.iso.date().regex(/^[12]/);
 const textSchema = z.string().refine((text) => !text.includes('\0'));

@@ -2,10 +2,8 @@ import { Readable } from 'node:stream';
 import { StreamableFile } from '@nestjs/common';
 import { stringify } from 'csv-stringify';
 import { CURRENCIES, type CurrencyCode } from '../common/currencies.js';
-import type { Page } from '../database/pagination.js';
 import { formatDecimal } from '../portable/money-text.js';
 
-const BATCH_SIZE = 500;
 
 /** Options for one csv-stringify field. Without them, `-150.00` would be escaped as a formula. */
 type AmountCell = { value: string; escape_formulas: false };
@@ -20,17 +18,6 @@ export function createAmountCell(amountMinor: number, currency: CurrencyCode): A
   };
 }
 
-/** Yields every item of a keyset-paginated list, with one page in memory at a time. */
-export async function* readAllPages<Item>(
-  loadPage: (query: { cursor?: string; limit: number }) => Promise<Page<Item>>,
-): AsyncGenerator<Item> {
-  let cursor: string | undefined;
-  do {
-    const page = await loadPage({ cursor, limit: BATCH_SIZE });
-    yield* page.items;
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-}
 
 /** Streams `rows` as fast as the client reads them. The byte order mark makes Excel read UTF-8. */
 export function createCsvFile<Row>(

@@ -3,13 +3,14 @@ import type { StatementEntry, StatementPeriod } from '../balances/statements.sch
 import { StatementsService } from '../balances/statements.service.js';
 import type { Member } from '../common/caller.js';
 import { formatLocalTime } from '../common/local-date.js';
+import { readAllPages } from '../database/pagination.js';
 import type { SettlementItem } from '../settlements/settlements.schemas.js';
 import { SettlementsService } from '../settlements/settlements.service.js';
 import { FeedService } from '../transactions/feed.service.js';
 import { getNetAmount, getSignedAmount } from '../transactions/net-amount.js';
 import type { TransactionFilters } from '../transactions/transactions.schemas.js';
 import { COMPLETED_STATUSES, type TransactionRow } from '../transactions/transactions.tables.js';
-import { createAmountCell, createCsvFile, readAllPages, type CsvColumns } from './csv.js';
+import { createAmountCell, createCsvFile, type CsvColumns } from './csv.js';
 import { METHOD_LABELS } from '../rail/method-labels.js';
 import { SOURCE_LABELS, STATUS_LABELS, TYPE_LABELS } from './labels.js';
 

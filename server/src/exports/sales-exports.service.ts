@@ -3,9 +3,10 @@ import type { Member } from '../common/caller.js';
 import { getLocalDate } from '../common/local-date.js';
 import type { Customer } from '../customers/customers.schemas.js';
 import { CustomersService } from '../customers/customers.service.js';
+import { readAllPages } from '../database/pagination.js';
 import { InvoiceListService, type ListedInvoice } from '../invoices/invoice-list.service.js';
 import type { InvoiceFilter } from '../invoices/invoices.schemas.js';
-import { createAmountCell, createCsvFile, readAllPages, type CsvColumns } from './csv.js';
+import { createAmountCell, createCsvFile, type CsvColumns } from './csv.js';
 import type { CustomerExportQuery } from './exports.schemas.js';
 import { INVOICE_STATUS_LABELS } from './labels.js';
 

@@ -42,13 +42,7 @@ export class PaymentPollerService {
     }
   }
 
-  private async pollDuePayments(): Promise<void> {
-    let duePayments: PaymentRow[];
-    do {
-      duePayments = await this.claimDuePayments();
-      await this.jobs.processEach(duePayments, (payment) => this.pollPayment(payment));
-    } while (duePayments.length >= POLL_BATCH_SIZE);
-  }
+  private pollDuePayments(): Promise<void> { return this.jobs.processClaimedRows(() => this.claimDuePayments(), POLL_BATCH_SIZE, (payment) => this.pollPayment(payment)); }
 
   private claimDuePayments(): Promise<PaymentRow[]> {
     const { db } = this.database;

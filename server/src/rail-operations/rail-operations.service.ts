@@ -190,13 +190,7 @@ export class RailOperationsService {
       : this.applyResult(id, result));
   }
 
-  private async pollDueOperations(): Promise<void> {
-    let operations: RailOperationRow[];
-    do {
-      operations = await this.claimDueOperations();
-      await this.jobs.processEach(operations, (operation) => this.pollOperation(operation));
-    } while (operations.length >= POLL_BATCH_SIZE);
-  }
+  private pollDueOperations(): Promise<void> { return this.jobs.processClaimedRows(() => this.claimDueOperations(), POLL_BATCH_SIZE, (operation) => this.pollOperation(operation)); }
 
   /** Moving `nextPollAt` claims the rows, and makes them due again if this process dies. */
   private claimDueOperations(): Promise<RailOperationRow[]> {

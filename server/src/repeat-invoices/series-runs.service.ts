@@ -7,7 +7,7 @@ import { addLocalDays, formatLocalDate, getLocalDate } from '../common/local-dat
 import { resolveDueOccurrences } from '../common/recurrence.js';
 import { customers } from '../customers/customers.tables.js';
 import { Database, getOnlyRow, type DbTransaction } from '../database/database.js';
-import { Keyset } from '../database/pagination.js';
+import { Keyset, readAllPages } from '../database/pagination.js';
 import { InvoiceDraftsService } from '../invoices/invoice-drafts.service.js';
 import { InvoicesService } from '../invoices/invoices.service.js';
 import { JobsService } from '../jobs/jobs.service.js';
@@ -20,7 +20,7 @@ import {
   SeriesStateService,
 } from './series-state.service.js';
 
-const BATCH_SIZE = 100;
+
 
 const MOST_OVERDUE_FIRST = new Keyset(repeatInvoices.nextRunAt, repeatInvoices.id, 'ascending');
 
@@ -46,20 +46,10 @@ export class SeriesRunsService {
   private async runDueSeries(): Promise<void> {
     const { id, businessId, status, nextRunAt } = repeatInvoices;
     const isDue = and(eq(status, 'active'), lte(nextRunAt, this.clock.now()));
-    let cursor: string | undefined;
-    do {
-      const rows = await this.database.db
-        .select({ id, businessId, nextRunAt })
-        .from(repeatInvoices)
-        .where(and(isDue, MOST_OVERDUE_FIRST.startAfter(cursor)))
-        .orderBy(...MOST_OVERDUE_FIRST.orderBy)
-        .limit(BATCH_SIZE + 1);
-      const page = MOST_OVERDUE_FIRST.createPage(rows, BATCH_SIZE, (row) => row.nextRunAt ?? '');
-      await this.jobs.processEach(page.items, (row) =>
-        this.database.runInTransaction((tx) => this.runSeries(tx, row.businessId, row.id)),
-      );
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
+    const dueSeries = readAllPages(async ({ cursor, limit }) => {
+ const rows = await this.database.db.select({ id, businessId, nextRunAt }).from(repeatInvoices).where(and(isDue, MOST_OVERDUE_FIRST.startAfter(cursor))).orderBy(...MOST_OVERDUE_FIRST.orderBy).limit(limit + 1);
+ return MOST_OVERDUE_FIRST.createPage(rows, limit, (row) => row.nextRunAt ?? ''); });
+ await this.jobs.processEach(dueSeries, (row) => this.database.runInTransaction((tx) => this.runSeries(tx, row.businessId, row.id)));
   }
 
   /** The invoice, its queued mail and the series' next run commit together, under the row lock. */

@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createCsvFile, readAllPages } from '../../src/exports/csv.js';
+import { readAllPages } from '../database/pagination.js';
 import { addMember, createOwner, type TestMember } from '../support/accounts.js';
 import { downloadCsv, sumCsvColumn } from '../support/csv.js';
 import { addFeedRow } from '../support/feed.js';

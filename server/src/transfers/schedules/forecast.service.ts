@@ -105,13 +105,7 @@ export class ForecastService {
     });
   }
 
-  private async checkImminentRuns(): Promise<void> {
-    let claimedSchedules: ScheduleRow[];
-    do {
-      claimedSchedules = await this.claimImminentSchedules();
-      await this.jobs.processEach(claimedSchedules, (schedule) => this.notifyOfShortfall(schedule));
-    } while (claimedSchedules.length >= BATCH_SIZE);
-  }
+  private checkImminentRuns(): Promise<void> { return this.jobs.processClaimedRows(() => this.claimImminentSchedules(), BATCH_SIZE, (schedule) => this.notifyOfShortfall(schedule)); }
 
   /** Moving `nextForecastAt` claims the rows, and repeats the check in case the balance falls. */
   private claimImminentSchedules(): Promise<ScheduleRow[]> {

@@ -6,7 +6,7 @@ import { formatAmount } from '../../common/currencies.js';
 import { Problem } from '../../common/problem.js';
 import { getRunTime, resolveDueOccurrences } from '../../common/recurrence.js';
 import { Database, type DbTransaction } from '../../database/database.js';
-import { Keyset } from '../../database/pagination.js';
+import { Keyset, readAllPages } from '../../database/pagination.js';
 import { JobsService } from '../../jobs/jobs.service.js';
 import { QuotesService } from '../quotes/quotes.service.js';
 import { pickTerms, type PricedTerms } from '../terms.js';
@@ -20,7 +20,7 @@ import { findCreator } from './find-creator.js';
 import { buildNextRunColumns, ScheduleStateService } from './schedule-state.service.js';
 import { schedules, type ScheduleRow } from './schedules.tables.js';
 
-const BATCH_SIZE = 100;
+
 
 const MOST_OVERDUE_FIRST = new Keyset(schedules.nextRunAt, schedules.id, 'ascending');
 
@@ -78,18 +78,10 @@ export class ScheduleRunsService {
 
   private async runDueSchedules(): Promise<void> {
     const isDue = and(eq(schedules.status, 'active'), lte(schedules.nextRunAt, this.clock.now()));
-    let cursor: string | undefined;
-    do {
-      const rows = await this.database.db
-        .select()
-        .from(schedules)
-        .where(and(isDue, MOST_OVERDUE_FIRST.startAfter(cursor)))
-        .orderBy(...MOST_OVERDUE_FIRST.orderBy)
-        .limit(BATCH_SIZE + 1);
-      const page = MOST_OVERDUE_FIRST.createPage(rows, BATCH_SIZE, (row) => row.nextRunAt ?? '');
-      await this.jobs.processEach(page.items, (schedule) => this.runSchedule(schedule));
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
+    const dueSchedules = readAllPages(async ({ cursor, limit }) => {
+ const rows = await this.database.db.select().from(schedules).where(and(isDue, MOST_OVERDUE_FIRST.startAfter(cursor))).orderBy(...MOST_OVERDUE_FIRST.orderBy).limit(limit + 1);
+ return MOST_OVERDUE_FIRST.createPage(rows, limit, (row) => row.nextRunAt ?? ''); });
+ await this.jobs.processEach(dueSchedules, (schedule) => this.runSchedule(schedule));
   }
 
   /** A refusal rolls back the attempt, so a second transaction records the failed run. */
