@@ -1,22 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
 import type { Member } from '../common/caller.js';
+import { selectMemberName } from '../common/member-name.js';
 import { Database } from '../database/database.js';
 import { Keyset, type Page } from '../database/pagination.js';
 import { invitations } from '../team/team.tables.js';
-import { users, type UserRow } from '../users/users.tables.js';
 import type { AuditEntry, AuditQuery } from './audit.schemas.js';
 import { auditEvents } from './audit.tables.js';
 
 const NEWEST_FIRST = new Keyset(auditEvents.createdAt, auditEvents.id, 'descending');
 
-const actors = alias(users, 'actors');
-const targets = alias(users, 'targets');
-
-function getUserName(user: Pick<UserRow, 'email' | 'displayName' | 'deletedAt'>): string {
-  return user.deletedAt ? 'Deleted user' : (user.displayName ?? user.email);
-}
 
 @Injectable()
 export class AuditLogService {
@@ -27,21 +20,10 @@ export class AuditLogService {
     const rows = await this.database.db
       .select({
         event: auditEvents,
-        actor: {
-          email: actors.email,
-          displayName: actors.displayName,
-          deletedAt: actors.deletedAt,
-        },
-        target: {
-          email: targets.email,
-          displayName: targets.displayName,
-          deletedAt: targets.deletedAt,
-        },
-        invitedEmail: invitations.email,
+        actorName: selectMemberName<string | null>(auditEvents.actorId), targetName: selectMemberName<string | null>(auditEvents.targetUserId), invitedEmail: invitations.email,
       })
       .from(auditEvents)
-      .leftJoin(actors, eq(actors.id, auditEvents.actorId))
-      .leftJoin(targets, eq(targets.id, auditEvents.targetUserId))
+      
       .leftJoin(invitations, eq(invitations.id, sql`(${auditEvents.subject} ->> 'id')::uuid`))
       .where(
         and(
@@ -53,10 +35,10 @@ export class AuditLogService {
       )
       .orderBy(...NEWEST_FIRST.orderBy)
       .limit(query.limit + 1);
-    const entries = rows.map(({ event, actor, target, invitedEmail }) => ({
+    const entries = rows.map(({ event, actorName, targetName, invitedEmail }) => ({
       ...event,
-      actorName: actor ? getUserName(actor) : 'Tillwell',
-      targetName: target ? getUserName(target) : invitedEmail,
+      actorName: actorName ?? 'Tillwell',
+      targetName: targetName ?? invitedEmail,
     }));
     return NEWEST_FIRST.createPage(entries, query.limit, (entry) => entry.createdAt);
   }

@@ -1,5 +1,6 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { formatAmount } from '../common/currencies.js';
+import { formatDelay } from '../common/format-delay.js';
 import { hasReservation } from '../payments/reservations.js';
 import { COMPLETED_STATUSES } from '../transactions/transactions.tables.js';
 import type { Attempt } from './attempts.js';
@@ -50,8 +51,7 @@ function buildPendingContent(
 ): PageContent {
   const { action } = attempt;
   const path = getAttemptPath(payable, attempt.id);
-  const minuteCount = differenceInMinutes(attempt.expiresAt, now, { roundingMethod: 'ceil' });
-  const timeLeft = minuteCount === 1 ? 'a minute' : `${minuteCount} minutes`;
+  const timeLeft = formatDelay(differenceInSeconds(attempt.expiresAt, now));
   const instructions = action?.type === 'instructions' ? action : undefined;
   const providerLink =
     action?.type === 'redirect'

@@ -1,4 +1,4 @@
-import { addLocalDays, getLocalDate, getLocalInstant } from './local-date.js';
+import { addLocalDays, countDaysBetween, getLocalDate, getLocalInstant } from './local-date.js';
 
 export const REPEAT_FREQUENCIES = ['daily', 'weekly', 'monthly'] as const;
 export const FREQUENCIES = ['once', ...REPEAT_FREQUENCIES] as const;
@@ -30,7 +30,7 @@ export interface DueOccurrences {
   next: Occurrence | null;
 }
 
-const MILLISECONDS_PER_DAY = 86_400_000;
+
 
 /** Returns the anchor's day in the month of `fromDate` plus `monthCount`, or that month's last day. */
 function getMonthlyDate(startDate: string, fromDate: string, monthCount: number): string {
@@ -51,7 +51,7 @@ function findDate({ frequency, startDate }: Recurrence, fromDate: string): strin
     case 'daily':
       return fromDate;
     case 'weekly': {
-      const dayCount = (Date.parse(fromDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+      const dayCount = countDaysBetween(startDate, fromDate);
       return addLocalDays(startDate, Math.ceil(dayCount / 7) * 7);
     }
     case 'monthly': {

@@ -50,9 +50,7 @@ export function parseInput<Schema extends z.ZodType>(
   if (result.success && errors.length === 0) {
     return result.data;
   }
-  throw new Problem(422, 'validation_failed', 'Some details need another look.', {
-    errors: errors.slice(0, MAX_FIELD_ERROR_COUNT),
-  });
+  throw Problem.invalidFields(errors.slice(0, MAX_FIELD_ERROR_COUNT));
 }
 
 /** Applies the schema of `@Body({ schema })` and `@Query({ schema })` parameters. */

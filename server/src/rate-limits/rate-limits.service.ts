@@ -1,6 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { lt } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { formatDelay } from '../common/format-delay.js';
 import { Problem } from '../common/problem.js';
 import { Secrets } from '../common/secrets.js';
 import { CONFIG, type Config } from '../config/config.js';
@@ -39,8 +40,7 @@ export class RateLimitsService {
         throw error;
       }
       const retryAfterSeconds = Math.ceil(error.msBeforeNext / 1000);
-      const minuteCount = Math.ceil(retryAfterSeconds / 60);
-      const delay = minuteCount > 1 ? `${minuteCount} minutes` : 'a minute';
+      const delay = formatDelay(retryAfterSeconds);
       throw new Problem(429, 'rate_limited', `Too many tries. Please try again in ${delay}.`, {
         meta: { retryAfterSeconds },
       });

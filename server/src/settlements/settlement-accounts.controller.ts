@@ -8,15 +8,14 @@ import {
   Returns,
   ReturnsNoContent,
 } from '../common/route.decorators.js';
+import { pinConfirmationSchema, type PinConfirmation } from '../users/users.schemas.js';
 import {
   destinationChangeSchema,
   newSettlementAccountSchema,
-  pinConfirmationSchema,
   settlementAccountListSchema,
   settlementAccountSchema,
   type DestinationChange,
   type NewSettlementAccount,
-  type PinConfirmation,
   type SettlementAccount,
   type SettlementAccountList,
 } from './settlement-accounts.schemas.js';

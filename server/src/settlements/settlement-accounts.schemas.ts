@@ -3,8 +3,7 @@ import { bankAccountInputSchema } from '../banks/banks.schemas.js';
 import { currencySchema, pinSchema } from '../common/schemas.js';
 import { settlementDestinationSchema } from './settlement-status.schemas.js';
 
-export const pinConfirmationSchema = z.object({ pin: pinSchema });
-export type PinConfirmation = z.output<typeof pinConfirmationSchema>;
+
 
 /** The first account of a currency becomes its default whatever `isDefault` says. */
 export const newSettlementAccountSchema = bankAccountInputSchema.extend({

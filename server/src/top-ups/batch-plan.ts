@@ -82,7 +82,7 @@ export function planBatch(input: BatchInput): BatchPlan {
     }
   }
   if (errors.length > 0) {
-    throw new Problem(422, 'validation_failed', 'Some details need another look.', { errors });
+    throw Problem.invalidFields(errors);
   }
   const totalMinor = sumAmounts(items.map((item) => item.amountMinor));
   return { currency: country.currency, totalMinor, items };

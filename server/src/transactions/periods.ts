@@ -1,5 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
-import { addLocalDays, addLocalMonths, type DateRange } from '../common/local-date.js';
+import { addLocalDays, addLocalMonths, countDaysBetween, type DateRange } from '../common/local-date.js';
 
 export interface PeriodRange extends DateRange {
   period: 'day' | 'month';
@@ -25,7 +24,7 @@ export function splitDateRange({ from, to }: DateRange): PeriodRange[] {
 }
 
 export function countDays({ from, to }: DateRange): number {
-  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay + 1;
+  return countDaysBetween(from, to) + 1;
 }
 
 export function listDates(range: DateRange): string[] {

@@ -13,7 +13,7 @@ import { RailOperationsService } from '../rail-operations/rail-operations.servic
 import type { RailOperationRow } from '../rail-operations/rail-operations.tables.js';
 import { TransactionsService } from '../transactions/transactions.service.js';
 import type { TransactionRow, TransactionStatus } from '../transactions/transactions.tables.js';
-import type { Destination } from './destination.js';
+import { getTransferKind, type Destination } from './destination.js';
 import { refreshDestination } from './refresh-destination.js';
 import { ScheduleStateService } from './schedules/schedule-state.service.js';
 import { describeTerms, type PricedTerms } from './terms.js';
@@ -131,7 +131,7 @@ export class TransferExecutionService {
     }
     const { country, bankCode, accountNumber } = destination;
     await this.railOperations.startOperation(tx, {
-      kind: destination.type === 'settlement_account' ? 'withdrawal' : 'transfer',
+      kind: getTransferKind(destination),
       transaction,
       call: {
         channel: 'payouts',

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { AuditService } from '../audit/audit.service.js';
 import type { Member } from '../common/caller.js';
+import { selectMemberName } from '../common/member-name.js';
 import { Problem } from '../common/problem.js';
 import { createId } from '../common/random.js';
 import type { Subject } from '../common/subject.js';
@@ -13,7 +14,7 @@ import { transactions } from '../transactions/transactions.tables.js';
 import { PinService } from '../users/pin.service.js';
 import { ApprovalPolicyService } from './approvals/approval-policy.service.js';
 import { ApprovalRequestsService } from './approvals/approval-requests.service.js';
-import { selectMemberName } from './member-name.js';
+import { getTransferKind } from './destination.js';
 import { QuotesService } from './quotes/quotes.service.js';
 import { describeTerms, pickPricedTerms, presentPricedTerms, type PricedTerms } from './terms.js';
 import { TransferExecutionService, type TransferRecord } from './transfer-execution.service.js';
@@ -169,7 +170,7 @@ export class TransfersService {
     };
     const subject: Subject = { type: 'transfer', id: draft.id };
     const requirements = await this.policy.getRequirements(tx, member, quote);
-    const noun = quote.destination.type === 'settlement_account' ? 'withdrawal' : 'transfer';
+    const noun = getTransferKind(quote.destination);
     await this.audit.recordEvent(tx, member, {
       category: 'money',
       action: `${noun}.${requirements.transfer ? 'requested' : 'created'}`,

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import { eq } from 'drizzle-orm';
 import { Clock } from '../common/clock.js';
+import { formatDelay } from '../common/format-delay.js';
 import { Problem } from '../common/problem.js';
 import { Secrets } from '../common/secrets.js';
 import { Database, getOnlyRow, type DbTransaction } from '../database/database.js';
@@ -20,8 +21,7 @@ function countSecondsUntil(deadline: Date, now: Date): number {
 
 function createLockedProblem(lockedUntil: Date, now: Date): Problem {
   const remainingSeconds = countSecondsUntil(lockedUntil, now);
-  const minuteCount = Math.ceil(remainingSeconds / 60);
-  const delay = minuteCount > 1 ? `${minuteCount} minutes` : 'a minute';
+  const delay = formatDelay(remainingSeconds);
   return new Problem(423, 'pin_locked', `Too many wrong PINs. Try again in ${delay}.`, {
     meta: { lockedUntil: lockedUntil.toISOString(), remainingSeconds },
   });

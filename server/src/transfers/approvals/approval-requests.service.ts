@@ -4,12 +4,13 @@ import { min } from 'date-fns/min';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { Member } from '../../common/caller.js';
 import { Clock } from '../../common/clock.js';
+import { selectMemberName } from '../../common/member-name.js';
 import { Problem } from '../../common/problem.js';
 import type { Subject } from '../../common/subject.js';
 import { Database, getOnlyRow, type DbTransaction } from '../../database/database.js';
 import { Keyset, type Page, type PageQuery } from '../../database/pagination.js';
 import { NotifierService } from '../../notifications/notifier.service.js';
-import { selectMemberName } from '../member-name.js';
+import { getTransferKind } from '../destination.js';
 import { describeTerms, pickTerms, presentTerms, type Terms } from '../terms.js';
 import type { Approval } from './approvals.schemas.js';
 import { approvals, type ApprovalRow } from './approvals.tables.js';
@@ -39,7 +40,7 @@ export function getApprovalSubject({ subjectType, subjectId }: ApprovalRow): Sub
 
 /** Returns for example `monthly transfer of ₦2,000.00 to Kano Dye Works`. */
 export function describeApproval(approval: ApprovalRow): string {
-  const noun = approval.destination.type === 'settlement_account' ? 'withdrawal' : 'transfer';
+  const noun = getTransferKind(approval.destination);
   const adjective = approval.frequency === 'once' ? 'scheduled' : approval.frequency;
   return [adjective, noun, 'of', describeTerms(approval)].filter(Boolean).join(' ');
 }
