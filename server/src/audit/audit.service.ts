@@ -10,7 +10,7 @@ export interface AuditActor {
   business: { id: string };
 }
 
-export interface AuditEvent {
+interface AuditEvent {
   category: AuditCategory;
   /** Stable identifier, for example `refund.created`. */
   action: string;

@@ -30,7 +30,7 @@ const CODE_HEADINGS: Record<CodePurpose, string> = {
   deletion: 'Confirm that you want to delete your account',
 };
 
-export interface CodeRequest {
+interface CodeRequest {
   email: string;
   purpose: CodePurpose;
   ipAddress: string;

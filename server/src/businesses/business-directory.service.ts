@@ -15,7 +15,7 @@ const STATE_CONDITIONS: Record<VerificationState, SQL | undefined> = {
   rejected: eq(businesses.kycStatus, 'rejected'),
 };
 
-export interface BusinessFilter {
+interface BusinessFilter {
   state?: VerificationState;
   /** The id of the previous page's last business. */
   beforeId?: string;

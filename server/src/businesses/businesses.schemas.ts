@@ -10,7 +10,7 @@ import {
 import { BUSINESS_TYPES } from './businesses.tables.js';
 import { LEGAL_FIELDS, VERIFICATION_STATES } from './verification-state.js';
 
-export const businessNameSchema = createLineSchema(100, 'Enter your business name.');
+const businessNameSchema = createLineSchema(100, 'Enter your business name.');
 
 export const newBusinessSchema = z.object({
   businessName: businessNameSchema,

@@ -34,7 +34,7 @@ export function readFormValues(body: unknown): FormValues {
   return formValuesSchema.parse(fieldsSchema.parse(body));
 }
 
-export interface CheckoutInput {
+interface CheckoutInput {
   amount: number;
   name: string | null;
   email: string | null;

@@ -6,7 +6,7 @@ export type { Logger };
 /** Injection token of the pino {@link Logger}. */
 export const LOGGER = Symbol('LOGGER');
 
-export interface ErrorDescription {
+interface ErrorDescription {
   type: string;
   message: string;
   stack: string;

@@ -11,7 +11,7 @@ function getHttpStatus(error: unknown): number {
   return error instanceof Error && 'statusCode' in error ? Number(error.statusCode) : 500;
 }
 
-export function convertToProblem(error: unknown): Problem {
+function convertToProblem(error: unknown): Problem {
   if (error instanceof Problem) {
     return error;
   }

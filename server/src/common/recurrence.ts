@@ -21,7 +21,7 @@ export interface Occurrence {
   runAt: Date;
 }
 
-export interface DueOccurrences {
+interface DueOccurrences {
   /** Missed occurrences that are older than `runDate`, oldest first. */
   skippedDates: string[];
   /** The newest due occurrence, which is the only one to run. */

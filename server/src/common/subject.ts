@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const SUBJECT_TYPES = [
+const SUBJECT_TYPES = [
   'transaction',
   'invoice',
   'repeat_invoice',
@@ -16,7 +16,7 @@ export const SUBJECT_TYPES = [
   'team',
   'verification',
 ] as const;
-export type SubjectType = (typeof SUBJECT_TYPES)[number];
+
 
 /** The record that a notification, audit event or idempotency key refers to. */
 export const subjectSchema = z

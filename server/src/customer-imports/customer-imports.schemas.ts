@@ -19,7 +19,7 @@ const addedRowSchema = z.object({
   phone: z.string().nullable(),
   country: z.string(),
 });
-export type AddedRow = z.input<typeof addedRowSchema>;
+
 
 const omittedRowSchema = z.object({ rowNumber: z.int(), name: z.string(), reason: z.string() });
 export type OmittedRow = z.input<typeof omittedRowSchema>;

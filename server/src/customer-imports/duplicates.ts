@@ -24,7 +24,7 @@ function listMatchKinds({ email, phone }: Contact): MatchKind[] {
   return [phone ? 'phone number' : 'name'];
 }
 
-export class DuplicateIndex {
+class DuplicateIndex {
   private readonly labelsByKey = new Map<string, string>();
 
   /** @param label Completes "Same email as …", for example `row 4`. */

@@ -27,7 +27,7 @@ const SUMMARY_LINE =
 /** Google Contacts joins several values of one field with this separator. */
 const VALUE_SEPARATOR = ':::';
 
-export type RowReading = { customer: CustomerInput } | { name: string; reason: string };
+type RowReading = { customer: CustomerInput } | { name: string; reason: string };
 
 class RowError extends Error {}
 

@@ -20,7 +20,7 @@ const PARSE_OPTIONS: Options = {
   skip_empty_lines: true,
 };
 
-export interface SheetRow {
+interface SheetRow {
   /** As a spreadsheet numbers it: empty rows count, and line breaks inside a cell do not. */
   rowNumber: number;
   cells: string[];

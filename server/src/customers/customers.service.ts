@@ -14,7 +14,7 @@ import type { Customer, CustomerInput, CustomerQuery, NewCustomer } from './cust
 import { customers, type CustomerRow } from './customers.tables.js';
 
 /** Runs in the database transaction that saves the customer. */
-export type CustomerListener = (tx: DbTransaction, customer: CustomerRow) => Promise<void>;
+type CustomerListener = (tx: DbTransaction, customer: CustomerRow) => Promise<void>;
 
 const BY_NAME = new Keyset(customers.searchText, customers.id, 'ascending');
 

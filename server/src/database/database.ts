@@ -28,9 +28,6 @@ export function getDatabaseError(error: unknown): pg.DatabaseError | undefined {
   return cause instanceof pg.DatabaseError ? cause : undefined;
 }
 
-export function isConstraintViolation(error: unknown, constraintName: string): boolean {
-  return getDatabaseError(error)?.constraint === constraintName;
-}
 
 /** Returns the row of a statement that always produces one, such as `INSERT … RETURNING`. */
 export function getOnlyRow<Row>(rows: Row[]): Row {

@@ -7,7 +7,7 @@ import { Database, getOnlyRow, type DbTransaction, type Executor } from '../data
 import { idempotencyKeys } from './idempotency.tables.js';
 import type { IdempotentRequest } from './idempotent-request.js';
 
-export interface IdempotentAction<Prepared> {
+interface IdempotentAction<Prepared> {
   /** Work that must precede the transaction, such as the PIN check and rail look-ups. */
   prepare: () => Promise<Prepared>;
   /** Runs in the transaction that stores the key, so a refusal leaves the key unused. */

@@ -13,7 +13,7 @@ import { findInvoice } from './invoice-queries.js';
 import { getInvoiceStatus } from './invoice-state.js';
 import { invoiceDeliveries, type InvoiceDeliveryRow, type InvoiceRow } from './invoices.tables.js';
 
-export type NewDelivery = Pick<InvoiceDeliveryRow, 'kind' | 'channel' | 'recipient' | 'createdBy'>;
+type NewDelivery = Pick<InvoiceDeliveryRow, 'kind' | 'channel' | 'recipient' | 'createdBy'>;
 
 const SEND_INVOICE_MAIL_JOB: JobDefinition<{ deliveryId: string }> = { name: 'send_invoice_mail' };
 

@@ -10,7 +10,7 @@ import { getBalanceMinor, type InvoiceStatus } from './invoice-state.js';
 import { listSummaryRows } from './invoice-summary.js';
 import type { InvoiceRow } from './invoices.tables.js';
 
-export interface InvoicePdfInput {
+interface InvoicePdfInput {
   invoice: InvoiceRow;
   business: BusinessRow;
   status: InvoiceStatus;

@@ -6,7 +6,7 @@ import { customers } from '../customers/customers.tables.js';
 import type { DbTransaction, Executor } from '../database/database.js';
 import { invoiceDeliveries, invoices, type InvoiceRow } from './invoices.tables.js';
 
-export interface InvoiceWithBusiness {
+interface InvoiceWithBusiness {
   invoice: InvoiceRow;
   business: BusinessContext;
 }

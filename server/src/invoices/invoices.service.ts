@@ -22,7 +22,7 @@ import {
 import { ItemSuggestionsService } from './item-suggestions.service.js';
 import { updateReceivables } from './receivable-totals.js';
 
-export interface DeliveryRequest extends Pick<InvoiceDeliveryRow, 'kind' | 'channel'> {
+interface DeliveryRequest extends Pick<InvoiceDeliveryRow, 'kind' | 'channel'> {
   email?: DeliveryInput['email'];
 }
 

@@ -20,7 +20,7 @@ export const reminderSettings = pgTable(
   (table) => [index().on(table.nextRunAt).where(isNotNull(table.nextRunAt))],
 );
 
-export const REMINDER_STAGES = ['before', 'due', 'after'] as const;
+const REMINDER_STAGES = ['before', 'due', 'after'] as const;
 export type ReminderStage = (typeof REMINDER_STAGES)[number];
 
 /** The primary key limits an invoice to one automatic reminder at each stage. */

@@ -14,7 +14,7 @@ import { businesses } from '../businesses/businesses.tables.js';
 import { column } from '../database/columns.js';
 
 /** Accounts with a balance in `wallets`. `reserved` holds outgoing money until the rail concludes. */
-export const WALLET_ACCOUNTS = ['available', 'pending', 'reserved'] as const;
+const WALLET_ACCOUNTS = ['available', 'pending', 'reserved'] as const;
 export type WalletAccount = (typeof WALLET_ACCOUNTS)[number];
 
 /** Tillwell's own accounts have no balance row, because one would serialize every payment. */

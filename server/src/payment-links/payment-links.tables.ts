@@ -69,4 +69,4 @@ export const quickCharges = pgTable('quick_charges', {
   createdAt: column.instant().notNull(),
 });
 
-export type QuickChargeRow = typeof quickCharges.$inferSelect;
+

@@ -26,10 +26,10 @@ import { payments } from './payments.tables.js';
  * charge. Returns false if that record can no longer take it, which flags `requiresRefund`.
  * `payment.status` is the attempt's status before the money arrived.
  */
-export type PaymentAcceptor = (tx: DbTransaction, payment: TransactionRow) => Promise<boolean>;
+type PaymentAcceptor = (tx: DbTransaction, payment: TransactionRow) => Promise<boolean>;
 
 /** Runs in the database transaction that credits a payment or deposit. */
-export type PaymentListener = (tx: DbTransaction, payment: TransactionRow) => void;
+type PaymentListener = (tx: DbTransaction, payment: TransactionRow) => void;
 
 type Success = Extract<ChargeResult, { status: 'succeeded' }>;
 type Failure = Extract<ChargeResult, { status: 'failed' }>;

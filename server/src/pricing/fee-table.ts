@@ -8,14 +8,14 @@ export const FEE_PRODUCTS = [
 ] as const;
 export type FeeProduct = (typeof FEE_PRODUCTS)[number];
 
-export interface FeeTier {
+interface FeeTier {
   /** Inclusive. */
   upToMinor: number;
   feeMinor: number;
 }
 
 /** The first matching tier applies. Above the last tier, the fee is rate plus flat, up to the cap. */
-export interface FeeRule {
+interface FeeRule {
   tiers?: FeeTier[];
   basisPoints?: number;
   flatMinor?: number;

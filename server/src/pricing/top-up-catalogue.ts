@@ -1,6 +1,6 @@
 import type { CurrencyCode } from '../common/currencies.js';
 
-export interface DataBundle {
+interface DataBundle {
   code: string;
   name: string;
   priceMinor: number;

@@ -27,7 +27,7 @@ import {
   type RailOperationRow,
 } from './rail-operations.tables.js';
 
-export interface NewOperation {
+interface NewOperation {
   kind: OperationKind;
   /** The feed row, in status `processing`. Several operations may share one. */
   transaction: TransactionRow;
@@ -43,7 +43,7 @@ export interface NewOperation {
  * that moves the money. The returned changes override the default update of the locked feed row.
  * @param isToSuspense The business was deleted, so the reversed money does not return to its wallet.
  */
-export type OutcomeHandler = (
+type OutcomeHandler = (
   tx: DbTransaction,
   operation: RailOperationRow,
   transaction: TransactionRow,

@@ -2,7 +2,7 @@ import { addLocalDays, getLocalDate, getLocalInstant } from '../common/local-dat
 
 const RUN_HOUR = 6;
 
-export interface RunTimes {
+interface RunTimes {
   /** The latest 06:00 at or before `now`. Payments from before it have cleared. */
   cutoff: Date;
   /** The first 06:00 after `now`. */

@@ -7,7 +7,7 @@ export const settlementDestinationSchema = z
   .enum(SETTLEMENT_DESTINATIONS, 'Choose where the money goes.')
   .meta({ id: 'SettlementDestination' });
 
-export const balanceSchema = z
+const balanceSchema = z
   .object({
     currency: currencySchema,
     availableMinor: z.int(),

@@ -35,7 +35,7 @@ export type Settlement = z.input<typeof settlementSchema>;
 
 export const settlementPageSchema = createPageSchema(settlementSchema);
 
-export const settlementItemSchema = z
+const settlementItemSchema = z
   .object({
     /** The line number, which is unique within the settlement. */
     id: z.string(),

@@ -12,7 +12,7 @@ import type { TerminalPaymentEvent } from '../rail/payment-rail.js';
 import { getSerialKey } from './serial.js';
 import { terminals } from './terminals.tables.js';
 
-/** Makes a concurrent duplicate wait and find the first payment. The unique index is the backstop. */
+/** Makes a concurrent duplicate wait and find the first payment, not violate the unique index. */
 const lockProviderRef = definePipelinedStatement(
   'lock_provider_ref',
   'select pg_advisory_xact_lock(hashtextextended($1, 0))',

@@ -20,7 +20,7 @@ import { selectBatches } from './batch-queries.js';
 import type { Batch, BatchInput, BatchPlan, NewBatch, PlannedItem } from './top-ups.schemas.js';
 import { topUpBatches, topUpItems } from './top-ups.tables.js';
 
-const keyset = new Keyset(topUpBatches.createdAt, topUpBatches.id, 'descending');
+const NEWEST_FIRST = new Keyset(topUpBatches.createdAt, topUpBatches.id, 'descending');
 
 function describeRecipients(items: PlannedItem[]): string {
   const [onlyItem] = items.length === 1 ? items : [];
@@ -52,10 +52,10 @@ export class TopUpsService {
   async listBatches(member: Member, { cursor, limit }: PageQuery): Promise<Page<Batch>> {
     const condition = and(
       eq(topUpBatches.businessId, member.business.id),
-      keyset.startAfter(cursor),
+      NEWEST_FIRST.startAfter(cursor),
     );
     const batches = await selectBatches(this.database.db, condition, limit + 1);
-    return keyset.createPage(batches, limit, (batch) => batch.createdAt);
+    return NEWEST_FIRST.createPage(batches, limit, (batch) => batch.createdAt);
   }
 
   async getBatch(member: Member, batchId: string): Promise<Batch> {

@@ -3,7 +3,7 @@ import type { Executor } from '../database/database.js';
 import type { TransactionFilters } from './transactions.schemas.js';
 
 /** A combination of type, status, currency and location that occurs in a business's feed. */
-export interface FilterKey {
+interface FilterKey {
   key: string;
   type: string;
   status: string;

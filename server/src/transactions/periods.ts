@@ -1,6 +1,6 @@
 import { addLocalDays, addLocalMonths, countDaysBetween, type DateRange } from '../common/local-date.js';
 
-export interface PeriodRange extends DateRange {
+interface PeriodRange extends DateRange {
   period: 'day' | 'month';
 }
 

@@ -4,7 +4,7 @@ import { column } from '../database/columns.js';
 import { PAYMENT_METHODS } from '../rail/payment-rail.js';
 import { PAYMENT_SOURCES, TRANSACTION_TYPES } from './transactions.tables.js';
 
-export type TotalsPeriod = 'day' | 'month' | 'year';
+type TotalsPeriod = 'day' | 'month' | 'year';
 
 // Both tables hold each transaction once per period length, so a query must select its rows with
 // `matchDateRange` or by `period`. They change in the same database transaction as the feed row.

@@ -3,7 +3,7 @@ import type { Executor } from '../database/database.js';
 import { COMPLETED_STATUSES, transactions } from './transactions.tables.js';
 
 /** The differences are the stored value minus the value computed from the feed. */
-export type TotalsMismatch = {
+type TotalsMismatch = {
   tableName: string;
   businessId: string;
   period: string;

@@ -26,7 +26,7 @@ const NOTICES = {
   },
 };
 
-export type SecurityEvent = keyof typeof NOTICES;
+type SecurityEvent = keyof typeof NOTICES;
 
 /** Builds an email that is sent whatever the user's email preferences are. */
 export function createSecurityNotice(to: string, event: SecurityEvent, rows?: Mail['rows']): Mail {
