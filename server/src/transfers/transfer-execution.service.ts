@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { eq } from 'drizzle-orm';
 import { businessContextColumns, businesses } from '../businesses/businesses.tables.js';
 import type { BusinessContext } from '../common/caller.js';
@@ -10,14 +9,14 @@ import { getOnlyRow, type DbTransaction } from '../database/database.js';
 import { LedgerService } from '../ledger/ledger.service.js';
 import { NotifierService } from '../notifications/notifier.service.js';
 import { RailOperationsService } from '../rail-operations/rail-operations.service.js';
-import type { RailOperationRow } from '../rail-operations/rail-operations.tables.js';
 import { TransactionsService } from '../transactions/transactions.service.js';
 import type { TransactionRow, TransactionStatus } from '../transactions/transactions.tables.js';
 import { getTransferKind, type Destination } from './destination.js';
 import { refreshDestination } from './refresh-destination.js';
-import { ScheduleStateService } from './schedules/schedule-state.service.js';
-import { describeTerms, type PricedTerms } from './terms.js';
+import { type PricedTerms } from './terms.js';
+import { TransferOutcomesService } from './transfer-outcomes.service.js';
 import { transfers, type TransferRow } from './transfers.tables.js';
+import { updateTransfer } from './update-transfer.js';
 
 export type TransferDraft = Omit<
   typeof transfers.$inferInsert,
@@ -30,16 +29,6 @@ export interface TransferRecord {
   transaction: TransactionRow;
 }
 
-type Outcome = 'success' | 'failed' | 'reversed';
-
-/** A success within this time is shown in the response, and needs no notification. */
-const PROMPT_RESULT_SECONDS = 10;
-
-const OUTCOME_TITLES: Record<Outcome, string> = {
-  success: 'sent',
-  failed: 'failed',
-  reversed: 'returned',
-};
 
 function describeForFeed(destination: Destination, note: string | null | undefined): string {
   const noun = destination.type === 'settlement_account' ? 'Withdrawal' : 'Transfer';
@@ -54,15 +43,10 @@ export class TransferExecutionService {
     private readonly clock: Clock,
     private readonly ledger: LedgerService,
     private readonly notifier: NotifierService,
+    private readonly outcomes: TransferOutcomesService,
     private readonly railOperations: RailOperationsService,
-    private readonly scheduleState: ScheduleStateService,
     private readonly transactions: TransactionsService,
   ) {
-    for (const kind of ['transfer', 'withdrawal'] as const) {
-      railOperations.registerOutcomeHandler(kind, (tx, operation) =>
-        this.applyRailOutcome(tx, operation),
-      );
-    }
   }
 
   async createRecord(
@@ -106,7 +90,7 @@ export class TransferExecutionService {
       status: Exclude<TransferRow['status'], 'skipped'>;
     },
   ): Promise<TransferRecord> {
-    const transfer = await this.updateTransfer(tx, record.transfer.id, changes);
+    const transfer = await updateTransfer(tx, record.transfer.id, changes, this.clock.now());
     const status: TransactionStatus =
       changes.status === 'rejected' || changes.status === 'expired' ? 'cancelled' : changes.status;
     const { feeMinor, failureReason } = transfer;
@@ -155,7 +139,7 @@ export class TransferExecutionService {
     failureReason: string,
   ): Promise<void> {
     const { transfer } = await this.updateRecord(tx, record, { status: 'failed', failureReason });
-    await this.reportOutcome(tx, transfer, 'failed', `${failureReason} Nothing left your balance.`);
+    await this.outcomes.reportOutcome(tx, transfer, 'failed', `${failureReason} Nothing left your balance.`);
   }
 
   private async payBusiness(
@@ -186,7 +170,7 @@ export class TransferExecutionService {
       subject: { type: 'transaction', id: receipt.id },
     });
     if (transfer.scheduleId) {
-      await this.reportOutcome(tx, transfer, 'success');
+      await this.outcomes.reportOutcome(tx, transfer, 'success');
     }
     await this.ledger.post(tx, {
       sourceId: transfer.id,
@@ -203,75 +187,4 @@ export class TransferExecutionService {
     });
   }
 
-  private async applyRailOutcome(tx: DbTransaction, operation: RailOperationRow): Promise<void> {
-    const status =
-      operation.status === 'failed' || operation.status === 'reversed'
-        ? operation.status
-        : 'success';
-    const failureReason = operation.failure?.reason ?? null;
-    const { id } = getOnlyRow(
-      await tx
-        .select({ id: transfers.id })
-        .from(transfers)
-        .where(eq(transfers.transactionId, operation.transactionId)),
-    );
-    const transfer = await this.updateTransfer(tx, id, { status, failureReason });
-    const isDelayed =
-      differenceInSeconds(this.clock.now(), operation.createdAt) > PROMPT_RESULT_SECONDS;
-    if (status !== 'success') {
-      await this.reportOutcome(
-        tx,
-        transfer,
-        status,
-        `${failureReason} The money is back in your balance, with any fee.`,
-      );
-    } else if (transfer.scheduleId || isDelayed) {
-      await this.reportOutcome(tx, transfer, status);
-    }
-  }
-
-  /** Notifies the transfer's creator, and updates the failure count of its schedule. */
-  private async reportOutcome(
-    tx: DbTransaction,
-    transfer: TransferRow,
-    outcome: Outcome,
-    explanation?: string,
-  ): Promise<void> {
-    const noun = transfer.scheduleId
-      ? 'Scheduled transfer'
-      : transfer.destination.type === 'settlement_account'
-        ? 'Withdrawal'
-        : 'Transfer';
-    await this.notifier.notifyMembers(tx, {
-      businessId: transfer.businessId,
-      audience: { userIds: [transfer.createdBy] },
-      category: 'transfers',
-      title: `${noun} ${OUTCOME_TITLES[outcome]}`,
-      body: explanation
-        ? `${describeTerms(transfer)} didn’t go through. ${explanation}`
-        : `You sent ${describeTerms(transfer)}.`,
-      subject: { type: 'transfer', id: transfer.id },
-    });
-    if (transfer.scheduleId) {
-      await this.scheduleState.recordRunOutcome(
-        tx,
-        transfer.businessId,
-        transfer.scheduleId,
-        outcome === 'success',
-      );
-    }
-  }
-
-  private async updateTransfer(
-    tx: DbTransaction,
-    transferId: string,
-    changes: Partial<TransferRow>,
-  ): Promise<TransferRow> {
-    const rows = await tx
-      .update(transfers)
-      .set({ ...changes, statusChangedAt: this.clock.now() })
-      .where(eq(transfers.id, transferId))
-      .returning();
-    return getOnlyRow(rows);
-  }
 }

@@ -20,6 +20,7 @@ import { ScheduleStateService } from './schedules/schedule-state.service.js';
 import { SchedulesController } from './schedules/schedules.controller.js';
 import { SchedulesService } from './schedules/schedules.service.js';
 import { TransferExecutionService } from './transfer-execution.service.js';
+import { TransferOutcomesService } from './transfer-outcomes.service.js';
 import { TransfersController } from './transfers.controller.js';
 import { TransfersService } from './transfers.service.js';
 
@@ -45,6 +46,7 @@ import { TransfersService } from './transfers.service.js';
     SchedulesService,
     ScheduleStateService,
     TransferExecutionService,
+    TransferOutcomesService,
     TransfersService,
   ],
   exports: [SchedulesService],
