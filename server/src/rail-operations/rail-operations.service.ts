@@ -58,6 +58,11 @@ const TRANSITIONS: Partial<
   succeeded: { reversed: 'reverse' },
 };
 
+/** The ledger may then differ from the provider's books, which an operator has to reconcile. */
+function isContradiction(currentStatus: OperationStatus | undefined, resultStatus: OperationStatus): boolean {
+  return (currentStatus === 'failed' && resultStatus === 'succeeded') || (currentStatus === 'succeeded' && resultStatus === 'failed');
+}
+
 function submitCall(
   adapter: PaymentRail,
   { id, call }: RailOperationRow,
@@ -149,7 +154,7 @@ export class RailOperationsService {
           currentStatus: current?.status,
           resultStatus: result.status,
         };
-        this.logger.info(details, 'Ignored a rail result');
+        if (isContradiction(current?.status, result.status)) { this.logger.error(details, 'A rail result contradicts the conclusive status'); } else { this.logger.info(details, 'Ignored a rail result'); }
         return;
       }
       const rows = await tx

@@ -1,5 +1,6 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import type { Scenario } from '../../dev/fake-rail/operations.js';
+import { LOGGER, type Logger } from '../../src/common/logger.js';
 import { RailOperationsService } from '../../src/rail-operations/rail-operations.service.js';
 import type { OperationResult } from '../../src/rail/payment-rail.js';
 import { TransactionsService } from '../../src/transactions/transactions.service.js';
@@ -104,4 +105,13 @@ it('stays reversed when the success arrives after its reversal', async () => {
   await payout.deliverResult(SUCCESS);
 
   expect(await payout.getOutcome()).toEqual({ status: 'reversed', available: 1000, reserved: 0 });
+});
+
+it('logs an error if the rail reports success after its conclusive failure', async () => {
+  const payout = await startPayout('failure');
+  const logError = vi.spyOn(server.app.get<Logger>(LOGGER), 'error').mockReturnValueOnce();
+
+  await payout.deliverResult({ status: 'succeeded', providerRef: 'op_late' });
+
+  expect(logError).toHaveBeenCalledWith(expect.objectContaining({ currentStatus: 'failed', resultStatus: 'succeeded' }), 'A rail result contradicts the conclusive status');
 });
