@@ -10,7 +10,6 @@ import { auditEvents } from './audit.tables.js';
 
 const NEWEST_FIRST = new Keyset(auditEvents.createdAt, auditEvents.id, 'descending');
 
-
 @Injectable()
 export class AuditLogService {
   constructor(private readonly database: Database) {}
@@ -20,10 +19,12 @@ export class AuditLogService {
     const rows = await this.database.db
       .select({
         event: auditEvents,
-        actorName: selectMemberName<string | null>(auditEvents.actorId), targetName: selectMemberName<string | null>(auditEvents.targetUserId), invitedEmail: invitations.email,
+        actorName: selectMemberName<string | null>(auditEvents.actorId),
+        targetName: selectMemberName<string | null>(auditEvents.targetUserId),
+        invitedEmail: invitations.email,
       })
       .from(auditEvents)
-      
+
       .leftJoin(invitations, eq(invitations.id, sql`(${auditEvents.subject} ->> 'id')::uuid`))
       .where(
         and(

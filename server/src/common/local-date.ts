@@ -27,7 +27,9 @@ export function addLocalDays(localDate: string, dayCount: number): string {
   return new Date(shiftedTime).toISOString().slice(0, 10);
 }
 
-export function countDaysBetween(from: string, to: string): number { return (Date.parse(to) - Date.parse(from)) / MILLISECONDS_PER_DAY; }
+export function countDaysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / MILLISECONDS_PER_DAY;
+}
 
 /** A day that the target month lacks becomes that month's last day. */
 export function addLocalMonths(localDate: string, monthCount: number): string {

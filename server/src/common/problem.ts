@@ -41,7 +41,9 @@ export class Problem extends Error {
     return new Problem(409, code, detail);
   }
 
-  static invalidFields(errors: FieldError[]): Problem { return new Problem(422, 'validation_failed', 'Some details need another look.', { errors }); }
+  static invalidFields(errors: FieldError[]): Problem {
+    return new Problem(422, 'validation_failed', 'Some details need another look.', { errors });
+  }
 
   static invalidField(field: string, message: string, code = 'validation_failed'): Problem {
     return new Problem(422, code, message, { errors: [{ field, message }] });

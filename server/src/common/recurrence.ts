@@ -30,8 +30,6 @@ interface DueOccurrences {
   next: Occurrence | null;
 }
 
-
-
 /** Returns the anchor's day in the month of `fromDate` plus `monthCount`, or that month's last day. */
 function getMonthlyDate(startDate: string, fromDate: string, monthCount: number): string {
   const date = new Date(fromDate);

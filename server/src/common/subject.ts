@@ -17,7 +17,6 @@ const SUBJECT_TYPES = [
   'verification',
 ] as const;
 
-
 /** The record that a notification, audit event or idempotency key refers to. */
 export const subjectSchema = z
   .object({ type: z.enum(SUBJECT_TYPES), id: z.uuid() })

@@ -20,7 +20,6 @@ const addedRowSchema = z.object({
   country: z.string(),
 });
 
-
 const omittedRowSchema = z.object({ rowNumber: z.int(), name: z.string(), reason: z.string() });
 export type OmittedRow = z.input<typeof omittedRowSchema>;
 

@@ -28,7 +28,6 @@ export function getDatabaseError(error: unknown): pg.DatabaseError | undefined {
   return cause instanceof pg.DatabaseError ? cause : undefined;
 }
 
-
 /** Returns the row of a statement that always produces one, such as `INSERT … RETURNING`. */
 export function getOnlyRow<Row>(rows: Row[]): Row {
   const [row] = rows;

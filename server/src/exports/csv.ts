@@ -4,7 +4,6 @@ import { stringify } from 'csv-stringify';
 import { CURRENCIES, type CurrencyCode } from '../common/currencies.js';
 import { formatDecimal } from '../portable/money-text.js';
 
-
 /** Options for one csv-stringify field. Without them, `-150.00` would be escaped as a formula. */
 type AmountCell = { value: string; escape_formulas: false };
 
@@ -17,7 +16,6 @@ export function createAmountCell(amountMinor: number, currency: CurrencyCode): A
     escape_formulas: false,
   };
 }
-
 
 /** Streams `rows` as fast as the client reads them. The byte order mark makes Excel read UTF-8. */
 export function createCsvFile<Row>(

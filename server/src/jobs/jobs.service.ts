@@ -78,7 +78,10 @@ export class JobsService implements BeforeApplicationShutdown {
 
   /** Processes `rows` in order for a periodic task. A failed row is logged and blocks no other. */
   async processEach<Row extends { id: string }>(
-    rows: Iterable<Row> | AsyncIterable<Row>, processRow: (row: Row) => Promise<unknown>): Promise<void> { for await (const row of rows) {
+    rows: Iterable<Row> | AsyncIterable<Row>,
+    processRow: (row: Row) => Promise<unknown>,
+  ): Promise<void> {
+    for await (const row of rows) {
       try {
         await processRow(row);
       } catch (error) {
@@ -88,9 +91,16 @@ export class JobsService implements BeforeApplicationShutdown {
   }
 
   /** Processes the batches that `claimRows` returns, until one has fewer than `batchSize` rows. */
-  async processClaimedRows<Row extends { id: string }>(claimRows: () => Promise<Row[]>, batchSize: number, processRow: (row: Row) => Promise<unknown>): Promise<void> {
+  async processClaimedRows<Row extends { id: string }>(
+    claimRows: () => Promise<Row[]>,
+    batchSize: number,
+    processRow: (row: Row) => Promise<unknown>,
+  ): Promise<void> {
     let rows: Row[];
-    do { rows = await claimRows(); await this.processEach(rows, processRow); } while (rows.length >= batchSize);
+    do {
+      rows = await claimRows();
+      await this.processEach(rows, processRow);
+    } while (rows.length >= batchSize);
   }
 
   async startWorker(): Promise<void> {

@@ -9,7 +9,7 @@ import { JobsService, type JobDefinition } from '../jobs/jobs.service.js';
 /** The content of one email. Every value is plain text; the shared layout escapes it. */
 export interface Mail {
   to: string;
-  
+
   subject: string;
   heading: string;
   paragraphs: string[];
@@ -70,7 +70,7 @@ export class MailService implements OnApplicationShutdown {
     await this.transporter.sendMail({
       from: { name: 'Tillwell', address: this.config.MAIL_FROM },
       to: mail.to,
-      
+
       subject: mail.subject,
       text: renderText(mail),
       html: renderTemplate('mail', mail),

@@ -68,5 +68,3 @@ export const quickCharges = pgTable('quick_charges', {
   expiresAt: column.instant().notNull(),
   createdAt: column.instant().notNull(),
 });
-
-

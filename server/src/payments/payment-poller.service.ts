@@ -42,7 +42,13 @@ export class PaymentPollerService {
     }
   }
 
-  private pollDuePayments(): Promise<void> { return this.jobs.processClaimedRows(() => this.claimDuePayments(), POLL_BATCH_SIZE, (payment) => this.pollPayment(payment)); }
+  private pollDuePayments(): Promise<void> {
+    return this.jobs.processClaimedRows(
+      () => this.claimDuePayments(),
+      POLL_BATCH_SIZE,
+      (payment) => this.pollPayment(payment),
+    );
+  }
 
   private claimDuePayments(): Promise<PaymentRow[]> {
     const { db } = this.database;

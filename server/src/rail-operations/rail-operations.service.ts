@@ -59,8 +59,14 @@ const TRANSITIONS: Partial<
 };
 
 /** The ledger may then differ from the provider's books, which an operator has to reconcile. */
-function isContradiction(currentStatus: OperationStatus | undefined, resultStatus: OperationStatus): boolean {
-  return (currentStatus === 'failed' && resultStatus === 'succeeded') || (currentStatus === 'succeeded' && resultStatus === 'failed');
+function isContradiction(
+  currentStatus: OperationStatus | undefined,
+  resultStatus: OperationStatus,
+): boolean {
+  return (
+    (currentStatus === 'failed' && resultStatus === 'succeeded') ||
+    (currentStatus === 'succeeded' && resultStatus === 'failed')
+  );
 }
 
 function submitCall(
@@ -154,7 +160,11 @@ export class RailOperationsService {
           currentStatus: current?.status,
           resultStatus: result.status,
         };
-        if (isContradiction(current?.status, result.status)) { this.logger.error(details, 'A rail result contradicts the conclusive status'); } else { this.logger.info(details, 'Ignored a rail result'); }
+        if (isContradiction(current?.status, result.status)) {
+          this.logger.error(details, 'A rail result contradicts the conclusive status');
+        } else {
+          this.logger.info(details, 'Ignored a rail result');
+        }
         return;
       }
       const rows = await tx
@@ -195,7 +205,13 @@ export class RailOperationsService {
       : this.applyResult(id, result));
   }
 
-  private pollDueOperations(): Promise<void> { return this.jobs.processClaimedRows(() => this.claimDueOperations(), POLL_BATCH_SIZE, (operation) => this.pollOperation(operation)); }
+  private pollDueOperations(): Promise<void> {
+    return this.jobs.processClaimedRows(
+      () => this.claimDueOperations(),
+      POLL_BATCH_SIZE,
+      (operation) => this.pollOperation(operation),
+    );
+  }
 
   /** Moving `nextPollAt` claims the rows, and makes them due again if this process dies. */
   private claimDueOperations(): Promise<RailOperationRow[]> {

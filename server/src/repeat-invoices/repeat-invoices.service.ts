@@ -25,7 +25,9 @@ function isSameRecurrence(first: Recurrence, second: Recurrence): boolean {
   return RECURRENCE_FIELDS.every((field) => first[field] === second[field]);
 }
 
-function matchOpenSeries(businessId: string): SQL | undefined { return and(eq(repeatInvoices.businessId, businessId), ne(repeatInvoices.status, 'ended')); }
+function matchOpenSeries(businessId: string): SQL | undefined {
+  return and(eq(repeatInvoices.businessId, businessId), ne(repeatInvoices.status, 'ended'));
+}
 
 function assertNotEnded({ status }: SeriesRow): void {
   if (status === 'ended') {
@@ -151,8 +153,17 @@ export class RepeatInvoicesService {
     id: string,
     { recurrence, ...content }: SeriesInput,
   ): Promise<void> {
-    if ((await tx.$count(repeatInvoices, matchOpenSeries(member.business.id))) >= MAX_OPEN_SERIES_COUNT) { throw Problem.conflict('too_many_repeat_invoices', `You can have ${MAX_OPEN_SERIES_COUNT} repeat invoices. End one first.`); }
-const now = this.clock.now(); const [nextRun] = planRuns(recurrence, member.business.timeZone, now);
+    if (
+      (await tx.$count(repeatInvoices, matchOpenSeries(member.business.id))) >=
+      MAX_OPEN_SERIES_COUNT
+    ) {
+      throw Problem.conflict(
+        'too_many_repeat_invoices',
+        `You can have ${MAX_OPEN_SERIES_COUNT} repeat invoices. End one first.`,
+      );
+    }
+    const now = this.clock.now();
+    const [nextRun] = planRuns(recurrence, member.business.timeZone, now);
     const [series] = await tx
       .insert(repeatInvoices)
       .values({

@@ -20,8 +20,6 @@ import {
   SeriesStateService,
 } from './series-state.service.js';
 
-
-
 const MOST_OVERDUE_FIRST = new Keyset(repeatInvoices.nextRunAt, repeatInvoices.id, 'ascending');
 
 const PAUSE_CAUSES = {
@@ -47,9 +45,17 @@ export class SeriesRunsService {
     const { id, businessId, status, nextRunAt } = repeatInvoices;
     const isDue = and(eq(status, 'active'), lte(nextRunAt, this.clock.now()));
     const dueSeries = readAllPages(async ({ cursor, limit }) => {
- const rows = await this.database.db.select({ id, businessId, nextRunAt }).from(repeatInvoices).where(and(isDue, MOST_OVERDUE_FIRST.startAfter(cursor))).orderBy(...MOST_OVERDUE_FIRST.orderBy).limit(limit + 1);
- return MOST_OVERDUE_FIRST.createPage(rows, limit, (row) => row.nextRunAt ?? ''); });
- await this.jobs.processEach(dueSeries, (row) => this.database.runInTransaction((tx) => this.runSeries(tx, row.businessId, row.id)));
+      const rows = await this.database.db
+        .select({ id, businessId, nextRunAt })
+        .from(repeatInvoices)
+        .where(and(isDue, MOST_OVERDUE_FIRST.startAfter(cursor)))
+        .orderBy(...MOST_OVERDUE_FIRST.orderBy)
+        .limit(limit + 1);
+      return MOST_OVERDUE_FIRST.createPage(rows, limit, (row) => row.nextRunAt ?? '');
+    });
+    await this.jobs.processEach(dueSeries, (row) =>
+      this.database.runInTransaction((tx) => this.runSeries(tx, row.businessId, row.id)),
+    );
   }
 
   /** The invoice, its queued mail and the series' next run commit together, under the row lock. */

@@ -3,8 +3,6 @@ import { bankAccountInputSchema } from '../banks/banks.schemas.js';
 import { currencySchema, pinSchema } from '../common/schemas.js';
 import { settlementDestinationSchema } from './settlement-status.schemas.js';
 
-
-
 /** The first account of a currency becomes its default whatever `isDefault` says. */
 export const newSettlementAccountSchema = bankAccountInputSchema.extend({
   isDefault: z.boolean().default(false),

@@ -1,4 +1,9 @@
-import { addLocalDays, addLocalMonths, countDaysBetween, type DateRange } from '../common/local-date.js';
+import {
+  addLocalDays,
+  addLocalMonths,
+  countDaysBetween,
+  type DateRange,
+} from '../common/local-date.js';
 
 interface PeriodRange extends DateRange {
   period: 'day' | 'month';

@@ -27,7 +27,9 @@ interface BusinessDestination {
 /** Where money goes. Each record stores a copy, so that it keeps what the user confirmed. */
 export type Destination = BankDestination | SettlementAccountDestination | BusinessDestination;
 
-export function getTransferKind({ type }: Destination): 'withdrawal' | 'transfer' { return type === 'settlement_account' ? 'withdrawal' : 'transfer'; }
+export function getTransferKind({ type }: Destination): 'withdrawal' | 'transfer' {
+  return type === 'settlement_account' ? 'withdrawal' : 'transfer';
+}
 
 export function getReceivedCurrency(
   destination: Destination,

@@ -29,7 +29,6 @@ export interface TransferRecord {
   transaction: TransactionRow;
 }
 
-
 function describeForFeed(destination: Destination, note: string | null | undefined): string {
   const noun = destination.type === 'settlement_account' ? 'Withdrawal' : 'Transfer';
   const route = destination.type === 'business' ? `@${destination.handle}` : destination.bankName;
@@ -46,8 +45,7 @@ export class TransferExecutionService {
     private readonly outcomes: TransferOutcomesService,
     private readonly railOperations: RailOperationsService,
     private readonly transactions: TransactionsService,
-  ) {
-  }
+  ) {}
 
   async createRecord(
     tx: DbTransaction,
@@ -139,7 +137,12 @@ export class TransferExecutionService {
     failureReason: string,
   ): Promise<void> {
     const { transfer } = await this.updateRecord(tx, record, { status: 'failed', failureReason });
-    await this.outcomes.reportOutcome(tx, transfer, 'failed', `${failureReason} Nothing left your balance.`);
+    await this.outcomes.reportOutcome(
+      tx,
+      transfer,
+      'failed',
+      `${failureReason} Nothing left your balance.`,
+    );
   }
 
   private async payBusiness(
@@ -186,5 +189,4 @@ export class TransferExecutionService {
       ],
     });
   }
-
 }

@@ -25,7 +25,12 @@ const OUTCOME_TITLES: Record<Outcome, string> = {
 /** Applies the rail's answer to a transfer, and reports each outcome to its creator and schedule. */
 @Injectable()
 export class TransferOutcomesService {
-  constructor(private readonly clock: Clock, private readonly notifier: NotifierService, private readonly scheduleState: ScheduleStateService, railOperations: RailOperationsService) {
+  constructor(
+    private readonly clock: Clock,
+    private readonly notifier: NotifierService,
+    private readonly scheduleState: ScheduleStateService,
+    railOperations: RailOperationsService,
+  ) {
     for (const kind of ['transfer', 'withdrawal'] as const) {
       railOperations.registerOutcomeHandler(kind, (tx, operation) =>
         this.applyRailOutcome(tx, operation),
@@ -91,5 +96,4 @@ export class TransferOutcomesService {
       );
     }
   }
-
 }

@@ -113,5 +113,8 @@ it('logs an error if the rail reports success after its conclusive failure', asy
 
   await payout.deliverResult({ status: 'succeeded', providerRef: 'op_late' });
 
-  expect(logError).toHaveBeenCalledWith(expect.objectContaining({ currentStatus: 'failed', resultStatus: 'succeeded' }), 'A rail result contradicts the conclusive status');
+  expect(logError).toHaveBeenCalledWith(
+    expect.objectContaining({ currentStatus: 'failed', resultStatus: 'succeeded' }),
+    'A rail result contradicts the conclusive status',
+  );
 });

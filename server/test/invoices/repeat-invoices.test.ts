@@ -302,8 +302,13 @@ describe('changes', () => {
 it('refuses a 501st repeat invoice that has not ended', async () => {
   const { owner, series, path } = await createSeries();
   await owner.api.post(`${path}/pause`).expect(200);
-  const [row] = await server.db.select().from(repeatInvoices).where(eq(repeatInvoices.id, series.id));
-  await server.db.insert(repeatInvoices).values(Array.from({ length: 499 }, () => ({ ...row!, id: randomUUID() })));
+  const [row] = await server.db
+    .select()
+    .from(repeatInvoices)
+    .where(eq(repeatInvoices.id, series.id));
+  await server.db
+    .insert(repeatInvoices)
+    .values(Array.from({ length: 499 }, () => ({ ...row!, id: randomUUID() })));
 
   expect((await saveSeries(owner)).body.code).toBe('too_many_repeat_invoices');
 });

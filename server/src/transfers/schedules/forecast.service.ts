@@ -105,7 +105,13 @@ export class ForecastService {
     });
   }
 
-  private checkImminentRuns(): Promise<void> { return this.jobs.processClaimedRows(() => this.claimImminentSchedules(), BATCH_SIZE, (schedule) => this.notifyOfShortfall(schedule)); }
+  private checkImminentRuns(): Promise<void> {
+    return this.jobs.processClaimedRows(
+      () => this.claimImminentSchedules(),
+      BATCH_SIZE,
+      (schedule) => this.notifyOfShortfall(schedule),
+    );
+  }
 
   /** Moving `nextForecastAt` claims the rows, and repeats the check in case the balance falls. */
   private claimImminentSchedules(): Promise<ScheduleRow[]> {

@@ -20,8 +20,6 @@ import { findCreator } from './find-creator.js';
 import { buildNextRunColumns, ScheduleStateService } from './schedule-state.service.js';
 import { schedules, type ScheduleRow } from './schedules.tables.js';
 
-
-
 const MOST_OVERDUE_FIRST = new Keyset(schedules.nextRunAt, schedules.id, 'ascending');
 
 type FinishRun = (
@@ -79,9 +77,15 @@ export class ScheduleRunsService {
   private async runDueSchedules(): Promise<void> {
     const isDue = and(eq(schedules.status, 'active'), lte(schedules.nextRunAt, this.clock.now()));
     const dueSchedules = readAllPages(async ({ cursor, limit }) => {
- const rows = await this.database.db.select().from(schedules).where(and(isDue, MOST_OVERDUE_FIRST.startAfter(cursor))).orderBy(...MOST_OVERDUE_FIRST.orderBy).limit(limit + 1);
- return MOST_OVERDUE_FIRST.createPage(rows, limit, (row) => row.nextRunAt ?? ''); });
- await this.jobs.processEach(dueSchedules, (schedule) => this.runSchedule(schedule));
+      const rows = await this.database.db
+        .select()
+        .from(schedules)
+        .where(and(isDue, MOST_OVERDUE_FIRST.startAfter(cursor)))
+        .orderBy(...MOST_OVERDUE_FIRST.orderBy)
+        .limit(limit + 1);
+      return MOST_OVERDUE_FIRST.createPage(rows, limit, (row) => row.nextRunAt ?? '');
+    });
+    await this.jobs.processEach(dueSchedules, (schedule) => this.runSchedule(schedule));
   }
 
   /** A refusal rolls back the attempt, so a second transaction records the failed run. */
