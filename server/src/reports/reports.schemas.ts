@@ -30,7 +30,6 @@ export type Total = z.input<typeof totalSchema>;
 const bucketSchema = dateRangeSchema
   .extend({ amountMinor: z.int(), previousAmountMinor: z.int() })
   .meta({ id: 'ReportBucket' });
-type ReportBucket = z.input<typeof bucketSchema>;
 
 /** A null `id` stands for the payments that no other entry of the breakdown covers. */
 const namedTotalSchema = totalSchema.extend({

@@ -1,4 +1,4 @@
-import { and, eq, inArray, like, or, sql, type SQL } from 'drizzle-orm';
+import { eq, inArray, like, sql, type SQL } from 'drizzle-orm';
 import { CURRENCIES, type CurrencyCode } from '../common/currencies.js';
 import { matchWords } from '../database/search.js';
 import { parseAmount } from '../portable/money-text.js';
