@@ -8,7 +8,7 @@ import { feedTotals } from '../transactions/totals.tables.js';
 import { listBucketRanges, type ReportPeriod } from './report-period.js';
 import type { Total } from './reports.schemas.js';
 
-interface ReportScope {
+export interface ReportScope {
   businessId: string;
   currency: CurrencyCode;
   range: DateRange;
