@@ -29,8 +29,10 @@ export function AppProviders({
   children,
 }: AppProps & { children: ReactNode }): ReactNode {
   const [queryClient] = useState(createQueryClient);
-  const [persistOptions] = useState(createPersistOptions);
   const [store] = useState(() => createStore({ services, queryClient }));
+  const [persistOptions] = useState(() =>
+    createPersistOptions(() => store.getState().session.status === 'signedOut'),
+  );
 
   // No query runs before these effects, because the persisted cache is restored asynchronously.
   useEffect(() => connectApiClient(store, apiUrl), [store, apiUrl]);

@@ -6,7 +6,7 @@ export {
   type ApiMutation,
 } from './useApiMutation';
 export { useAppNavigation, useOpenRoute, useOpenSubject } from './useAppNavigation';
-export { useConfirm } from './useConfirm';
+export { useConfirm, useConfirmDiscard } from './useConfirm';
 export { useCopyText } from './useCopyText';
 export { useCountdown } from './useCountdown';
 export { useDates } from './useDates';
@@ -20,7 +20,6 @@ export {
   useBusinessKey,
   useBusinessList,
   useBusinessQuery,
-  useUserList,
   useUserQuery,
   type ListQuery,
 } from './useScopedQuery';

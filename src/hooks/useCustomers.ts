@@ -7,12 +7,10 @@ import {
 } from '../services/api';
 import type { CustomerDraft, Queued } from '../services/drafts';
 import { matchesSearch } from '../utils/search';
+import { useCustomerDirectory } from './useCustomerDirectory';
 import { useQueuedDrafts } from './useDraftQueue';
 import { useIsOnline } from './useIsOnline';
 import { useBusinessList, useBusinessQuery, type ListQuery } from './useScopedQuery';
-
-/** The server's maximum. The first page is what the phone keeps for offline invoices. */
-const PAGE_SIZE = 100;
 
 export interface CustomerListItem {
   id: string;
@@ -28,26 +26,32 @@ interface CustomerList {
   items: CustomerListItem[];
 }
 
+/** Concatenates `lists`, keeping the first occurrence of each customer. */
+function mergeCustomers(...lists: CustomerListItem[][]): CustomerListItem[] {
+  const customersById = new Map<string, CustomerListItem>();
+  for (const customer of lists.flat()) {
+    if (!customersById.has(customer.id)) customersById.set(customer.id, customer);
+  }
+  return [...customersById.values()];
+}
+
 /** Lists queued customers first. While offline, it searches the cached customers on the device. */
-export function useCustomerList(search?: string, { enabled = true } = {}): CustomerList {
-  const serverSearch = useIsOnline() ? search : undefined;
-  const query = useBusinessList(
-    ['customers', serverSearch],
-    (businessId, cursor) =>
-      listCustomers({
-        path: { businessId },
-        query: { search: serverSearch, cursor, limit: PAGE_SIZE },
-      }),
-    { enabled },
+export function useCustomerList(search?: string): CustomerList {
+  const isOnline = useIsOnline();
+  const serverSearch = isOnline ? search : undefined;
+  const query = useBusinessList(['customers', serverSearch], (businessId, cursor) =>
+    listCustomers({ path: { businessId }, query: { search: serverSearch, cursor } }),
   );
+  const directory = useCustomerDirectory();
   const drafts = useQueuedDrafts('customer');
   const isMatch = ({ name, email, phone }: CustomerListItem): boolean =>
     matchesSearch(search, name, email, phone);
   const queuedItems = drafts.map((draft) => ({ ...draft.body, id: draft.id, draft }));
-  const serverItems = (query.data?.items ?? [])
-    .filter((customer) => !drafts.some(({ id }) => id === customer.id))
-    .filter((customer) => serverSearch === search || isMatch(customer));
-  return { query, items: [...queuedItems.filter(isMatch), ...serverItems] };
+  const listedItems = query.data?.items ?? [];
+  const items = isOnline
+    ? mergeCustomers(queuedItems.filter(isMatch), listedItems)
+    : mergeCustomers(queuedItems, listedItems, directory).filter(isMatch);
+  return { query, items };
 }
 
 export function useCustomer(customerId: string): UseQueryResult<Customer> {

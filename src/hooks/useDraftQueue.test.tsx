@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { advanceTime, createApiStub, createProblem, renderScreen } from '../../dev/jest';
 import { Button, Text } from '../components/ui';
@@ -8,11 +9,13 @@ import { useSession } from './useSession';
 const SAVE_CUSTOMER = 'PUT /v1/businesses/*/customers/*';
 
 function QueueScreen() {
+  const { confirmSignOut, clearDeletedAccount } = useSession();
   const ids = useQueuedDrafts('customer').map(({ id }) => id);
   return (
     <>
       <Text>{`Queued: ${ids.join()}`}</Text>
-      <Button label="Leave" onPress={useSession().confirmSignOut} />
+      <Button label="Leave" onPress={confirmSignOut} />
+      <Button label="Delete account" onPress={() => clearDeletedAccount('user-1')} />
     </>
   );
 }
@@ -69,4 +72,25 @@ test('a confirmed sign-out removes the drafts from the device', async () => {
   await user.press(await screen.findByRole('button', { name: 'Sign out' }));
 
   await waitFor(async () => expect(await readStoredDrafts('user-1')).toEqual([]));
+});
+
+test("deleting the account removes all of the user's values from the device", async () => {
+  await AsyncStorage.setItem('money-request:user-1:business-2', '{}');
+  const { user } = await renderQueue('business-1');
+
+  await user.press(screen.getByRole('button', { name: 'Delete account' }));
+  await advanceTime(2_000);
+
+  expect((await AsyncStorage.getAllKeys()).join()).not.toContain('user-1');
+});
+
+test('removes a refused draft of a business that the user has left', async () => {
+  const { api } = await renderQueue('business-1', 'business-2');
+  api.on(SAVE_CUSTOMER, createProblem(404, 'not_found', 'We couldn’t find that.'));
+
+  await advanceTime(30_000);
+
+  await waitFor(async () =>
+    expect(await readStoredDrafts('user-1')).toMatchObject([{ businessId: 'business-1' }]),
+  );
 });

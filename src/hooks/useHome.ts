@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { getHome, type ApiCall, type Home } from '../services/api';
+import { ESSENTIAL_QUERY_META } from '../services/query/persistence';
 import { BALANCES_KEY } from './useBalances';
 import { useBusinessKey, useBusinessQuery } from './useScopedQuery';
 
@@ -20,5 +21,6 @@ export function useHome(): UseQueryResult<Home> {
 
   return useBusinessQuery(['home'], requestHome, {
     refetchInterval: useIsFocused() && POLL_INTERVAL_MS,
+    meta: ESSENTIAL_QUERY_META,
   });
 }

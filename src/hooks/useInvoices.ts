@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import {
   getInvoice,
@@ -46,10 +47,12 @@ function matchesFilters({ body, customerName }: InvoiceDraft, filters: InvoiceSe
   );
 }
 
-/** Lists queued drafts first. A queued edit replaces the server's draft. */
+/** Lists queued drafts first; a queued edit replaces the server's draft. Polls while in focus. */
 export function useInvoiceList(filters: InvoiceSearch): InvoiceList {
-  const query = useBusinessList(['invoices', filters], (businessId, cursor) =>
-    listInvoices({ path: { businessId }, query: { ...filters, cursor } }),
+  const query = useBusinessList(
+    ['invoices', filters],
+    (businessId, cursor) => listInvoices({ path: { businessId }, query: { ...filters, cursor } }),
+    { isPolling: useIsFocused() },
   );
   const drafts = useQueuedDrafts('invoice');
   const serverItems = (query.data?.items ?? []).filter(

@@ -12,11 +12,14 @@ import type { ApiCall, CursorPage } from '../services/api';
 import { getBusinessKey, getUserKey } from '../services/query/queryKeys';
 import { useAccount, useBusiness } from './useAccount';
 
+const LIST_POLL_INTERVAL_MS = 8_000;
+
 type QueryOptions<Data> = Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>;
 
 interface ListOptions {
   enabled?: boolean;
-  refetchInterval?: number;
+  /** Polling stops once a second page is loaded, because a refetch requests every page. */
+  isPolling?: boolean;
 }
 
 export interface ListData<Page extends CursorPage<unknown>> {
@@ -67,42 +70,23 @@ function flattenPages<Page extends CursorPage<unknown>>({
   };
 }
 
-function useCursorList<Page extends CursorPage<unknown>>(
-  queryKey: QueryKey,
-  request: (cursor: string | undefined) => ApiCall<Page>,
-  options?: ListOptions,
+/** A paginated read in the active business, for `ListScreen`. */
+export function useBusinessList<Page extends CursorPage<unknown>>(
+  key: QueryKey,
+  request: (businessId: string, cursor: string | undefined) => ApiCall<Page>,
+  { enabled, isPolling = false }: ListOptions = {},
 ): ListQuery<Page> {
+  const businessId = useBusiness().id;
   return useInfiniteQuery<Page, Error, ListData<Page>, QueryKey, string | null>({
-    ...options,
-    queryKey,
-    queryFn: async ({ pageParam }) => (await request(pageParam ?? undefined)).data,
+    queryKey: useBusinessKey(['list', ...key]),
+    queryFn: async ({ pageParam }) => (await request(businessId, pageParam ?? undefined)).data,
+    enabled,
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
     // Keeps a header's totals on screen while another filter loads.
     placeholderData: keepPreviousData,
+    refetchInterval: ({ state }) =>
+      isPolling && state.data?.pages.length === 1 && LIST_POLL_INTERVAL_MS,
   });
-}
-
-/** A paginated read of the signed-in user's own data, for `ListScreen`. */
-export function useUserList<Page extends CursorPage<unknown>>(
-  key: QueryKey,
-  request: (cursor: string | undefined) => ApiCall<Page>,
-  options?: ListOptions,
-): ListQuery<Page> {
-  return useCursorList(getUserKey(useAccount().user.id, ['list', ...key]), request, options);
-}
-
-/** A paginated read in the active business, for `ListScreen`. */
-export function useBusinessList<Page extends CursorPage<unknown>>(
-  key: QueryKey,
-  request: (businessId: string, cursor: string | undefined) => ApiCall<Page>,
-  options?: ListOptions,
-): ListQuery<Page> {
-  const businessId = useBusiness().id;
-  return useCursorList(
-    useBusinessKey(['list', ...key]),
-    (cursor) => request(businessId, cursor),
-    options,
-  );
 }

@@ -1,3 +1,4 @@
+import { removeUserValues } from '../services/storage';
 import { useAppDispatch, useAppSelector } from '../store';
 import { discardDrafts, selectUserDrafts } from '../store/draftQueue';
 import { endSession, revokeSession, selectBusiness, startSession } from '../store/session';
@@ -9,8 +10,8 @@ interface SessionActions {
   startSession: (token: string) => Promise<void>;
   /** Asks for confirmation, then signs out. */
   confirmSignOut: () => Promise<void>;
-  /** Removes the session and the unsynced drafts of an account that has been deleted. */
-  clearDeletedAccount: () => Promise<void>;
+  /** Removes everything that the device holds for a user whose account has been deleted. */
+  clearDeletedAccount: (userId: string) => Promise<void>;
   /** Remounts the stack on that business's Home. */
   switchBusiness: (businessId: string) => Promise<void>;
 }
@@ -22,8 +23,9 @@ export function useSession(): SessionActions {
   return {
     startSession: (token) => dispatch(startSession(token)),
     switchBusiness: (businessId) => dispatch(selectBusiness(businessId)),
-    async clearDeletedAccount() {
+    async clearDeletedAccount(userId) {
       await Promise.all([dispatch(endSession()), dispatch(discardDrafts(drafts))]);
+      await removeUserValues(userId);
     },
     async confirmSignOut() {
       const isConfirmed = await confirm({

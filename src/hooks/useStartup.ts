@@ -1,9 +1,10 @@
-import { skipToken, useIsRestoring, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef } from 'react';
+import { skipToken, useIsRestoring, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 import { getMe } from '../services/api';
-import { getMeKey, parseBusinessKey } from '../services/query/queryKeys';
+import { getMeKey } from '../services/query/queryKeys';
 import { useAppSelector } from '../store';
 import type { Account } from './useAccount';
+import { useAccountEffects } from './useAccountEffects';
 import { useDeviceServices } from './useDeviceServices';
 import { referenceQueryOptions } from './useReference';
 import { useToast } from './useToast';
@@ -12,37 +13,6 @@ export type Startup =
   | { status: 'restoring' }
   | { status: 'loading'; error: Error | null; retry: () => void }
   | { status: 'ready'; account: Account | null };
-
-function useAccountEffects(account: Account | null): void {
-  const queryClient = useQueryClient();
-  const { crashReporter } = useDeviceServices();
-
-  useEffect(
-    () => crashReporter.setBusinessId(account?.business?.id ?? null),
-    [crashReporter, account],
-  );
-
-  // Otherwise the app would move to another business without saying why.
-  const showToast = useToast();
-  const previousAccountRef = useRef(account);
-  useEffect(() => {
-    const previousBusiness = previousAccountRef.current?.business;
-    previousAccountRef.current = account;
-    if (previousBusiness && account?.businesses.every(({ id }) => id !== previousBusiness.id))
-      showToast(`You’re no longer part of ${previousBusiness.name}`);
-  }, [account, showToast]);
-
-  // Evicts the cached data of each business that the user no longer belongs to.
-  useEffect(() => {
-    if (!account) return;
-    queryClient.removeQueries({
-      predicate: ({ queryKey }) => {
-        const scope = parseBusinessKey(queryKey);
-        return scope !== null && !account.businesses.some(({ id }) => id === scope.businessId);
-      },
-    });
-  }, [queryClient, account]);
-}
 
 /** Loads what every signed-in screen relies on, from the persisted cache where it has it. */
 export function useStartup(): Startup {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import {
   getTransaction,
@@ -20,9 +21,13 @@ export function getPollInterval(
   return record && isInProgress(record) ? IN_PROGRESS_POLL_INTERVAL_MS : false;
 }
 
+/** Polls while its screen has focus. */
 export function useTransactions(filters: TransactionFilters): ListQuery<ListTransactionsResponse> {
-  return useBusinessList(['transactions', filters], (businessId, cursor) =>
-    listTransactions({ path: { businessId }, query: { ...filters, cursor } }),
+  return useBusinessList(
+    ['transactions', filters],
+    (businessId, cursor) =>
+      listTransactions({ path: { businessId }, query: { ...filters, cursor } }),
+    { isPolling: useIsFocused() },
   );
 }
 

@@ -1,9 +1,9 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { AppLock } from '../components/auth/AppLock';
 import { StartupScreen } from '../components/common/StartupScreen';
 import { MoneyProvider } from '../components/money/MoneyProvider';
+import { SheetHost } from '../components/ui/SheetHost';
 import { AccountContext } from '../hooks/useAccount';
 import { useDraftSync } from '../hooks/useDraftQueue';
 import { useStartup } from '../hooks/useStartup';
@@ -48,9 +48,9 @@ export function SessionNavigation({
           <Navigator sessionAccess={sessionAccess} />
         </MoneyProvider>
       ) : (
-        <PortalProvider>
+        <SheetHost>
           <Navigator sessionAccess={sessionAccess} />
-        </PortalProvider>
+        </SheetHost>
       )}
     </NavigationContainer>
   );

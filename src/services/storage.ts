@@ -17,3 +17,9 @@ export function createStoredValue<Value>(key: string): StoredValue<Value> {
     remove: () => AsyncStorage.removeItem(key),
   };
 }
+
+/** Removes every value whose key has `userId` as one of its colon-separated segments. */
+export async function removeUserValues(userId: string): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.removeMany(keys.filter((key) => key.split(':').includes(userId)));
+}

@@ -6,7 +6,13 @@ import { API_URL, createApiStub, createProblem, NO_RESPONSE } from '../../dev/je
 import { createMe } from '../../dev/jest/fixtures';
 import { setServerReachable } from '../services/api/connectivity';
 import type { Draft } from '../services/drafts';
-import { restoreDrafts, saveDraft, selectUserDrafts, syncDrafts } from './draftQueue';
+import {
+  MAX_QUEUE_LENGTH,
+  restoreDrafts,
+  saveDraft,
+  selectUserDrafts,
+  syncDrafts,
+} from './draftQueue';
 import { startSession } from './session';
 
 const ANY_DRAFT = 'PUT /v1/businesses/*/*/*';
@@ -202,5 +208,31 @@ describe('storage', () => {
     );
 
     expect((await startApp()).getQueue()).toEqual([]);
+  });
+});
+
+describe('a full queue', () => {
+  async function fillQueue() {
+    const app = await startApp();
+    await app.saveOffline(
+      ...Array.from({ length: MAX_QUEUE_LENGTH }, (_, index) =>
+        createCustomerDraft(`customer-${index}`),
+      ),
+    );
+    return app;
+  }
+
+  test('refuses a new draft', async () => {
+    const app = await fillQueue();
+
+    await expect(app.save(createCustomerDraft('extra'))).rejects.toThrow(
+      'already holds 200 drafts',
+    );
+  });
+
+  test('accepts an edit of a queued draft', async () => {
+    const app = await fillQueue();
+
+    expect(await app.save(createCustomerDraft('customer-0', 'New name'))).toBe('queued');
   });
 });

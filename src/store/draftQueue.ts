@@ -17,6 +17,9 @@ import type { AppThunk } from './types';
 /** Client errors after which the same request can still succeed. */
 const RETRYABLE_STATUSES = [401, 408, 429];
 
+/** Per user. Editing a queued draft is possible at the limit too. */
+export const MAX_QUEUE_LENGTH = 200;
+
 const adapter = createEntityAdapter<Queued>({
   sortComparer: (first, second) => first.queuedAt - second.queuedAt,
 });
@@ -105,14 +108,19 @@ export function restoreDrafts(userId: string): AppThunk {
 
 export type SaveOutcome = 'uploaded' | 'queued';
 
-/** Uploads `draft`, or queues it if that has to wait. Rejects if the server refuses it. */
+/** Uploads `draft`, or queues it if that has to wait. Rejects on a refusal or a full queue. */
 export function saveDraft(scope: DraftScope, draft: Draft): AppThunk<SaveOutcome> {
-  return (dispatch, _getState, { queryClient }) =>
+  return (dispatch, getState, { queryClient }) =>
     runExclusively(async () => {
       const queuedDraft = { ...draft, ...scope, queuedAt: Date.now(), rejection: null };
       if (await dispatch(attemptUpload(queuedDraft))) {
         void queryClient.invalidateQueries({ queryKey: ALL_USERS_KEY });
         return 'uploaded';
+      }
+      const otherDrafts = selectUserDrafts(getState()).filter(({ id }) => id !== draft.id);
+      if (otherDrafts.length >= MAX_QUEUE_LENGTH) {
+        const detail = `This phone already holds ${MAX_QUEUE_LENGTH} drafts. Reconnect to sync them, or discard one.`;
+        throw new ApiError(null, { code: 'draft_queue_full', detail });
       }
       await dispatch(enqueueDraft(queuedDraft));
       return 'queued';

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
+import { getMeKey } from '../services/query/queryKeys';
 import { connectApiClient, createStore } from '.';
 import { createFakeServices } from '../../dev/fakes';
 import { API_URL, createApiStub, createProblem, NO_RESPONSE } from '../../dev/jest/apiStub';
@@ -62,4 +63,13 @@ test('sign-out clears the keychain and the cache, even without the server', asyn
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
   expect(queryClient.getQueryCache().getAll()).toEqual([]);
+});
+
+test("sign-in drops another user's cached data", async () => {
+  const { store, queryClient } = await signIn();
+  queryClient.setQueryData(getMeKey('user-2'), createMe());
+
+  await store.dispatch(startSession('token-2'));
+
+  expect(queryClient.getQueryData(getMeKey('user-2'))).toBeUndefined();
 });

@@ -87,6 +87,8 @@ export function startSession(token: string): AppThunk {
     await services.secureStorage.setSessionToken(token);
     await storedSession.write({ userId, selectedBusinessId: null });
     await dispatch(loadUnlockPreference(userId));
+    // The previous user's data is still here if their session was lost without a sign-out.
+    queryClient.removeQueries({ queryKey: ALL_USERS_KEY });
     queryClient.setQueryData(getMeKey(userId), me);
     dispatch(sessionStarted({ credentials: { userId, token }, selectedBusinessId: null }));
   };

@@ -9,6 +9,7 @@ import {
   setAppState,
 } from '../../../dev/jest';
 import { useConfirm } from '../../hooks';
+import { DateRangeInput, Select } from '../form';
 import { Button } from '../ui';
 
 const MINUTE_MS = 60_000;
@@ -18,6 +19,13 @@ function PrivateScreen() {
   return (
     <>
       <Text>Balance</Text>
+      <Select
+        label="Bank"
+        options={[{ value: 'volta', label: 'Volta Bank' }]}
+        value={null}
+        onChange={jest.fn()}
+      />
+      <DateRangeInput label="Period" value={null} onChange={jest.fn()} />
       <Button
         label="Remove"
         onPress={() => confirm({ title: 'Remove it?', confirmLabel: 'Yes' })}
@@ -157,4 +165,17 @@ describe('the lock', () => {
 
     expect(screen.queryByText('Remove it?')).toBeNull();
   });
+});
+
+it.each([
+  ['dropdown', 'Bank, Choose', 'Volta Bank'],
+  ['calendar', 'Period, Any date', 'Done'],
+])('hides an open %s while the app is locked', async (_name, fieldLabel, modalText) => {
+  const { user } = await renderUnlocked();
+  await user.press(screen.getByRole('button', { name: fieldLabel }));
+  await screen.findByText(modalText, { includeHiddenElements: true });
+
+  await leaveAppFor(3 * MINUTE_MS);
+
+  expect(screen.queryByText(modalText, { includeHiddenElements: true })).toBeNull();
 });

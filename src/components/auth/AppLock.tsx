@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBackgroundLock } from '../../hooks/useBackgroundLock';
 import { useBiometricUnlock } from '../../hooks/useBiometricUnlock';
-import { useAppSelector } from '../../store';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { OverlayScreen } from '../common/OverlayScreen';
 import { Button, IconTile, Logo } from '../ui';
 import { LockScreen } from './LockScreen';
@@ -11,7 +11,7 @@ import { LockScreen } from './LockScreen';
 function useOverlay(): ReactNode {
   const { sensor, isEnabled, setEnabled } = useBiometricUnlock();
   const { isInBackground } = useBackgroundLock();
-  const isLocked = useAppSelector((state) => state.appLock.isLocked);
+  const isLocked = useIsLocked();
 
   if (isLocked) return <LockScreen />;
   if (isEnabled && isInBackground) return <OverlayScreen illustration={<Logo size={72} />} />;

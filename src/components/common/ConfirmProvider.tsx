@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { ConfirmContext, type Confirm, type ConfirmOptions } from '../../hooks/useConfirm';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { useAppSelector } from '../../store';
 import { createStyles, radii, spacing } from '../../theme';
 import { Button, ButtonRow, Stack, Text } from '../ui';
@@ -65,12 +66,11 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
     [],
   );
 
-  // A dialog is a native window above the lock screen, so locking cancels it.
-  const isLocked = useAppSelector((state) => state.appLock.isLocked);
+  // A dialog must not outlive the lock or the session: it can name a person or an amount.
+  const isLocked = useIsLocked();
+  const userId = useAppSelector((state) => state.session.credentials?.userId);
   const cancelDialog = useEffectEvent(() => dialogProps?.onAnswer(false));
-  useEffect(() => {
-    if (isLocked) cancelDialog();
-  }, [isLocked]);
+  useEffect(() => cancelDialog(), [isLocked, userId]);
 
   return (
     <ConfirmContext value={confirm}>

@@ -1,7 +1,7 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useAppNavigation, useConfirm } from '../../hooks';
+import { useAppNavigation, useConfirmDiscard } from '../../hooks';
 import { FormError } from '../form/FormError';
 import { Button } from '../ui';
 import { Screen, type ScreenProps } from './Screen';
@@ -26,19 +26,12 @@ export function FormScreen<Values extends FieldValues>({
   ...screenProps
 }: FormScreenProps<Values>): ReactNode {
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const isFocused = useIsFocused();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
 
   usePreventRemove(confirmsDiscard && isFocused && isDirty && !isSubmitting, async ({ data }) => {
-    const isConfirmed = await confirm({
-      title: 'Discard your changes?',
-      message: 'What you entered hasn’t been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
   return (

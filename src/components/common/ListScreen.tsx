@@ -71,9 +71,10 @@ export function ListScreen<Item extends { id: string }>({
     query.isEnabled && (query.data?.pageCount ?? 0) <= MAX_PAGE_COUNT_FOR_FOCUS_REFETCH,
   );
 
-  // Placeholder data is the result of the previous filter.
+  // Placeholder data is the result of the previous filter. Rows from the device stay.
   const isUnavailable = query.isPlaceholderData || isAccessLost(query);
-  const rows = isUnavailable ? [] : (items ?? []);
+  const hiddenItems = new Set(isUnavailable ? query.data?.items : []);
+  const rows = (items ?? []).filter((item) => !hiddenItems.has(item));
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     const title = getSectionTitle?.(item);

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useIsOnline, usePermissions, useSearch } from '../../hooks';
+import { useConfirmDiscard, useIsOnline, usePermissions, useSearch } from '../../hooks';
 import { useCustomerList, type CustomerListItem } from '../../hooks/useCustomers';
 import { NoDataState } from '../common';
-import { FormError } from '../form';
+import { FormError, SheetDiscardGuard } from '../form';
 import {
   Button,
   ButtonRow,
@@ -35,13 +35,20 @@ function NewCustomerForm({
     initialValues: { name },
     onSaved: ({ id, body }) => onSelect({ ...body, id }),
   });
-  const { isSubmitting } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const confirmDiscard = useConfirmDiscard();
+
+  async function returnToList(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onBack();
+  }
+
   return (
     <>
       <CustomerFields form={form} submit={submit} />
       <FormError control={form.control} />
+      <SheetDiscardGuard control={form.control} />
       <ButtonRow>
-        <Button variant="secondary" label="Back" onPress={onBack} />
+        <Button variant="secondary" label="Back" onPress={returnToList} />
         <Button label="Add customer" onPress={submit} isLoading={isSubmitting} />
       </ButtonRow>
     </>
@@ -79,7 +86,7 @@ function CustomerSearch({
           {search.term ? 'No customer matches that search.' : 'You have no customers yet.'}
         </Text>
       )}
-      {items.length > MAX_ROW_COUNT && (
+      {(items.length > MAX_ROW_COUNT || (isOnline && query.hasNextPage)) && (
         <Text variant="secondary" align="center">
           Search to find your other customers.
         </Text>

@@ -1,9 +1,11 @@
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { DatePickerModal, TimePickerModal } from 'react-native-paper-dates';
 import { formatDate, padTwoDigits, type DateRange } from '../../utils/dates';
 import { PickerField, type FormFieldProps } from './Field';
-import { PICKER_LOCALE, PickerTheme } from './PickerTheme';
+import { PICKER_LOCALE, PickerModalHost } from './PickerModalHost';
 import { useFormField } from './useFormField';
 
 /** Inclusive bounds, as `YYYY-MM-DD`. */
@@ -14,11 +16,11 @@ interface DateBounds {
 
 // The calendar works on Date objects in the device's time zone.
 function toCalendarDate(date: string | undefined): Date | undefined {
-  return date ? new Date(`${date}T00:00:00`) : undefined;
+  return date ? parseISO(date) : undefined;
 }
 
 function fromCalendarDate(date: Date): string {
-  return `${date.getFullYear()}-${padTwoDigits(date.getMonth() + 1)}-${padTwoDigits(date.getDate())}`;
+  return formatISO(date, { representation: 'date' });
 }
 
 function toValidRange({ minDate, maxDate }: DateBounds): { startDate?: Date; endDate?: Date } {
@@ -65,7 +67,7 @@ export function DateField<Values extends FieldValues>({
       onClear={required ? undefined : () => onChange('')}
     >
       {isOpen && (
-        <PickerTheme>
+        <PickerModalHost>
           <DatePickerModal
             {...CALENDAR_PROPS}
             mode="single"
@@ -76,7 +78,7 @@ export function DateField<Values extends FieldValues>({
             onConfirm={selectDate}
             onDismiss={() => setIsOpen(false)}
           />
-        </PickerTheme>
+        </PickerModalHost>
       )}
     </PickerField>
   );
@@ -108,7 +110,7 @@ export function TimeField<Values extends FieldValues>({
       onPress={() => setIsOpen(true)}
     >
       {isOpen && (
-        <PickerTheme>
+        <PickerModalHost>
           <TimePickerModal
             visible
             use24HourClock
@@ -123,7 +125,7 @@ export function TimeField<Values extends FieldValues>({
               setIsOpen(false);
             }}
           />
-        </PickerTheme>
+        </PickerModalHost>
       )}
     </PickerField>
   );
@@ -143,7 +145,7 @@ export function DateRangeModal({
   ...bounds
 }: DateRangeModalProps): ReactNode {
   return (
-    <PickerTheme>
+    <PickerModalHost>
       <DatePickerModal
         {...CALENDAR_PROPS}
         mode="range"
@@ -160,6 +162,6 @@ export function DateRangeModal({
           onClose();
         }}
       />
-    </PickerTheme>
+    </PickerModalHost>
   );
 }

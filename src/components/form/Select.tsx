@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { createStyles, fonts, radii, sizes, spacing, typography, useTheme } from '../../theme';
 import { Icon, RadioRow, Text, type ChoiceProps } from '../ui';
 import { PickerField, type FieldProps } from './Field';
@@ -112,6 +113,7 @@ export function Select<Value extends string>({
   ...fieldProps
 }: ChoiceProps<Value> & FieldProps & SelectOptions): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  const isLocked = useIsLocked();
   return (
     <PickerField
       {...fieldProps}
@@ -123,7 +125,7 @@ export function Select<Value extends string>({
         setIsOpen(true);
       }}
     >
-      {isOpen && (
+      {isOpen && !isLocked && (
         <OptionsModal
           label={fieldProps.label}
           options={options}

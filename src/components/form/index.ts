@@ -13,6 +13,7 @@ export {
   SelectField,
   SwitchField,
 } from './SelectField';
+export { SheetDiscardGuard } from './SheetDiscardGuard';
 export { StepperField } from './StepperField';
 export { EmailField, Input, PasswordField, PhoneField, TextField } from './TextField';
 export { useFormField } from './useFormField';

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { ScrollView } from 'react-native';
+// On Android, a sheet's pan gesture takes the touches of React Native's own ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
 import { useDebouncedValue, useFormSubmit, useMoneyFormatter } from '../../hooks';
 import { useItemSuggestions } from '../../hooks/useInvoices';
 import type { CurrencyCode, InvoiceItem, ItemSuggestion } from '../../services/api';
 import { createStyles, radii, sizes, spacing } from '../../theme';
 import { INVOICE_LIMITS } from '../../utils/invoices';
 import { calculateLineTotal, MAX_AMOUNT_MINOR } from '../../utils/money';
-import { AmountField, StepperField, TextField } from '../form';
+import { AmountField, SheetDiscardGuard, StepperField, TextField } from '../form';
 import { Button, ButtonRow, DetailRow, Text, Touchable } from '../ui';
 
 const MAX_SEARCH_LENGTH = 100;
@@ -126,6 +127,7 @@ export function ItemForm({ form, currency, onSave, onRemove }: ItemFormProps): R
         onSubmit={submit}
       />
       <LineTotal form={form} currency={currency} />
+      {!isNew && <SheetDiscardGuard control={form.control} />}
       <ButtonRow>
         {onRemove && <Button variant="dangerSecondary" label="Remove" onPress={onRemove} />}
         <Button label={isNew ? 'Add to invoice' : 'Save item'} onPress={submit} />

@@ -1,7 +1,7 @@
-import { PortalProvider } from '@gorhom/portal';
 import { useCallback, useState, type ReactNode } from 'react';
 import { MoneyRequestsContext, useMoneyRequests } from '../../hooks/useMoneyRequests';
 import { PinPromptContext, type PromptPin } from '../../hooks/usePinPrompt';
+import { SheetHost } from '../ui/SheetHost';
 import { CheckingSheet } from './CheckingSheet';
 import { PinSheet, type PinPrompt } from './PinSheet';
 
@@ -29,11 +29,11 @@ export function MoneyProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <PinPromptContext value={promptPin}>
       <MoneyRequestsContext value={moneyRequests}>
-        <PortalProvider>
+        <SheetHost>
           {children}
           {prompt && <PinSheet key={prompt.id} isOpen={prompt.isOpen} prompt={prompt} />}
           <CheckingSheet request={moneyRequests.unresolvedRequest} />
-        </PortalProvider>
+        </SheetHost>
       </MoneyRequestsContext>
     </PinPromptContext>
   );

@@ -1,12 +1,11 @@
 import BottomSheet, {
   BottomSheetScrollView,
-  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import {
-  useCallback,
+  createContext,
   useEffect,
   useEffectEvent,
   useId,
@@ -18,11 +17,19 @@ import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useConfirmDiscard } from '../../hooks/useConfirm';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { useDebouncedValue } from '../../hooks/useSearch';
 import { createStyles, radii, spacing } from '../../theme';
+import { useSheetRegistration } from './SheetHost';
 import { Text } from './Text';
 
 const CLOSE_ANIMATION = { duration: 200 };
+
+/** Lets a sheet's content report unsaved edits, which make dismissing the sheet ask first. */
+export const SheetEditsContext = createContext<((hasEdits: boolean) => void) | null>(null);
+
+const DismissalContext = createContext<(() => void) | null>(null);
 
 export interface SheetProps {
   isOpen: boolean;
@@ -36,13 +43,9 @@ export interface SheetProps {
 }
 
 /** Unlike the library's backdrop, it is a real button, which a screen reader can activate. */
-function SheetBackdrop({
-  animatedIndex,
-  style,
-  isDismissible,
-}: BottomSheetBackdropProps & { isDismissible: boolean }): ReactNode {
+function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps): ReactNode {
   const styles = useStyles();
-  const { close } = useBottomSheet();
+  const requestDismissal = useRequiredContext(DismissalContext, 'DismissalContext');
   // animatedIndex runs from -1 (closed) to 0 (open).
   const fadeStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.value + 1 }), [animatedIndex]);
   return (
@@ -50,7 +53,7 @@ function SheetBackdrop({
       <Pressable
         role="button"
         aria-label="Dismiss"
-        onPress={() => isDismissible && close(CLOSE_ANIMATION)}
+        onPress={requestDismissal}
         style={styles.backdrop}
       />
     </Animated.View>
@@ -77,9 +80,16 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const sheetRef = useRef<BottomSheet>(null);
+  const confirmDiscard = useConfirmDiscard();
+  const [hasEdits, setHasEdits] = useState(false);
+  useSheetRegistration(isOpen);
+
+  async function requestDismissal(): Promise<void> {
+    if (isDismissible && (!hasEdits || (await confirmDiscard()))) onClose();
+  }
 
   const handleBackPress = useEffectEvent(() => {
-    if (isDismissible) onClose();
+    void requestDismissal();
     return true;
   });
 
@@ -90,44 +100,49 @@ function SheetPanel({
     return () => subscription.remove();
   }, [isOpen]);
 
-  const renderBackdrop = useCallback(
-    (backdropProps: BottomSheetBackdropProps) => (
-      <SheetBackdrop {...backdropProps} isDismissible={isDismissible} />
-    ),
-    [isDismissible],
-  );
-
   return (
-    <View aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        topInset={insets.top + spacing.sm}
-        enablePanDownToClose={isDismissible}
-        backdropComponent={renderBackdrop}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onClose={() => isOpen && onClose()}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            style={[
-              styles.content,
-              { paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.lg },
-            ]}
+    <View
+      aria-hidden={!isOpen}
+      accessibilityViewIsModal={isOpen}
+      onAccessibilityEscape={requestDismissal}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
+      <DismissalContext value={requestDismissal}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={insets.top + spacing.sm}
+          enablePanDownToClose={isDismissible && !hasEdits}
+          backdropComponent={SheetBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onClose={() => isOpen && onClose()}
+        >
+          {/* The padding grows the sheet by the keyboard's height. The margin ends the viewport at
+            the keyboard, so that the platform scrolls the focused field clear of it. */}
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            style={{ marginBottom: keyboardHeight }}
           >
-            <Text variant="title" role="heading" align={titleAlign}>
-              {title}
-            </Text>
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+            <View
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              style={[
+                styles.content,
+                { paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.lg },
+              ]}
+            >
+              <Text variant="title" role="heading" align={titleAlign}>
+                {title}
+              </Text>
+              <SheetEditsContext value={setHasEdits}>{children}</SheetEditsContext>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </DismissalContext>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import {
   Field,
   FieldError,
   FormError,
+  SheetDiscardGuard,
   TextField,
   useFormField,
 } from '../../components/form';
@@ -97,6 +98,7 @@ export function OutsidePaymentForm({ invoice, onDone }: OutsidePaymentFormProps)
         onSubmit={submit}
       />
       <FormError control={control} />
+      <SheetDiscardGuard control={control} />
       <Button
         label={invoice.allowsPartPayments ? 'Save payment' : 'Mark as paid'}
         onPress={submit}

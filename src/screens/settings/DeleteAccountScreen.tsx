@@ -67,14 +67,14 @@ function OwnedBusinessCard({ id, name }: UserDeletionBlockers['businesses'][numb
 
 function DeletionForm(): ReactNode {
   const { clearDeletedAccount } = useSession();
-  const { email } = useAccount().user;
+  const { id: userId, email } = useAccount().user;
   const showToast = useToast();
   const form = useForm({ defaultValues: { password: '' } });
   const { submit, codeProps } = useCodeStep(form, {
     sendCode: (body) => sendDeletionCode({ body }),
     async verifyCode(_values, code) {
       await createDeletionRequest({ body: { code } });
-      await clearDeletedAccount();
+      await clearDeletedAccount(userId);
       showToast('Your account is closed. We’ve emailed you a confirmation.');
     },
   });

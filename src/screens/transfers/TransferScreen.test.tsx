@@ -10,6 +10,7 @@ import {
   renderScreen,
   setOnline,
 } from '../../../dev/jest';
+import { REFERENCE } from '../../../dev/jest/fixtures';
 import TransferScreen from './TransferScreen';
 
 const BALANCES_ROUTE = 'GET /v1/businesses/*/balances';
@@ -170,4 +171,14 @@ it('allows a request for approval above the balance', async () => {
   await renderTransfer({ availableMinor: 0, requiresApproval: true });
 
   expect(screen.getByText('Slide to ask for approval')).toBeOnTheScreen();
+});
+
+it('offers only Tillwell users while the server has no payment provider', async () => {
+  const api = createApiStub();
+  api.on('GET /v1/reference', { body: { ...REFERENCE, isRailAvailable: false } });
+
+  await renderScreen(TransferScreen, { api });
+
+  expect(screen.getByText('Bank transfers aren’t available yet')).toBeOnTheScreen();
+  expect(screen.queryByText('New bank account')).toBeNull();
 });

@@ -15,6 +15,7 @@ import {
   useFormSubmit,
   useMoneyFormatter,
   usePermissions,
+  useReference,
 } from '../../hooks';
 import { useAvailableBalance, useMissingAmount } from '../../hooks/useBalances';
 import { useTransferQuote } from '../../hooks/useQuote';
@@ -37,6 +38,7 @@ interface WithdrawFormProps {
 function WithdrawForm({ accounts, initialAccount }: WithdrawFormProps): ReactNode {
   const navigation = useAppNavigation();
   const formatMoney = useMoneyFormatter();
+  const { isRailAvailable } = useReference();
   const [account, setAccount] = useState(initialAccount);
   const [isChoosingAccount, setIsChoosingAccount] = useState(false);
   const { currency } = account;
@@ -54,6 +56,12 @@ function WithdrawForm({ accounts, initialAccount }: WithdrawFormProps): ReactNod
     if (transfer) navigation.replace('TransferDetail', { transferId: transfer.id });
   });
 
+  function getDisabledReason(): string | null {
+    if (!isRailAvailable) return 'Not available yet';
+    if (missingMinor > 0) return 'Not enough in your balance';
+    return withdraw.blockedReason ?? getQuoteBlocker(liveQuote);
+  }
+
   return (
     <FormScreen
       title={TITLE}
@@ -67,10 +75,7 @@ function WithdrawForm({ accounts, initialAccount }: WithdrawFormProps): ReactNod
               : `Slide to withdraw ${formatMoney(amountMinor, currency)}`
           }
           offlineLabel="Reconnect to withdraw"
-          disabledReason={
-            withdraw.blockedReason ??
-            (missingMinor > 0 ? 'Not enough in your balance' : getQuoteBlocker(liveQuote))
-          }
+          disabledReason={getDisabledReason()}
           isLoading={withdraw.isPending}
           onConfirm={submit}
         />

@@ -1,6 +1,11 @@
 import { dehydrate, QueryClient } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
-import { CACHE_MAX_LENGTH, serializeCache } from './persistence';
+import {
+  CACHE_MAX_LENGTH,
+  createPersistOptions,
+  ESSENTIAL_QUERY_META,
+  serializeCache,
+} from './persistence';
 import { getBusinessKey, getMeKey } from './queryKeys';
 
 function listPersistedData(queryClient: QueryClient) {
@@ -34,4 +39,31 @@ test('keeps the account and the newest business data when the cache is too large
   );
 
   expect(listPersistedData(queryClient)).toMatchObject([{ name: 'account' }, { name: 'newer' }]);
+});
+
+test('keeps essential data in preference to newer data', async () => {
+  const queryClient = new QueryClient();
+  const padding = 'x'.repeat(CACHE_MAX_LENGTH * 0.6);
+  await queryClient.prefetchQuery({
+    queryKey: getBusinessKey('user', 'business', ['home']),
+    queryFn: () => ({ name: 'essential', padding }),
+    meta: ESSENTIAL_QUERY_META,
+  });
+  jest.advanceTimersByTime(1);
+  queryClient.setQueryData(getBusinessKey('user', 'business', ['search']), {
+    name: 'newer',
+    padding,
+  });
+
+  expect(listPersistedData(queryClient)).toMatchObject([{ name: 'essential' }]);
+});
+
+test("persists none of a user's data while signed out", () => {
+  const queryClient = new QueryClient();
+  queryClient.setQueryData(['reference'], 'currencies');
+  queryClient.setQueryData(getBusinessKey('user', 'business', ['balances']), 'balances');
+
+  const { queries } = dehydrate(queryClient, createPersistOptions(() => true).dehydrateOptions);
+
+  expect(queries.map(({ state }) => state.data)).toEqual(['currencies']);
 });

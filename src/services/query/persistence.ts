@@ -5,7 +5,7 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import { parseBusinessKey } from './queryKeys';
+import { isUserKey, parseBusinessKey } from './queryKeys';
 
 /** Increase it when a response changes shape, so that a new build discards the old cache. */
 const CACHE_VERSION = '1';
@@ -13,6 +13,9 @@ const CACHE_STORAGE_KEY = 'query-cache';
 export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 /** In UTF-16 code units. Android cannot read back a stored value above 2 MB. */
 export const CACHE_MAX_LENGTH = 600_000;
+
+/** Marks a business query that the cache keeps in preference to more recent ones. */
+export const ESSENTIAL_QUERY_META = { isEssential: true };
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
@@ -37,9 +40,13 @@ function compactQuery(query: PersistedQuery): PersistedQuery {
   };
 }
 
-/** Orders the queries that start the app first, then business queries from newest to oldest. */
+function getRank({ queryKey, meta }: PersistedQuery): number {
+  if (!parseBusinessKey(queryKey)) return 0;
+  return meta?.isEssential ? 1 : 2;
+}
+
+/** Orders the queries that start the app first, then essential ones, then newest to oldest. */
 function compareByPriority(first: PersistedQuery, second: PersistedQuery): number {
-  const getRank = (query: PersistedQuery): number => (parseBusinessKey(query.queryKey) ? 1 : 0);
   return getRank(first) - getRank(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
 }
 
@@ -57,7 +64,9 @@ export function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-export function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryClient'> {
+export function createPersistOptions(
+  isSignedOut: () => boolean,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
     persister: createAsyncStoragePersister({
       storage: AsyncStorage,
@@ -67,8 +76,12 @@ export function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryCl
     buster: CACHE_VERSION,
     maxAge: CACHE_MAX_AGE_MS,
     dehydrateOptions: {
-      // `gcTime: 0` marks a result that must not outlive its screen, such as a quote.
-      shouldDehydrateQuery: (query) => query.state.data !== undefined && query.options.gcTime !== 0,
+      shouldDehydrateQuery: ({ state, options, queryKey }) =>
+        state.data !== undefined &&
+        // `gcTime: 0` marks a result that must not outlive its screen, such as a quote.
+        options.gcTime !== 0 &&
+        // A response that was in flight at sign-out can still be written to the cache.
+        !(isUserKey(queryKey) && isSignedOut()),
     },
   };
 }

@@ -18,6 +18,10 @@ export function getMeKey(userId: string): QueryKey {
 /** Matches every query of every user. */
 export const ALL_USERS_KEY = [USER_SCOPE];
 
+export function isUserKey([scope]: QueryKey): boolean {
+  return scope === USER_SCOPE;
+}
+
 /** Returns the scope of a key from `getBusinessKey`, and null for any other key. */
 export function parseBusinessKey(key: QueryKey): { userId: string; businessId: string } | null {
   const [, userId, scope, businessId] = key;

@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 // Paper's Babel plugin cannot rewrite MD3LightTheme or MD3DarkTheme; either would bundle all of Paper.
 import { configureFonts, DefaultTheme, ThemeProvider } from 'react-native-paper';
 import { enGB, registerTranslation } from 'react-native-paper-dates';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { fonts, useTheme } from '../../theme';
 
 export const PICKER_LOCALE = 'en-GB';
@@ -10,8 +11,8 @@ registerTranslation(PICKER_LOCALE, enGB);
 
 const pickerFonts = configureFonts({ config: { fontFamily: fonts.medium, fontWeight: 'normal' } });
 
-/** Maps the app's theme onto the Material theme that react-native-paper-dates reads. */
-export function PickerTheme({ children }: { children: ReactNode }): ReactNode {
+/** Gives a modal of react-native-paper-dates the app's theme, and hides it while the app is locked. */
+export function PickerModalHost({ children }: { children: ReactNode }): ReactNode {
   const { scheme, colors } = useTheme();
   const theme = useMemo(() => {
     return {
@@ -44,5 +45,6 @@ export function PickerTheme({ children }: { children: ReactNode }): ReactNode {
       },
     };
   }, [scheme, colors]);
-  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
+  const isLocked = useIsLocked();
+  return !isLocked && <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 }
