@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { DetailSkeleton } from '../ui';
 import { isAccessLost, RefetchErrorBanner, useRefetchOnFocus } from './queryStatus';
 import { Screen } from './Screen';
@@ -45,24 +45,5 @@ export function QueryScreen<Data>({
       <RefetchErrorBanner query={query} />
       {children(data)}
     </Screen>
-  );
-}
-
-/** Loads the record that an edit form starts from. `children` renders the `FormScreen`. */
-export function QueryGate<Data>({
-  title,
-  query,
-  children,
-}: Pick<QueryScreenProps<Data>, 'title' | 'query' | 'children'>): ReactNode {
-  // A form copies its default values once, so it waits for the refetch of a cached record. After
-  // that it stays mounted, whatever later refetches do.
-  const [isReady, setIsReady] = useState(false);
-  if (!isReady && query.data !== undefined && !query.isFetching) setIsReady(true);
-  return query.data === undefined || !isReady ? (
-    <Screen title={title}>
-      <NoDataState query={query} skeleton={<DetailSkeleton />} />
-    </Screen>
-  ) : (
-    children(query.data)
   );
 }

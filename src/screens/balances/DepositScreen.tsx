@@ -16,6 +16,7 @@ import {
   useCopyText,
   useDates,
   useDeviceServices,
+  useIsOnline,
   useRefreshQueries,
   useToast,
 } from '../../hooks';
@@ -83,6 +84,7 @@ export default function DepositScreen({ navigation, route }: ScreenProps<'Deposi
   const query = useDeposit(depositId);
   const cancel = useCancelDeposit();
   const confirm = useConfirm();
+  const isOnline = useIsOnline();
   const showToast = useToast();
   const { links } = useDeviceServices();
   const refreshQueries = useEffectEvent(useRefreshQueries());
@@ -144,6 +146,7 @@ export default function DepositScreen({ navigation, route }: ScreenProps<'Deposi
             variant="neutral"
             size="small"
             label="Cancel"
+            disabled={!isOnline}
             isLoading={cancel.isPending}
             onPress={confirmCancel}
           />

@@ -5,7 +5,9 @@ import {
   createBusiness,
   createMe,
   createProblem,
+  NO_RESPONSE,
   renderScreen,
+  type ApiStub,
 } from '../../../dev/jest';
 import {
   createBalance,
@@ -99,4 +101,29 @@ it('keeps the quick actions when the request fails', async () => {
   });
   await screen.findByRole('button', { name: 'Try again' });
   expect(screen.getByRole('button', { name: 'Request payment' })).toBeOnTheScreen();
+});
+
+describe('after a restart', () => {
+  async function restartHome(reply: Parameters<ApiStub['on']>[1]) {
+    await renderHome(createBalances({ availableMinor: 125_000 }));
+    await screen.findByText('₦1,250.00');
+    await advanceTime(2_000);
+    screen.unmount();
+    const api = createApiStub();
+    api.on('GET /v1/.+', reply);
+    await renderScreen(HomeScreen, { api });
+  }
+
+  it('draws from the cache before any response', async () => {
+    await restartHome(() => new Promise(() => undefined));
+
+    expect(screen.getByText('₦1,250.00')).toBeOnTheScreen();
+  });
+
+  it('says when the balance was last updated if the server is unreachable', async () => {
+    await restartHome(NO_RESPONSE);
+
+    expect(await screen.findByText(/^Last updated today at/)).toBeOnTheScreen();
+    expect(screen.getByText('₦1,250.00')).toBeOnTheScreen();
+  });
 });

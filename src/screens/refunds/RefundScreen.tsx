@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../types/routes';
 import { RefundBreakdown } from './RefundBreakdown';
 
 const TITLE = 'Refund';
+const OFFLINE_MESSAGE = 'Refunds need a connection';
 
 function RefundForm({ payment, refundableMinor }: RefundPreview): ReactNode {
   const navigation = useAppNavigation();
@@ -58,7 +59,7 @@ function RefundForm({ payment, refundableMinor }: RefundPreview): ReactNode {
       form={form}
       confirmsDiscard={false}
       onRefresh={preview.refetch}
-      offlineMessage="Refunds need a connection"
+      offlineMessage={OFFLINE_MESSAGE}
       footer={
         <SlideToConfirm
           label={isValidAmount ? `Slide to refund ${format(amountMinor)}` : 'Slide to refund'}
@@ -103,7 +104,7 @@ function RefundForm({ payment, refundableMinor }: RefundPreview): ReactNode {
 export default function RefundScreen({ route }: ScreenProps<'Refund'>): ReactNode {
   const query = useRefundPreview(route.params.transactionId);
   return (
-    <QueryGate title={TITLE} query={query}>
+    <QueryGate title={TITLE} offlineMessage={OFFLINE_MESSAGE} query={query}>
       {(preview) => <RefundForm {...preview} />}
     </QueryGate>
   );

@@ -28,6 +28,7 @@ import { RecipientCard } from './RecipientCard';
 import { createItemRequest, EMPTY_RECIPIENT, type TopUpValues } from './topUpValues';
 
 export const TOP_UP_TITLE = 'Airtime & data';
+export const TOP_UP_OFFLINE_MESSAGE = 'Airtime and data need a connection';
 
 /** Falls back to the first country, for a business outside the catalogue. */
 function selectCountry({ countries }: TopUpCatalogue, code: string): TopUpCountry {
@@ -98,7 +99,7 @@ export function TopUpForm({ catalogue, initialValues, retriedBatchId }: TopUpFor
       form={form}
       background="canvas"
       updatedAt={updatedAt}
-      offlineMessage="Airtime and data need a connection"
+      offlineMessage={TOP_UP_OFFLINE_MESSAGE}
       actions={
         <IconButton icon="history" label="History" onPress={() => navigation.navigate('TopUps')} />
       }

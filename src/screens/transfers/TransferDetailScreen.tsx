@@ -11,7 +11,7 @@ import {
   ListRow,
   Timeline,
 } from '../../components/ui';
-import { useConfirm, useDates, usePermissions, useShareReceipt } from '../../hooks';
+import { useConfirm, useDates, useIsOnline, usePermissions, useShareReceipt } from '../../hooks';
 import { useCancelTransfer, useTransfer } from '../../hooks/useTransfers';
 import type { Transfer } from '../../services/api';
 import type { ScreenProps } from '../../types/routes';
@@ -25,6 +25,7 @@ export default function TransferDetailScreen({
   const { transferId } = route.params;
   const { formatDayAndTime } = useDates();
   const confirm = useConfirm();
+  const isOnline = useIsOnline();
   const canSend = usePermissions().hasPermission('transfer.create');
   const { ref: receiptRef, share, isPending: isSharing } = useShareReceipt();
   const query = useTransfer(transferId);
@@ -71,6 +72,7 @@ export default function TransferDetailScreen({
       <Button
         variant="dangerSecondary"
         label="Cancel request"
+        disabled={!isOnline}
         isLoading={cancelTransfer.isPending}
         onPress={confirmCancellation}
       />

@@ -25,6 +25,7 @@ import type { SettlementAccount } from '../../services/api';
 import type { ScreenProps } from '../../types/routes';
 
 const TITLE = 'Withdraw';
+const OFFLINE_MESSAGE = 'Withdrawals need a connection';
 
 function describeAccount({ bankName, maskedAccountNumber, currency }: SettlementAccount): string {
   return `${bankName} ${maskedAccountNumber} · ${currency}`;
@@ -66,7 +67,7 @@ function WithdrawForm({ accounts, initialAccount }: WithdrawFormProps): ReactNod
     <FormScreen
       title={TITLE}
       form={form}
-      offlineMessage="Withdrawals need a connection"
+      offlineMessage={OFFLINE_MESSAGE}
       footer={
         <SlideToConfirm
           label={
@@ -138,7 +139,7 @@ export default function WithdrawScreen({ navigation, route }: ScreenProps<'Withd
 
   if (initialAccount) return <WithdrawForm accounts={accounts} initialAccount={initialAccount} />;
   return (
-    <QueryScreen title={TITLE} query={query}>
+    <QueryScreen title={TITLE} offlineMessage={OFFLINE_MESSAGE} query={query}>
       {() => (
         <EmptyState
           icon="account-balance"
