@@ -1,12 +1,7 @@
 import { useContext } from 'react';
-import {
-  formatDate,
-  formatRelativeDate,
-  getDeviceTimeZone,
-  toLocalDateTime,
-  type Instant,
-} from '../utils/dates';
+import { formatDate, formatRelativeDate, toLocalDateTime, type Instant } from '../utils/dates';
 import { AccountContext } from './useAccount';
+import { useDeviceServices } from './useDeviceServices';
 
 interface Dates {
   /** `YYYY-MM-DD` */
@@ -44,5 +39,6 @@ function createDates(timeZone: string): Dates {
 
 /** Formats instants in the active business's time zone, or the device's if there is none. */
 export function useDates(): Dates {
-  return createDates(useContext(AccountContext)?.business?.timeZone ?? getDeviceTimeZone());
+  const { platform } = useDeviceServices();
+  return createDates(useContext(AccountContext)?.business?.timeZone ?? platform.getTimeZone());
 }

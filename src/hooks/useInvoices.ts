@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import {
   getInvoice,
   listInvoices,
@@ -18,9 +18,9 @@ import { matchesSearch } from '../utils/search';
 import { useBusinessMutation, type ApiMutation } from './useApiMutation';
 import { useQueuedDrafts } from './useDraftQueue';
 import {
-  useBusinessKey,
   useBusinessList,
   useBusinessQuery,
+  useCacheWriter,
   type ListQuery,
 } from './useScopedQuery';
 
@@ -79,11 +79,10 @@ export function useInvoiceMutation<Input = void>(
   invoiceId: string,
   request: (path: { businessId: string; invoiceId: string }, input: Input) => ApiCall<Invoice>,
 ): ApiMutation<Input, Invoice> {
-  const queryClient = useQueryClient();
-  const queryKey = useBusinessKey(['invoice', invoiceId]);
+  const writeCache = useCacheWriter();
   return useBusinessMutation(async (businessId, input: Input) => {
     const response = await request({ businessId, invoiceId }, input);
-    queryClient.setQueryData(queryKey, response.data);
+    writeCache(['invoice', invoiceId], response.data);
     return response;
   });
 }

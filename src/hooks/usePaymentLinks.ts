@@ -1,4 +1,4 @@
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import {
   getPaymentLink,
   getQuickCharge,
@@ -11,9 +11,9 @@ import {
 } from '../services/api';
 import { useBusinessMutation, type ApiMutation } from './useApiMutation';
 import {
-  useBusinessKey,
   useBusinessList,
   useBusinessQuery,
+  useCacheWriter,
   type ListQuery,
 } from './useScopedQuery';
 
@@ -45,14 +45,13 @@ export function usePaymentLink(
 
 /** Turns a link on or off, and caches the response so that the switch does not wait for a refetch. */
 export function useLinkActivation(linkId: string): ApiMutation<boolean, PaymentLink> {
-  const queryClient = useQueryClient();
-  const queryKey = useBusinessKey(['paymentLink', linkId]);
+  const writeCache = useCacheWriter();
   return useBusinessMutation(async (businessId, isActive: boolean) => {
     const response = await setPaymentLinkActive({
       path: { businessId, linkId },
       body: { isActive },
     });
-    queryClient.setQueryData(queryKey, response.data);
+    writeCache(['paymentLink', linkId], response.data);
     return response;
   });
 }

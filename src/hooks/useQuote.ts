@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import {
   ApiError,
@@ -13,7 +13,7 @@ import {
 } from '../services/api';
 import { useBusiness } from './useAccount';
 import { useCountdown } from './useCountdown';
-import { useBusinessKey, useBusinessQuery } from './useScopedQuery';
+import { useBusinessQuery, useCacheWriter } from './useScopedQuery';
 import { useDebouncedValue } from './useSearch';
 
 /** A quote with less time left could expire on its way to the server. */
@@ -49,8 +49,7 @@ function useLiveQuote(
 ): LiveQuote {
   const isFocused = useIsFocused();
   const businessId = useBusiness().id;
-  const queryClient = useQueryClient();
-  const queryKey = useBusinessKey(key);
+  const writeCache = useCacheWriter();
   const query = useBusinessQuery(key, request, {
     enabled: isEnabled,
     staleTime: 'static',
@@ -82,7 +81,7 @@ function useLiveQuote(
       const detail = `Nothing was sent. ${getErrorMessage(quoteError)}`;
       throw new ApiError(409, { code: 'quote_unavailable', detail });
     });
-    queryClient.setQueryData(queryKey, newQuote);
+    writeCache(key, newQuote);
     if (quote && hasSameTerms(quote, newQuote)) return newQuote.id;
     throw new ApiError(409, { code: 'quote_changed', detail: QUOTE_CHANGED_MESSAGE });
   }

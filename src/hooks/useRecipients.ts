@@ -1,4 +1,4 @@
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import {
   getRecipient,
   listRecipients,
@@ -13,9 +13,9 @@ import {
 import { useBusinessMutation, type ApiMutation } from './useApiMutation';
 import { useAppNavigation } from './useAppNavigation';
 import {
-  useBusinessKey,
   useBusinessList,
   useBusinessQuery,
+  useCacheWriter,
   type ListQuery,
 } from './useScopedQuery';
 
@@ -51,10 +51,9 @@ export function useRecipient({
 /** The returned function gives `recipient` to the open Transfer screen, or opens a new one. */
 export function useStartTransfer(): (recipient: Recipient) => void {
   const navigation = useAppNavigation();
-  const queryClient = useQueryClient();
-  const recipientKey = useBusinessKey(['recipient']);
+  const writeCache = useCacheWriter();
   return (recipient) => {
-    queryClient.setQueryData([...recipientKey, recipient.id], recipient);
+    writeCache(['recipient', recipient.id], recipient);
     navigation.navigate('Transfer', { recipientId: recipient.id }, { pop: true });
   };
 }

@@ -2,6 +2,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryResult,
@@ -34,6 +35,13 @@ export type ListQuery<Page extends CursorPage<unknown>> = UseInfiniteQueryResult
 /** Returns the full cache key of `key` in the active business. */
 export function useBusinessKey(key?: QueryKey): QueryKey {
   return getBusinessKey(useAccount().user.id, useBusiness().id, key);
+}
+
+/** The returned function stores `data` as the result of `useBusinessQuery(key)`. */
+export function useCacheWriter(): (key: QueryKey, data: unknown) => void {
+  const queryClient = useQueryClient();
+  const businessKey = useBusinessKey();
+  return (key, data) => queryClient.setQueryData([...businessKey, ...key], data);
 }
 
 /** A cached read of the signed-in user's own data. `key` must hold every input of `request`. */

@@ -1,8 +1,8 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getTapPayment, type TapPayment } from '../services/api';
 import type { NfcState } from '../services/device/types';
 import { useDeviceServices } from './useDeviceServices';
-import { useBusinessKey, useBusinessQuery } from './useScopedQuery';
+import { useBusinessQuery, useCacheWriter } from './useScopedQuery';
 
 const CACHE_KEY = 'tapPayment';
 const PAYMENT_POLL_INTERVAL_MS = 1000;
@@ -34,7 +34,6 @@ export function useTapPayment(paymentId: string): UseQueryResult<TapPayment> {
 
 /** The returned function makes a response available to `useTapPayment` without another request. */
 export function useCacheTapPayment(): (payment: TapPayment) => void {
-  const queryClient = useQueryClient();
-  const baseKey = useBusinessKey([CACHE_KEY]);
-  return (payment) => queryClient.setQueryData([...baseKey, payment.id], payment);
+  const writeCache = useCacheWriter();
+  return (payment) => writeCache([CACHE_KEY, payment.id], payment);
 }

@@ -36,10 +36,6 @@ export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-export function getDeviceTimeZone(): string {
-  return Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
-
 /** Returns the wall-clock date and time of `instant` in `timeZone`. */
 export function toLocalDateTime(
   instant: Instant,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useReference } from '../../hooks';
 import type { CurrencyCode } from '../../services/api';
 import { createStyles, radii, sizes, spacing } from '../../theme';
+import { createCurrencyOption } from '../form/currencyOption';
 import { Icon, RadioList, Sheet, Text, Touchable } from '../ui';
 
 interface CurrencyPickerProps {
@@ -41,8 +42,7 @@ export function CurrencyPicker({
         <RadioList
           label="Currency"
           options={currencies.map((code) => ({
-            value: code,
-            label: `${code} · ${getCurrency(code).name}`,
+            ...createCurrencyOption(getCurrency(code)),
             description: getDescription?.(code),
           }))}
           value={value}

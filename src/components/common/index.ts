@@ -8,5 +8,6 @@ export { QueryGate } from './QueryGate';
 export { QueryScreen } from './QueryScreen';
 export { useRefetchOnFocus } from './queryStatus';
 export { Receipt } from './Receipt';
+export { ReferenceRow } from './ReferenceRow';
 export { Screen } from './Screen';
 export { EmptyState, ErrorState, NoDataState, NoPermissionState, NoResultsState } from './States';

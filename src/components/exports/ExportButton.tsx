@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDates, useIsOnline, useShareDownload, useToast } from '../../hooks';
-import { sizes } from '../../theme';
-import { IconButton, Spinner } from '../ui';
+import { IconButton } from '../ui';
 
 interface ExportButtonProps {
   /** Below `exports/`, for example `invoices` or `settlements/{id}` with the id filled in. */
@@ -33,15 +31,12 @@ export function ExportButton({ path, query, fileStem = path }: ExportButtonProps
     }
   }
 
-  return download.isPending ? (
-    <View style={styles.spinner}>
-      <Spinner />
-    </View>
-  ) : (
-    <IconButton icon="ios-share" label="Export as CSV" onPress={shareExport} />
+  return (
+    <IconButton
+      icon="ios-share"
+      label="Export as CSV"
+      isLoading={download.isPending}
+      onPress={shareExport}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { width: sizes.touchTarget, alignItems: 'center' },
-});

@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { useReference } from '../../hooks/useReference';
 import { SegmentedControl, SwitchRow, type Option } from '../ui';
+import { createCurrencyOption } from './currencyOption';
 import { Field, type FormFieldProps } from './Field';
 import { Select, type SelectOptions } from './Select';
 import { useFormField } from './useFormField';
@@ -56,10 +57,7 @@ export function CurrencyField<Values extends FieldValues>({
   const { currencies } = useReference();
   const selectedCode: string = useWatch({ control: fieldProps.control, name: fieldProps.name });
   const options = useMemo(
-    () =>
-      currencies
-        .filter(({ code }) => codes?.includes(code) ?? true)
-        .map(({ code, name }) => ({ value: code, label: `${code} · ${name}` })),
+    () => currencies.filter(({ code }) => codes?.includes(code) ?? true).map(createCurrencyOption),
     [currencies, codes],
   );
   return (

@@ -1,6 +1,7 @@
 export { AmountField } from './AmountField';
 export { LargeAmountField } from './LargeAmountField';
 export { CodeEntry } from './CodeEntry';
+export { createCurrencyOption } from './currencyOption';
 export { DateField, DateRangeModal, TimeField } from './DateField';
 export { DateRangeInput } from './DateRangeInput';
 export { Field, FieldError, PickerField } from './Field';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, spacing, tones, useTheme, type Tone } from '../../theme';
 import type { IconName } from '../../types/icons';
 import { TextButton, type Action } from './Button';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { OptionalTouchable } from './Touchable';
 
 interface BannerProps {
   icon: IconName;
@@ -28,12 +28,10 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
-  const Container = onPress ? Touchable : View;
   return (
-    <Container
-      {...(onPress
-        ? { onPress }
-        : { role: tone === 'danger' ? 'alert' : 'status', 'aria-live': 'polite' })}
+    <OptionalTouchable
+      onPress={onPress}
+      {...(!onPress && { role: tone === 'danger' ? 'alert' : 'status', 'aria-live': 'polite' })}
       style={[
         styles.banner,
         action && styles.bannerWithAction,
@@ -59,7 +57,7 @@ export function Banner({
         )}
       </Stack>
       {onPress && <Icon name="chevron-right" color={foreground} />}
-    </Container>
+    </OptionalTouchable>
   );
 }
 

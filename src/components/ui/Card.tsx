@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { createStyles, radii, spacing, tones, useTheme, type Tone } from '../../theme';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { OptionalTouchable } from './Touchable';
 
 interface CardProps {
   children: ReactNode;
@@ -18,11 +18,10 @@ interface CardProps {
 export function Card({ children, title, tone, onPress, style }: CardProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const Container = onPress ? Touchable : View;
   const tint = tone && colors[tones[tone].background];
   return (
-    <Container
-      {...(onPress && { onPress })}
+    <OptionalTouchable
+      onPress={onPress}
       style={[
         styles.card,
         tint ? { backgroundColor: tint, borderColor: tint } : styles.raised,
@@ -35,7 +34,7 @@ export function Card({ children, title, tone, onPress, style }: CardProps): Reac
         </Text>
       )}
       {children}
-    </Container>
+    </OptionalTouchable>
   );
 }
 

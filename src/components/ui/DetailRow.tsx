@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing, type ColorName } from '../../theme';
 import type { IconName } from '../../types/icons';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { OptionalTouchable } from './Touchable';
 
 interface DetailRowProps {
   label: string;
@@ -26,9 +26,8 @@ export function DetailRow({
   icon,
   onPress,
 }: DetailRowProps): ReactNode {
-  const Container = onPress ? Touchable : View;
   return (
-    <Container {...(onPress && { onPress })} style={[styles.row, onPress && styles.pressable]}>
+    <OptionalTouchable onPress={onPress} style={[styles.row, onPress && styles.pressable]}>
       <Text color="textSubtle" style={styles.label}>
         {label}
       </Text>
@@ -42,7 +41,7 @@ export function DetailRow({
         {value}
       </Text>
       {icon && <Icon name={icon} size={16} color="brand" />}
-    </Container>
+    </OptionalTouchable>
   );
 }
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createStyles, radii, sizes, spacing, type ColorName } from '../../theme';
 import type { IconName } from '../../types/icons';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,6 +16,8 @@ interface IconButtonProps {
   variant?: 'plain' | 'outlined' | 'filled' | 'floating';
   color?: ColorName;
   badgeCount?: number;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
   disabled?: boolean;
 }
 
@@ -25,6 +28,7 @@ export function IconButton({
   variant = 'plain',
   color,
   badgeCount = 0,
+  isLoading = false,
   disabled,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
@@ -32,11 +36,12 @@ export function IconButton({
   return (
     <Touchable
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
-      disabled={disabled}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
       onPress={onPress}
       style={[styles.base, styles[variant], disabled && styles.disabled]}
     >
-      <Icon name={icon} size={24} color={color ?? defaultColor} />
+      {isLoading ? <Spinner /> : <Icon name={icon} size={24} color={color ?? defaultColor} />}
       {badgeCount > 0 && (
         <View style={styles.badge}>
           <Text variant="caption" color="onDanger" maxFontSizeMultiplier={1.2}>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { sizes, spacing, type ColorName } from '../../theme';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { StatusBadge, type Status } from './StatusBadge';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { OptionalTouchable } from './Touchable';
 
 interface ListRowProps {
   title: string;
@@ -39,7 +39,6 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactNode {
-  const Container = onPress ? Touchable : View;
   const annotation = status ? (
     <StatusBadge {...status} />
   ) : (
@@ -47,7 +46,7 @@ export function ListRow({
   );
   const hasChevron = onPress && trailing === undefined && !value && !annotation;
   return (
-    <Container {...(onPress && { onPress })} style={styles.row}>
+    <OptionalTouchable onPress={onPress} style={styles.row}>
       {leading}
       <Stack flex={1} gap="xxs">
         <Row gap="sm" align="flex-start" justify="flex-end" style={styles.titleLine}>
@@ -71,7 +70,7 @@ export function ListRow({
       </Stack>
       {!value && annotation}
       {hasChevron ? <Icon name="chevron-right" color="textSubtle" /> : trailing}
-    </Container>
+    </OptionalTouchable>
   );
 }
 

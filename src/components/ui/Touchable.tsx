@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  View,
+  type PressableProps,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress?: () => void;
@@ -16,4 +23,12 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
       {...pressableProps}
     />
   );
+}
+
+/** A `Touchable` if it has `onPress`, otherwise a plain view. */
+export function OptionalTouchable({
+  onPress,
+  ...viewProps
+}: ViewProps & Pick<TouchableProps, 'onPress'>): ReactNode {
+  return onPress ? <Touchable onPress={onPress} {...viewProps} /> : <View {...viewProps} />;
 }

@@ -29,4 +29,4 @@ export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { Timeline, type TimelineStep } from './Timeline';
 export { TotalTile } from './TotalTile';
-export { Touchable } from './Touchable';
+export { OptionalTouchable, Touchable } from './Touchable';

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { CopyField, QueryScreen, Receipt } from '../../components/common';
+import { CopyField, QueryScreen, Receipt, ReferenceRow } from '../../components/common';
 import {
   Banner,
   Button,
@@ -13,7 +13,6 @@ import {
 } from '../../components/ui';
 import {
   useConfirm,
-  useCopyText,
   useDates,
   useDeviceServices,
   useIsOnline,
@@ -54,7 +53,6 @@ function PaymentInstructions({ action }: Pick<Deposit, 'action'>): ReactNode {
 }
 
 function DepositResult({ deposit }: { deposit: Deposit }): ReactNode {
-  const copyText = useCopyText();
   const { formatDateAndTime } = useDates();
   return (
     <>
@@ -68,12 +66,7 @@ function DepositResult({ deposit }: { deposit: Deposit }): ReactNode {
       <Card>
         <DetailRow label="Method" value={deposit.description} />
         <DetailRow label="Date" value={formatDateAndTime(deposit.occurredAt)} />
-        <DetailRow
-          label="Reference"
-          value={deposit.reference}
-          icon="content-copy"
-          onPress={() => copyText(deposit.reference, 'Reference')}
-        />
+        <ReferenceRow reference={deposit.reference} />
       </Card>
     </>
   );

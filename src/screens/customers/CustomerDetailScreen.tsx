@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { QueryScreen } from '../../components/common';
 import { QueuedDraftBanner } from '../../components/common/QueuedDraftBanner';
+import { RecentTransactionRows } from '../../components/transactions/RecentTransactionRows';
 import {
   Avatar,
   Button,
@@ -18,7 +19,6 @@ import type { Customer } from '../../services/api';
 import type { IconName } from '../../types/icons';
 import type { ScreenProps } from '../../types/routes';
 import { CustomerInvoices } from './CustomerInvoices';
-import { CustomerPayments } from './CustomerPayments';
 
 interface ContactRowProps {
   label: string;
@@ -102,7 +102,14 @@ export default function CustomerDetailScreen({
           <QueuedDraftBanner draft={queuedDraft} onPress={openEditor} />
           <CustomerProfile customer={customer} />
           {hasPermission('invoice.view') && <CustomerInvoices customer={customer} />}
-          {hasPermission('payment.view') && <CustomerPayments customer={customer} />}
+          {hasPermission('payment.view') && (
+            <RecentTransactionRows
+              title="Payments"
+              listTitle={customer.name}
+              filters={{ customerId }}
+              emptyMessage="No online payments from this customer yet."
+            />
+          )}
         </>
       )}
     </QueryScreen>

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { FilterSheet } from '../../components/common';
-import { DateRangeModal, PickerField, Select } from '../../components/form';
+import { createCurrencyOption, DateRangeModal, PickerField, Select } from '../../components/form';
 import { useReference } from '../../hooks';
 import type { CurrencyCode } from '../../services/api';
 import type { InvoiceFilters } from '../../types/routes/invoices';
@@ -24,10 +24,7 @@ function FilterControls({ filters, onChange }: FilterControlsProps): ReactNode {
   const { currencies } = useReference();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const currencyOptions = useMemo(
-    () => [
-      { value: ANY_CURRENCY, label: 'Any currency' },
-      ...currencies.map(({ code, name }) => ({ value: code, label: `${code} · ${name}` })),
-    ],
+    () => [{ value: ANY_CURRENCY, label: 'Any currency' }, ...currencies.map(createCurrencyOption)],
     [currencies],
   );
   const { dueFrom, dueTo } = filters;

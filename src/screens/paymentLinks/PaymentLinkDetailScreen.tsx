@@ -2,12 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { QrCodeCard, QueryScreen } from '../../components/common';
 import { RailUnavailableBanner } from '../../components/common/RailUnavailableBanner';
+import { RecentTransactionRows } from '../../components/transactions/RecentTransactionRows';
 import { Button, IconButton, Money, Stack, StatusBadge, Text } from '../../components/ui';
 import { usePermissions } from '../../hooks';
 import { usePaymentLink } from '../../hooks/usePaymentLinks';
 import type { PaymentLink } from '../../services/api';
 import type { ScreenProps } from '../../types/routes';
-import { LinkPayments } from './LinkPayments';
 import { getLinkStatus, isUsedUp } from './linkStatus';
 import { LinkUsageCard } from './LinkUsageCard';
 import { useShareUrl } from './useShareUrl';
@@ -79,7 +79,16 @@ export default function PaymentLinkDetailScreen({
             <LinkHeading link={link} />
           </QrCodeCard>
           <LinkUsageCard link={link} />
-          {hasPermission('payment.view') && <LinkPayments link={link} />}
+          {hasPermission('payment.view') && (
+            <RecentTransactionRows
+              // Each new use is a new payment, which the remount fetches at once.
+              key={link.uses}
+              title="Payments"
+              listTitle={link.title}
+              filters={{ sourceId: linkId, status: ['success', 'refunded'] }}
+              emptyMessage="Payments through this link appear here as they arrive."
+            />
+          )}
         </>
       )}
     </QueryScreen>

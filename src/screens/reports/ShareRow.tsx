@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, ProgressBar, Row, Text, Touchable } from '../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Icon, OptionalTouchable, ProgressBar, Row, Text } from '../../components/ui';
 import { useMoneyFormatter } from '../../hooks';
 import { sizes, spacing, type ColorName } from '../../theme';
 
@@ -23,9 +23,8 @@ export function ShareRow({
   onPress,
 }: ShareRowProps): ReactNode {
   const formatMoney = useMoneyFormatter();
-  const Container = onPress ? Touchable : View;
   return (
-    <Container {...(onPress && { onPress })} style={styles.row}>
+    <OptionalTouchable onPress={onPress} style={styles.row}>
       <Row gap="xs">
         <Text color="textSubtle" numberOfLines={2} style={styles.label}>
           {label}
@@ -36,7 +35,7 @@ export function ShareRow({
         </Text>
       </Row>
       <ProgressBar label="Share of the total" value={amountMinor} max={totalMinor} color={color} />
-    </Container>
+    </OptionalTouchable>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { QueryScreen } from '../../components/common';
-import { Select } from '../../components/form';
+import { createCurrencyOption, Select } from '../../components/form';
 import {
   Card,
   DetailRow,
@@ -34,10 +34,7 @@ export default function FeesScreen(): ReactNode {
   const { currencies } = useReference();
   const [currency, setCurrency] = useState(baseCurrency);
   const query = useUserQuery(['fees'], () => listFees());
-  const options = useMemo(
-    () => currencies.map(({ code, name }) => ({ value: code, label: `${code} · ${name}` })),
-    [currencies],
-  );
+  const options = useMemo(() => currencies.map(createCurrencyOption), [currencies]);
 
   return (
     <QueryScreen title="Fees" query={query} skeleton={<ListSkeleton />}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Receipt } from '../../components/common';
+import { Receipt, ReferenceRow } from '../../components/common';
 import { Banner, Card, DetailRow, Divider } from '../../components/ui';
-import { useAppNavigation, useCopyText, useDates, useMoneyFormatter } from '../../hooks';
+import { useAppNavigation, useDates, useMoneyFormatter } from '../../hooks';
 import type { Settlement } from '../../services/api';
 import { formatCount } from '../../utils/text';
 import { getSettlementAppearance } from './settlementStatus';
@@ -11,7 +11,6 @@ export function SettlementSummary({ settlement }: { settlement: Settlement }): R
     settlement;
   const navigation = useAppNavigation();
   const formatMoney = useMoneyFormatter();
-  const copyText = useCopyText();
   const { formatDateAndTime } = useDates();
   const status = getSettlementAppearance(settlement);
   const format = (amountMinor: number): string => formatMoney(amountMinor, currency);
@@ -37,12 +36,7 @@ export function SettlementSummary({ settlement }: { settlement: Settlement }): R
       )}
       <Card>
         <DetailRow label="Date" value={formatDateAndTime(settlement.createdAt)} />
-        <DetailRow
-          label="Reference"
-          value={reference}
-          icon="content-copy"
-          onPress={() => copyText(reference, 'Reference')}
-        />
+        <ReferenceRow reference={reference} />
         <Divider isDashed />
         <DetailRow
           label={formatCount(paymentCount, 'payment')}

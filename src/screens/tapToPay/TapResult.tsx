@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Receipt, Screen } from '../../components/common';
+import { Receipt, ReferenceRow, Screen } from '../../components/common';
 import { Banner, Button, ButtonRow, Card, DetailRow } from '../../components/ui';
 import { useAppNavigation, useBusiness, useDates, useShareReceipt } from '../../hooks';
 import type { TapPayment } from '../../services/api';
@@ -69,7 +69,7 @@ export function TapResult({ payment, state }: TapResultProps): ReactNode {
           {hasReadCard && <DetailRow label="Card" value={payment.counterpartyName} />}
           {locationName && <DetailRow label="Location" value={locationName} />}
           <DetailRow label="Date" value={formatDateAndTime(payment.occurredAt)} />
-          <DetailRow label="Reference" value={reference} />
+          <ReferenceRow reference={reference} />
         </Card>
       </Receipt>
     </Screen>

@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ListScreen } from '../../components/common';
 import {
-  IconTile,
   Icon,
+  IconTile,
+  OptionalTouchable,
   Pills,
   Row,
   Stack,
   Text,
-  Touchable,
   type Option,
 } from '../../components/ui';
 import { SUBJECT_ROUTES } from '../../constants/subjects';
@@ -42,9 +42,8 @@ function AuditRow({ entry }: { entry: AuditEntry }): ReactNode {
   const { formatTime } = useDates();
   const openSubject = useOpenSubject();
   const onPress = subject && SUBJECT_ROUTES[subject.type] ? () => openSubject(subject) : undefined;
-  const Container = onPress ? Touchable : View;
   return (
-    <Container {...(onPress && { onPress })}>
+    <OptionalTouchable onPress={onPress}>
       <Row style={styles.row}>
         <IconTile {...CATEGORY_ICONS[category]} size={36} />
         <Stack flex={1} gap="xxs">
@@ -56,7 +55,7 @@ function AuditRow({ entry }: { entry: AuditEntry }): ReactNode {
         </Stack>
         {onPress && <Icon name="chevron-right" color="textSubtle" />}
       </Row>
-    </Container>
+    </OptionalTouchable>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { QueryScreen, Receipt } from '../../components/common';
+import { QueryScreen, Receipt, ReferenceRow } from '../../components/common';
 import {
   Banner,
   Button,
@@ -91,7 +91,7 @@ export default function TopUpDetailScreen({
               value={formatMoney(totalMinor - refundedMinor, currency)}
             />
             <DetailRow label="Date" value={formatDateAndTime(batch.createdAt)} />
-            <DetailRow label="Reference" value={batch.reference} />
+            <ReferenceRow reference={batch.reference} />
           </Card>
         </Receipt>
         {retryBatchId && (

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { ReferenceRow } from '../../components/common';
 import { Card, DetailRow } from '../../components/ui';
 import { SUBJECT_ROUTES } from '../../constants/subjects';
 import { PAYMENT_METHOD_LABELS } from '../../constants/transactions';
-import { useBusiness, useCopyText, useDates, useOpenSubject, usePermissions } from '../../hooks';
+import { useBusiness, useDates, useOpenSubject, usePermissions } from '../../hooks';
 import type { Permission, Subject, TransactionDetail } from '../../services/api';
 import { getDirection } from '../../utils/transactions';
 
@@ -42,7 +43,6 @@ function SourceRow({ transaction }: FactsProps): ReactNode {
 export function TransactionFacts({ transaction }: FactsProps): ReactNode {
   const { type, method, payerEmail, locationName, reference, failureCode } = transaction;
   const { formatDateAndTime } = useDates();
-  const copyText = useCopyText();
   const business = useBusiness();
   return (
     <Card>
@@ -53,12 +53,7 @@ export function TransactionFacts({ transaction }: FactsProps): ReactNode {
       {locationName && <DetailRow label="Location" value={locationName} />}
       <DetailRow label="Date" value={formatDateAndTime(transaction.occurredAt)} />
       {type === 'payment' && failureCode && <DetailRow label="Reason code" value={failureCode} />}
-      <DetailRow
-        label="Reference"
-        value={reference}
-        icon="content-copy"
-        onPress={() => copyText(reference, 'Reference')}
-      />
+      <ReferenceRow reference={reference} />
     </Card>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode, Ref } from 'react';
 import type { View } from 'react-native';
-import { Receipt } from '../../components/common';
+import { Receipt, ReferenceRow } from '../../components/common';
 import { ApprovalBanner } from '../../components/transfers/ApprovalBanner';
 import { PriceRows } from '../../components/transfers/PriceRows';
 import { Banner, Card, DetailRow, Divider } from '../../components/ui';
 import { TRANSFER_STATUSES } from '../../constants/transfers';
-import { useBusiness, useCopyText, useDates, useMoneyFormatter } from '../../hooks';
+import { useBusiness, useDates, useMoneyFormatter } from '../../hooks';
 import type { Transfer } from '../../services/api';
 
 function OutcomeBanner({ transfer }: { transfer: Transfer }): ReactNode {
@@ -45,7 +45,6 @@ export function TransferReceipt({
   const business = useBusiness();
   const formatMoney = useMoneyFormatter();
   const { formatDateAndTime } = useDates();
-  const copyText = useCopyText();
   const { icon, ...badge } = TRANSFER_STATUSES[status];
   const isCharged = status === 'success' || status === 'processing';
   return (
@@ -68,14 +67,7 @@ export function TransferReceipt({
             status === 'success' ? transfer.statusChangedAt : transfer.createdAt,
           )}
         />
-        {reference && (
-          <DetailRow
-            label="Reference"
-            value={reference}
-            icon="content-copy"
-            onPress={() => copyText(reference, 'Reference')}
-          />
-        )}
+        {reference && <ReferenceRow reference={reference} />}
         {(isCharged || status === 'pending_approval') && (
           <>
             <Divider isDashed />
