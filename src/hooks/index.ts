@@ -10,6 +10,7 @@ export { useConfirm, useConfirmDiscard } from './useConfirm';
 export { useCopyText } from './useCopyText';
 export { useCountdown } from './useCountdown';
 export { useDates } from './useDates';
+export { useDebouncedValue } from './useDebouncedValue';
 export { useDeviceServices } from './useDeviceServices';
 export { useFormSubmit } from './useFormSubmit';
 export { useIsOnline } from './useIsOnline';
@@ -23,7 +24,7 @@ export {
   useUserQuery,
   type ListQuery,
 } from './useScopedQuery';
-export { useDebouncedValue, useSearch } from './useSearch';
+export { useSearch } from './useSearch';
 export { useSession } from './useSession';
 export { useShareDownload, useShareReceipt } from './useShareFile';
 export { useToast } from './useToast';

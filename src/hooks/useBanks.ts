@@ -7,9 +7,9 @@ import {
   type VerifiedBankAccount,
 } from '../services/api';
 import { findAccountNumberError, normalizeAccountNumber } from '../utils/accountNumber';
+import { useDebouncedValue } from './useDebouncedValue';
 import { referenceQueryOptions } from './useReference';
 import { useBusinessQuery } from './useScopedQuery';
-import { useDebouncedValue } from './useSearch';
 
 const LOOKUP_DELAY_MS = 600;
 

@@ -18,13 +18,13 @@ import { useToast } from './useToast';
 
 const VOIDED_MESSAGE = 'That request didn’t go through, and no money moved. You can try again.';
 
-export interface MoneyRequest<Data> {
+interface MoneyRequest<Data> {
   summary: string;
   requiresPin: boolean;
   send: (key: string, pin: string) => Promise<Data>;
 }
 
-export interface MoneyRequests {
+interface MoneyRequests {
   execute: <Data>(request: MoneyRequest<Data>) => Promise<Data | null>;
   /** The request whose outcome is being checked. No other request starts meanwhile. */
   unresolvedRequest: PendingRequest | null;
@@ -86,7 +86,7 @@ export function useMoneyRequests(promptPin: PromptPin): MoneyRequests {
       sendOnce(store, summary, (key) => send(key, pin));
     const attempt = requiresPin ? await promptPin({ summary, submit }) : await submit('');
     if (!attempt) return null;
-    if (attempt.isAnswered) {
+    if (attempt.hasResponse) {
       void refreshQueries();
       return attempt.data;
     }

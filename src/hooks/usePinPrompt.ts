@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import { useRequiredContext } from './useRequiredContext';
 
-export interface PinRequest<Result> {
+interface PinRequest<Result> {
   /** What the PIN confirms, for example `₦252,500.00 to Accra Cotton Ltd, fee included`. */
   summary: string;
   /** Sends the request. It is called again after each wrong PIN. */

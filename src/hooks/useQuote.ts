@@ -13,8 +13,8 @@ import {
 } from '../services/api';
 import { useBusiness } from './useAccount';
 import { useCountdown } from './useCountdown';
+import { useDebouncedValue } from './useDebouncedValue';
 import { useBusinessQuery, useCacheWriter } from './useScopedQuery';
-import { useDebouncedValue } from './useSearch';
 
 /** A quote with less time left could expire on its way to the server. */
 const EXPIRY_MARGIN_MS = 3_000;

@@ -23,7 +23,7 @@ interface ListOptions {
   isPolling?: boolean;
 }
 
-export interface ListData<Page extends CursorPage<unknown>> {
+interface ListData<Page extends CursorPage<unknown>> {
   items: Page['items'];
   /** For the totals that the server returns beside the items. */
   firstPage: Page | undefined;

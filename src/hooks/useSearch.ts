@@ -1,15 +1,5 @@
-import { useEffect, useState } from 'react';
-
-const SEARCH_DELAY_MS = 300;
-
-export function useDebouncedValue<Value>(value: Value, delayMs = SEARCH_DELAY_MS): Value {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
-    return () => clearTimeout(timer);
-  }, [value, delayMs]);
-  return debouncedValue;
-}
+import { useState } from 'react';
+import { useDebouncedValue } from './useDebouncedValue';
 
 interface Search {
   /** The debounced, trimmed text for the request. Undefined while it is empty. */

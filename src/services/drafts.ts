@@ -22,7 +22,7 @@ export interface DraftScope {
   businessId: string;
 }
 
-export interface DraftRejection {
+interface DraftRejection {
   message: string;
   fieldErrors: ApiFieldError[];
 }

@@ -5,7 +5,7 @@ import { v4 as createUuid } from 'uuid';
 import { ApiError, resolveIdempotencyKey, type ResolveIdempotencyKeyResponse } from './api';
 import { createStoredValue, type StoredValue } from './storage';
 
-export const RESOLVE_RETRY_DELAY_MS = 2_000;
+const RESOLVE_RETRY_DELAY_MS = 2_000;
 
 export interface PendingRequest {
   key: string;
@@ -13,7 +13,8 @@ export interface PendingRequest {
 }
 
 export type Attempt<Data> =
-  { isAnswered: true; data: Data } | { isAnswered: false; request: PendingRequest; error: unknown };
+  | { hasResponse: true; data: Data }
+  | { hasResponse: false; request: PendingRequest; error: unknown };
 
 export type Outcome = ResolveIdempotencyKeyResponse;
 
@@ -37,7 +38,7 @@ function isRefusal(error: unknown): boolean {
 }
 
 /** A key that stays stored is resolved again on the next start, so this failure is harmless. */
-function forgetRequest(store: StoredValue<PendingRequest>): Promise<void> {
+function removeStoredRequest(store: StoredValue<PendingRequest>): Promise<void> {
   return store.remove().catch(() => undefined);
 }
 
@@ -51,11 +52,11 @@ export async function sendOnce<Data>(
   await store.write(request);
   try {
     const data = await send(request.key);
-    await forgetRequest(store);
-    return { isAnswered: true, data };
+    await removeStoredRequest(store);
+    return { hasResponse: true, data };
   } catch (error) {
-    if (!isRefusal(error)) return { isAnswered: false, request, error };
-    await forgetRequest(store);
+    if (!isRefusal(error)) return { hasResponse: false, request, error };
+    await removeStoredRequest(store);
     throw error;
   }
 }
@@ -80,7 +81,7 @@ export async function resolveOutcome({
       : null;
     if (signal.aborted) break;
     if (response) {
-      await forgetRequest(store);
+      await removeStoredRequest(store);
       return response.data;
     }
     await new Promise<void>((resolve) => setTimeout(resolve, RESOLVE_RETRY_DELAY_MS));

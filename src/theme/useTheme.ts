@@ -2,9 +2,9 @@ import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
-export interface Theme {
+interface Theme {
   scheme: ColorScheme;
   colors: Colors;
 }

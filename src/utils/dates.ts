@@ -48,18 +48,6 @@ export function toLocalDateTime(
   return { date: `${year}-${month}-${day}`, time: `${padTwoDigits(Number(hour) % 24)}:${minute}` };
 }
 
-/** Returns the ISO timestamp at which clocks in `timeZone` show `date` and `time`. */
-export function toInstant(date: string, time: string, timeZone: string): string {
-  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
-  const getOffsetMs = (instantMs: number): number => {
-    const local = toLocalDateTime(instantMs, timeZone);
-    return Date.parse(`${local.date}T${local.time}:00Z`) - instantMs;
-  };
-  // The second lookup corrects an estimate that lies across a daylight-saving transition.
-  const estimateMs = wallClockMs - getOffsetMs(wallClockMs);
-  return new Date(wallClockMs - getOffsetMs(estimateMs)).toISOString();
-}
-
 export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }

@@ -1,6 +1,6 @@
 import type { Permission, PermissionInfo } from '../services/api';
 
-export interface PermissionGroup {
+interface PermissionGroup {
   title: string;
   entries: PermissionInfo[];
 }

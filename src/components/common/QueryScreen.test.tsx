@@ -9,7 +9,8 @@ import {
 import { useBusinessQuery } from '../../hooks';
 import { getCustomer } from '../../services/api';
 import { Text } from '../ui';
-import { QueryGate, QueryScreen } from './QueryScreen';
+import { QueryGate } from './QueryGate';
+import { QueryScreen } from './QueryScreen';
 
 const GET_CUSTOMER = 'GET /v1/businesses/*/customers/*';
 

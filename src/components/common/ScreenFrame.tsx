@@ -30,7 +30,7 @@ export interface ScreenFrameProps {
 }
 
 /** Space that the scrolling content must leave. */
-export interface ContentInsets {
+interface ContentInsets {
   paddingBottom: number;
   footerHeight: number;
 }

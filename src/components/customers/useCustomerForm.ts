@@ -6,7 +6,7 @@ import { useDraftActions } from '../../hooks/useDraftQueue';
 import type { CustomerDraft } from '../../services/drafts';
 import type { SaveOutcome } from '../../store/draftQueue';
 
-export type CustomerFormValues = Record<keyof CustomerDraft['body'], string>;
+type CustomerFormValues = Record<keyof CustomerDraft['body'], string>;
 
 export interface CustomerFormOptions {
   /** Omit it for a new customer. */

@@ -9,7 +9,7 @@ import { InsufficientFundsBanner } from '../balances/InsufficientFundsBanner';
 import { FormScreen, Receipt } from '../common';
 import { Button, Card, DetailRow, SlideToConfirm } from '../ui';
 import { QuoteCard } from './QuoteCard';
-import { getQuoteBlocker, summarizeQuote } from './quoteText';
+import { getMissingQuoteReason, summarizeQuote } from './quoteText';
 import { RejectSheet } from './RejectSheet';
 
 interface ApprovalReviewProps {
@@ -50,7 +50,7 @@ export function ApprovalReview({ approval, children }: ApprovalReviewProps): Rea
           offlineLabel="Reconnect to approve"
           disabledReason={
             approve.blockedReason ??
-            getQuoteBlocker(liveQuote) ??
+            getMissingQuoteReason(liveQuote) ??
             (missingMinor > 0 ? 'Not enough in your balance' : null)
           }
           isLoading={approve.isPending}

@@ -14,7 +14,7 @@ import { SlideToConfirm } from '../ui';
 import { ApprovalNotice } from './ApprovalNotice';
 import { AvailableBalance } from './AvailableBalance';
 import { QuoteCard } from './QuoteCard';
-import { getQuoteBlocker, summarizeQuote } from './quoteText';
+import { getMissingQuoteReason, summarizeQuote } from './quoteText';
 import { TimingFields } from './TimingFields';
 import { toRecurrence, type TransferValues } from './transferValues';
 
@@ -86,7 +86,7 @@ export function TransferForm({
     if (isScheduled && hasErrorCode(preview.error, 'validation_failed'))
       return 'Check the date and time';
     if (missingMinor > 0) return 'Not enough in your balance';
-    return action.blockedReason ?? getQuoteBlocker(liveQuote);
+    return action.blockedReason ?? getMissingQuoteReason(liveQuote);
   }
 
   const total = formatMoney(quote?.totalMinor ?? amountMinor, currency);

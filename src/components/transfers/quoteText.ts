@@ -9,7 +9,7 @@ export function summarizeQuote(quote: Quote, formatMoney: FormatMoney): string {
 }
 
 /** Why the slider is disabled for lack of a quote, or null if there is one. */
-export function getQuoteBlocker({ quote, error, isLoading }: LiveQuote): string | null {
+export function getMissingQuoteReason({ quote, error, isLoading }: LiveQuote): string | null {
   if (quote) return null;
   if (error) return 'No price yet';
   return isLoading ? 'Getting the price…' : 'Enter an amount';

@@ -1,7 +1,7 @@
 import type { FormatMoney } from '../../hooks';
 import type { Invoice } from '../../services/api';
 
-export interface HistoryEvent {
+interface HistoryEvent {
   title: string;
   /** ISO timestamp. */
   occurredAt: string;

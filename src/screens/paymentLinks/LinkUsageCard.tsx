@@ -6,10 +6,10 @@ import { useLinkActivation } from '../../hooks/usePaymentLinks';
 import type { PaymentLink } from '../../services/api';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
-import { describeUses, isUsedUp } from './linkStatus';
+import { describeUses, hasReachedUsageLimit } from './linkStatus';
 
 function describeAvailability(link: PaymentLink): string {
-  if (isUsedUp(link)) return 'It has reached its limit';
+  if (hasReachedUsageLimit(link)) return 'It has reached its limit';
   if (!link.isActive) return 'Payers see “Link unavailable”';
   return link.maxUses === null
     ? 'Stays on until you turn it off'
@@ -27,7 +27,7 @@ export function LinkUsageCard({ link }: { link: PaymentLink }): ReactNode {
         label="Accepting payments"
         description={describeAvailability(link)}
         value={link.isActive}
-        disabled={!canManage || !isOnline || activation.isPending || isUsedUp(link)}
+        disabled={!canManage || !isOnline || activation.isPending || hasReachedUsageLimit(link)}
         onChange={(isActive) => activation.mutate(isActive)}
       />
       {link.maxUses !== null && <ProgressBar label="Uses" value={link.uses} max={link.maxUses} />}

@@ -8,7 +8,7 @@ import { usePermissions } from '../../hooks';
 import { usePaymentLink } from '../../hooks/usePaymentLinks';
 import type { PaymentLink } from '../../services/api';
 import type { ScreenProps } from '../../types/routes';
-import { getLinkStatus, isUsedUp } from './linkStatus';
+import { getLinkStatus, hasReachedUsageLimit } from './linkStatus';
 import { LinkUsageCard } from './LinkUsageCard';
 import { useShareUrl } from './useShareUrl';
 
@@ -51,7 +51,7 @@ export default function PaymentLinkDetailScreen({
   const openEditor = (): void => navigation.navigate('PaymentLinkEditor', { linkId });
 
   function renderFooter(link: PaymentLink): ReactNode {
-    if (canManage && isUsedUp(link))
+    if (canManage && hasReachedUsageLimit(link))
       return <Button variant="secondary" label="Raise the limit" onPress={openEditor} />;
     return (
       <Button

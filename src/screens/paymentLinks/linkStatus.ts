@@ -2,7 +2,7 @@ import type { Status } from '../../components/ui';
 import type { PaymentLink } from '../../services/api';
 import { formatCount } from '../../utils/text';
 
-export function isUsedUp({ uses, maxUses }: PaymentLink): boolean {
+export function hasReachedUsageLimit({ uses, maxUses }: PaymentLink): boolean {
   return uses === maxUses;
 }
 

@@ -31,7 +31,7 @@ function RefundForm({ payment, refundableMinor }: RefundPreview): ReactNode {
     useDebouncedValue(isPartial ? amountMinor : undefined),
   );
   useRefetchOnFocus(preview, true);
-  const isShort = preview.data?.amountMinor === amountMinor && preview.data.missingMinor > 0;
+  const hasShortfall = preview.data?.amountMinor === amountMinor && preview.data.missingMinor > 0;
   const format = (valueMinor: number): string => formatMoney(valueMinor, payment.currency);
 
   const submit = useFormSubmit(form, async (values) => {
@@ -64,7 +64,7 @@ function RefundForm({ payment, refundableMinor }: RefundPreview): ReactNode {
         <SlideToConfirm
           label={isValidAmount ? `Slide to refund ${format(amountMinor)}` : 'Slide to refund'}
           offlineLabel="Reconnect to refund"
-          disabledReason={refund.blockedReason ?? (isShort ? 'Add money to refund' : null)}
+          disabledReason={refund.blockedReason ?? (hasShortfall ? 'Add money to refund' : null)}
           isLoading={refund.isPending}
           onConfirm={submit}
         />

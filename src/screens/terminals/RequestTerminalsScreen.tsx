@@ -26,7 +26,7 @@ import type { ScreenProps } from '../../types/routes';
 
 const TITLE = 'Request terminals';
 
-const REMEDIES = {
+const INELIGIBILITY_ACTIONS = {
   verification_not_submitted: { label: 'Start verification', route: 'Verification' },
   verification_in_review: { label: 'See the status', route: 'Verification' },
   verification_rejected: { label: 'See why', route: 'Verification' },
@@ -36,10 +36,12 @@ const REMEDIES = {
 
 function IneligibilityBanner({ code, title, message }: TerminalIneligibility): ReactNode {
   const navigation = useAppNavigation();
-  const remedy = usePermissions().hasPermission('business.manage') ? REMEDIES[code] : null;
-  const action = remedy && {
-    label: remedy.label,
-    onPress: () => navigation.navigate(remedy.route),
+  const target = usePermissions().hasPermission('business.manage')
+    ? INELIGIBILITY_ACTIONS[code]
+    : null;
+  const action = target && {
+    label: target.label,
+    onPress: () => navigation.navigate(target.route),
   };
   return <Banner icon="lock" title={title} message={message} action={action ?? undefined} />;
 }

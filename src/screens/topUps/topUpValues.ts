@@ -1,6 +1,6 @@
 import type { MobileNetwork, PreviewTopUpData, TopUpBatch, TopUpCountry } from '../../services/api';
 
-export interface RecipientValues {
+interface RecipientValues {
   phone: string;
   networkCode: string;
   /** '' for airtime. */

@@ -8,7 +8,7 @@ import type {
 } from '../../services/api';
 import { getDirection, isCompleted, isInProgress } from '../../utils/transactions';
 
-export interface TimelineFormatters {
+interface TimelineFormatters {
   formatDayAndTime: (instant: string) => string;
   formatMoney: FormatMoney;
 }

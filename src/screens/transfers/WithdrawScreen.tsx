@@ -7,7 +7,7 @@ import { LargeAmountField } from '../../components/form';
 import { ApprovalNotice } from '../../components/transfers/ApprovalNotice';
 import { AvailableBalance } from '../../components/transfers/AvailableBalance';
 import { QuoteCard } from '../../components/transfers/QuoteCard';
-import { getQuoteBlocker, summarizeQuote } from '../../components/transfers/quoteText';
+import { getMissingQuoteReason, summarizeQuote } from '../../components/transfers/quoteText';
 import { Button, CounterpartyCard, SlideToConfirm, Stack } from '../../components/ui';
 import {
   useAppNavigation,
@@ -60,7 +60,7 @@ function WithdrawForm({ accounts, initialAccount }: WithdrawFormProps): ReactNod
   function getDisabledReason(): string | null {
     if (!isRailAvailable) return 'Not available yet';
     if (missingMinor > 0) return 'Not enough in your balance';
-    return withdraw.blockedReason ?? getQuoteBlocker(liveQuote);
+    return withdraw.blockedReason ?? getMissingQuoteReason(liveQuote);
   }
 
   return (

@@ -28,7 +28,7 @@ export type Routes = AuthRoutes &
   InStoreRoutes &
   ReportsRoutes;
 
-export type RouteName = keyof Routes;
+type RouteName = keyof Routes;
 
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<Routes, Name>;
 
