@@ -25,7 +25,7 @@ function PrivateScreen() {
         value={null}
         onChange={jest.fn()}
       />
-      <DateRangeInput label="Period" value={null} onChange={jest.fn()} />
+      <DateRangeInput label="Period" today="2027-01-11" value={null} onChange={jest.fn()} />
       <Button
         label="Remove"
         onPress={() => confirm({ title: 'Remove it?', confirmLabel: 'Yes' })}

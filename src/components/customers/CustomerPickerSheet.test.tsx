@@ -40,7 +40,7 @@ async function typeNewCustomer() {
 }
 
 function dismissSheet() {
-  fireEvent(screen.getByLabelText(/customer$/), 'accessibilityEscape');
+  fireEvent(screen.getByLabelText(/^(Choose a|New) customer$/), 'accessibilityEscape');
 }
 
 test('hides the screen below from a screen reader', async () => {
