@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1, maxWidth: '55%' },
   value: { flex: 1, minWidth: 0 },
   // The label wraps instead, so that an amount does not break between its digits.
-  unbreakableValue: { flexGrow: 1, flexShrink: 0, maxWidth: '70%' },
+  unbreakableValue: { flexShrink: 0, maxWidth: '70%', marginLeft: 'auto' },
 });
