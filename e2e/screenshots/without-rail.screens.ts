@@ -14,16 +14,15 @@ const SCREENS = {
   'request-terminals': '/request-terminals',
 };
 
-let stopServer: () => void;
-test.beforeAll(async () => {
-  stopServer = await startServerWithoutRail();
-});
-test.afterAll(() => stopServer());
+let stopServer: (() => void) | undefined;
+test.afterEach(() => stopServer?.());
 
-test('screens without a payment provider', async ({ page, account }) => {
+test('app and checkout without a payment provider', async ({ page, account }) => {
   await addSettlementAccount(account);
   await addMoney(account, 5_000_000);
   const link = await addPaymentLink(account);
+  // Started after the set-up, because its worker would send the sign-up code to its own inbox.
+  stopServer = await startServerWithoutRail();
   await page.route(`${API_URL}/v1/**`, (route) =>
     route.continue({ url: route.request().url().replace(API_URL, API_URL_WITHOUT_RAIL) }),
   );
@@ -34,10 +33,7 @@ test('screens without a payment provider', async ({ page, account }) => {
     await expect(getText(page, /no payment provider is connected/i)).toBeVisible();
     await captureScreen(page, `no-rail-${name}`);
   }
-});
 
-test('checkout without a payment provider', async ({ page, account }) => {
-  const link = await addPaymentLink(account);
   await page.goto(link.url.replace(API_URL, API_URL_WITHOUT_RAIL));
   await expectHeading(page, 'Online payment isn’t available yet');
   await captureScreen(page, 'no-rail-checkout');
