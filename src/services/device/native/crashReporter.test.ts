@@ -35,6 +35,20 @@ it("replaces an error's message with its name", () => {
   expect(reportedError?.stack).not.toContain('efua@example.com');
 });
 
+it("removes an uncaught error's message in a release build", () => {
+  const debugFlag = jest.replaceProperty(globalThis as never as { __DEV__: boolean }, '__DEV__', false);
+  const originalHandler = ErrorUtils.getGlobalHandler();
+  const crashlyticsHandler = jest.fn();
+  ErrorUtils.setGlobalHandler(crashlyticsHandler);
+  createCrashReporter();
+
+  ErrorUtils.getGlobalHandler()(new TypeError('No customer efua@example.com'), true);
+  ErrorUtils.setGlobalHandler(originalHandler);
+  debugFlag.restore();
+
+  expect(crashlyticsHandler).toHaveBeenCalledWith(new Error('TypeError'), true);
+});
+
 it("keeps an error's stack frames", () => {
   const error = new Error('failure');
   error.stack = 'Error: failure\n    at saveInvoice (index.bundle:1:42)';

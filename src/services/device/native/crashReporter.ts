@@ -10,12 +10,22 @@ function removeMessage(error: Error): Error {
   return redactedError;
 }
 
+/** Wraps Crashlytics' global handler, which would send an uncaught error's message. */
+function redactUncaughtErrors(): void {
+  const reportError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error: unknown, isFatal) =>
+    reportError(error instanceof Error ? removeMessage(error) : new Error('NonError'), isFatal),
+  );
+}
+
 export function createCrashReporter(): CrashReporter {
   // A build without Firebase's configuration file has no Firebase app and reports nothing.
   if (getApps().length === 0) return { recordError() {}, setBusinessId() {} };
 
   // Also installs the handlers for uncaught errors and unhandled promise rejections.
   const crashlytics = getCrashlytics();
+  // A debug build reports nothing, and its error overlay needs the message.
+  if (!__DEV__) redactUncaughtErrors();
 
   return {
     recordError: (error) => recordError(crashlytics, removeMessage(error), error.name),
