@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../hooks';
-import { ApiError, getErrorMessage } from '../../services/api';
+import { ApiError, getErrorMessage, hasErrorCode } from '../../services/api';
 import { spacing, type Tone } from '../../theme';
 import type { IconName } from '../../types/icons';
 import { Button, IconTile, Stack, Text, type Action } from '../ui';
@@ -64,6 +64,8 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   const status = error instanceof ApiError ? error.status : null;
   const message = getErrorMessage(error);
   if (status === 403) return <NoPermissionState message={message} />;
+  if (hasErrorCode(error, 'rail_unavailable'))
+    return <EmptyState icon="hourglass-empty" tone="info" title="Not available yet" message={message} />;
   if (status === 404)
     return (
       <EmptyState
