@@ -54,6 +54,17 @@ export async function sendInvoice(shop: Shop, index: number): Promise<string> {
     .payUrl;
 }
 
+export async function repeatInvoiceMonthly(shop: Shop): Promise<void> {
+  const startDate = addLocalDays(getLocalDate(shop.server.clock.now(), TIME_ZONE), 10);
+  await shop.sales.put(`/repeat-invoices/${createId()}`, {
+    customerId: pickValue(shop.customers, 1).id,
+    currency: 'NGN',
+    items: [{ description: 'Linen care and repairs', quantity: 1, unitPriceMinor: 6_500_000 }],
+    paymentTermDays: 14,
+    recurrence: { frequency: 'monthly', startDate, localTime: '09:00' },
+  });
+}
+
 export function sellWorkshopTicket(shop: Shop, index: number): Promise<void> {
   return payAtCheckout(shop, shop.workshopUrl, { name: pickValue(LINK_PAYERS, index) });
 }

@@ -10,6 +10,7 @@ import { TIME_ZONE } from './accounts.js';
 import {
   createInvoice,
   payAtCheckout,
+  repeatInvoiceMonthly,
   sellAtTerminal,
   sellByTap,
   sellWorkshopTicket,
@@ -106,9 +107,10 @@ async function createStandingOrders(shop: Shop): Promise<void> {
   });
 }
 
-/** Leaves a draft, and a schedule that waits for the Finance member. */
+/** Leaves a draft, a repeat invoice, and a schedule that waits for the Finance member. */
 async function createOpenWork(shop: Shop): Promise<void> {
   await createInvoice(shop, 2);
+  await repeatInvoiceMonthly(shop);
   await requireScheduleApproval(shop);
   await scheduleTransfer(shop, {
     recipientId: shop.recipientIds.courier,

@@ -65,7 +65,9 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   const message = getErrorMessage(error);
   if (status === 403) return <NoPermissionState message={message} />;
   if (hasErrorCode(error, 'rail_unavailable'))
-    return <EmptyState icon="hourglass-empty" tone="info" title="Not available yet" message={message} />;
+    return (
+      <EmptyState icon="hourglass-empty" tone="info" title="Not available yet" message={message} />
+    );
   if (status === 404)
     return (
       <EmptyState

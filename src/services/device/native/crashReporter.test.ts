@@ -36,7 +36,11 @@ it("replaces an error's message with its name", () => {
 });
 
 it("removes an uncaught error's message in a release build", () => {
-  const debugFlag = jest.replaceProperty(globalThis as never as { __DEV__: boolean }, '__DEV__', false);
+  const debugFlag = jest.replaceProperty(
+    globalThis as never as { __DEV__: boolean },
+    '__DEV__',
+    false,
+  );
   const originalHandler = ErrorUtils.getGlobalHandler();
   const crashlyticsHandler = jest.fn();
   ErrorUtils.setGlobalHandler(crashlyticsHandler);
