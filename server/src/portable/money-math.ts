@@ -20,7 +20,9 @@ export interface InvoiceLine {
 }
 
 export type InvoiceTax =
-  { type: 'none' } | { type: 'amount'; amountMinor: number } | { type: 'rate'; basisPoints: number };
+  | { type: 'none' }
+  | { type: 'amount'; amountMinor: number }
+  | { type: 'rate'; basisPoints: number };
 
 export interface InvoiceTotals {
   subtotalMinor: number;

@@ -53,15 +53,13 @@ export async function cancelRefundItem(
     .delete(unsettledItems)
     .where(eq(unsettledItems.transactionId, transactionId));
   if (deletion.rowCount === 0) {
-    await tx
-      .insert(unsettledItems)
-      .values({
-        transactionId,
-        businessId,
-        currency,
-        isReversal: true,
-        netMinor: returnedMinor,
-        createdAt: now,
-      });
+    await tx.insert(unsettledItems).values({
+      transactionId,
+      businessId,
+      currency,
+      isReversal: true,
+      netMinor: returnedMinor,
+      createdAt: now,
+    });
   }
 }
