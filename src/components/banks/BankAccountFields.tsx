@@ -9,6 +9,7 @@ import {
 } from '../../hooks/useBanks';
 import { getErrorMessage, hasErrorCode } from '../../services/api';
 import { findAccountNumberError, normalizeAccountNumber } from '../../utils/accountNumber';
+import { RailUnavailableBanner } from '../common/RailUnavailableBanner';
 import { CountryField, FieldError, SelectField, TextField } from '../form';
 import { Banner, CounterpartyCard, Row, Spinner, Text } from '../ui';
 
@@ -21,6 +22,7 @@ function RetryBanner({
   error: Error;
   onRetry: () => void;
 }): ReactNode {
+  if (hasErrorCode(error, 'rail_unavailable')) return <RailUnavailableBanner />;
   return (
     <Banner
       icon="error-outline"
